@@ -1,0 +1,11 @@
+require('react-native-gesture-handler/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock(
+  '@shopify/react-native-skia/lib/module/views/SkiaPictureView.web',
+  () => ({ SkiaPictureView: require('react-native').View }),
+);
