@@ -1,0 +1,5 @@
+export * from './camera';
+export * from './homography';
+export * from './point';
+export * from './polygon';
+export * from './quad';

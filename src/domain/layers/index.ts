@@ -1,0 +1,5 @@
+export * from './baseLayer';
+export * from './layerGeometry';
+export * from './layerSize';
+export * from './layerStack';
+export * from './snapshots';

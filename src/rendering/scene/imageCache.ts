@@ -1,0 +1,120 @@
+import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { sceneCounters } from './sceneCounters';
+
+/** JSON values that identify a cached result: its name, then every input that it depends on. */
+export type CacheKey = readonly unknown[];
+
+interface CacheEntry {
+  result: Promise<unknown>;
+  referenceCount: number;
+  dispose: () => void;
+}
+
+const entries = new Map<string, CacheEntry>();
+
+function decodeImage(bytes: Uint8Array): SkImage | null {
+  const data = Skia.Data.fromBytes(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  sceneCounters.decodedImageCount++;
+  return image;
+}
+
+function countImage<Image extends SkImage | null>(image: Image): Image {
+  if (image) {
+    sceneCounters.liveImageCount++;
+  }
+  return image;
+}
+
+function disposeImage(image: SkImage | null): void {
+  if (image) {
+    image.dispose();
+    sceneCounters.liveImageCount--;
+  }
+}
+
+/**
+ * One owner's references into the shared, reference-counted cache. Leases that ask for the same key
+ * share one result, and an image is disposed when the last of them is released.
+ */
+export class CacheLease {
+  private readonly heldEntries = new Map<string, CacheEntry>();
+  private isReleased = false;
+
+  /** Resolves null when the bytes are not a readable image. */
+  loadImage(
+    key: CacheKey,
+    readBytes: () => Promise<Uint8Array>,
+  ): Promise<SkImage | null> {
+    return this.acquire(
+      ['file', key],
+      async () => countImage(decodeImage(await readBytes())),
+      disposeImage,
+    );
+  }
+
+  deriveImage(
+    key: CacheKey,
+    create: () => SkImage | Promise<SkImage>,
+  ): Promise<SkImage> {
+    return this.acquire<SkImage>(
+      ['image', key],
+      async () => {
+        sceneCounters.derivedImageCount++;
+        return countImage(await create());
+      },
+      disposeImage,
+    );
+  }
+
+  deriveValue<Value>(
+    key: CacheKey,
+    compute: () => Value | Promise<Value>,
+  ): Promise<Value> {
+    return this.acquire(['value', key], async () => {
+      sceneCounters.derivedValueCount++;
+      return compute();
+    });
+  }
+
+  release(): void {
+    this.isReleased = true;
+    this.heldEntries.forEach((entry, id) => {
+      entry.referenceCount--;
+      if (entry.referenceCount === 0) {
+        entries.delete(id);
+        entry.dispose();
+      }
+    });
+    this.heldEntries.clear();
+  }
+
+  private async acquire<Value>(
+    key: CacheKey,
+    create: () => Promise<Value>,
+    dispose?: (value: Value) => void,
+  ): Promise<Value> {
+    const id = JSON.stringify(key);
+    if (this.isReleased) {
+      throw new Error(`The lease was released before it acquired key ${id}`);
+    }
+
+    let entry = entries.get(id);
+    if (!entry) {
+      const result = create();
+      // A rejected result has nothing to dispose, and its callers receive the error.
+      entry = {
+        result,
+        referenceCount: 0,
+        dispose: () => result.then(dispose, () => {}),
+      };
+      entries.set(id, entry);
+    }
+    if (!this.heldEntries.has(id)) {
+      this.heldEntries.set(id, entry);
+      entry.referenceCount++;
+    }
+    return entry.result as Promise<Value>;
+  }
+}
