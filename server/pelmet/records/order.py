@@ -36,6 +36,9 @@ class BaseLine(CamelCaseModel):
     name: Name
     note: ShortText | None = None
     is_size_estimated: bool
+    is_size_edited: bool = Field(
+        default=False, description="The sizes were typed or confirmed in the order."
+    )
     amount: DecimalString | None = Field(default=None, description="Absent on a blocked line.")
 
 
@@ -48,6 +51,7 @@ class CurtainPart(ProductRow):
     band_width_share: DecimalFraction | None = None
     band_height_m: BandHeightMetres | None = None
     is_cut_in_widths: bool
+    is_from_layer: bool = Field(default=False, description="False for a part added in the order.")
 
 
 class LineCharge(Charge):
@@ -68,6 +72,12 @@ class CurtainLine(BaseLine):
 class WallLine(BaseLine, ProductRow):
     wall_width_m: SizeMetres | None = None
     wall_height_m: SizeMetres | None = None
+    width_share: DecimalFraction | None = Field(
+        default=None, description="The fraction of its layer's width that a joined product covers."
+    )
+    height_share: DecimalFraction | None = Field(
+        default=None, description="The fraction of its layer's height that a joined product covers."
+    )
     computed_qty: DecimalString | None = None
     unit: Unit | None = None
 

@@ -1,0 +1,182 @@
+import Big from 'big.js';
+
+import type {
+  CurtainLine,
+  CurtainPart,
+  DecimalString,
+  ItemLine,
+  Space,
+  WallLine,
+} from '../records';
+import { scaleSize } from './convertLayersToLines';
+
+type Line = CurtainLine | WallLine | ItemLine;
+
+/** A size typed in the order outranks the layer's; any measured size outranks an estimate. */
+function shouldKeepSize(previous: Line, next: Line): boolean {
+  return (
+    !previous.isSizeEstimated &&
+    (Boolean(previous.isSizeEdited) || next.isSizeEstimated)
+  );
+}
+
+function getSizeFlags({
+  isSizeEstimated,
+  isSizeEdited = false,
+}: Line): Pick<Line, 'isSizeEstimated' | 'isSizeEdited'> {
+  return { isSizeEstimated, isSizeEdited };
+}
+
+function mergeParts(
+  previous: CurtainPart[],
+  next: CurtainPart[],
+): CurtainPart[] {
+  const layerParts = next.map(part => {
+    const match = previous.find(
+      other => other.role === part.role && other.productId === part.productId,
+    );
+    return match
+      ? {
+          ...part,
+          unitPrice: match.unitPrice,
+          isCutInWidths: match.isCutInWidths,
+        }
+      : part;
+  });
+  const addedParts = previous.filter(
+    part => !part.isFromLayer && !next.some(other => other.role === part.role),
+  );
+  return [...layerParts, ...addedParts];
+}
+
+function mergeCurtainLine(
+  previous: CurtainLine,
+  next: CurtainLine,
+): CurtainLine {
+  const { name, note, widthM, dropM, charges } = previous;
+  return {
+    ...next,
+    ...(shouldKeepSize(previous, next) && {
+      ...getSizeFlags(previous),
+      widthM,
+      dropM,
+    }),
+    name,
+    note,
+    charges,
+    parts: mergeParts(previous.parts, next.parts),
+  };
+}
+
+/** Converts the size of one band of a wall to the size of another band of that wall. */
+function rescaleBand(
+  sizeM: WallLine['wallWidthM'],
+  previousShare: WallLine['widthShare'],
+  nextShare: WallLine['widthShare'],
+): DecimalString | null {
+  return sizeM
+    ? scaleSize(Big(sizeM).div(previousShare ?? 1), nextShare)
+    : null;
+}
+
+function mergeWallLine(previous: WallLine, next: WallLine): WallLine {
+  return {
+    ...next,
+    ...(shouldKeepSize(previous, next) && {
+      ...getSizeFlags(previous),
+      wallWidthM: rescaleBand(
+        previous.wallWidthM,
+        previous.widthShare,
+        next.widthShare,
+      ),
+      wallHeightM: rescaleBand(
+        previous.wallHeightM,
+        previous.heightShare,
+        next.heightShare,
+      ),
+    }),
+    ...(previous.productId === next.productId && {
+      unitPrice: previous.unitPrice,
+    }),
+    name: previous.name,
+    note: previous.note,
+  };
+}
+
+function mergeItemLine(previous: ItemLine, next: ItemLine): ItemLine {
+  const isSameProduct = previous.productId === next.productId;
+  // An area holds for any product; a count of boxes or metres holds only for the same one.
+  const isQuantityTransferable = next.quantity
+    ? previous.unit === 'm2' &&
+      next.unit === 'm2' &&
+      shouldKeepSize(previous, next)
+    : isSameProduct;
+  const { name, note, unitPrice, quantity, quantityOverride } = previous;
+  return {
+    ...next,
+    ...(isQuantityTransferable && {
+      ...getSizeFlags(previous),
+      quantity,
+      quantityOverride,
+    }),
+    ...(isSameProduct && { name, note, unitPrice }),
+  };
+}
+
+function listLayerLines<LineType extends Line>(
+  lines: LineType[],
+  { layerId }: Line,
+): LineType[] {
+  return lines.filter(line => line.layerId === layerId);
+}
+
+function findByProduct<LineType extends WallLine | ItemLine>(
+  lines: LineType[],
+  { productId }: LineType,
+): LineType | undefined {
+  return lines.find(line => line.productId === productId);
+}
+
+function listAddedLines<LineType extends Line>(lines: LineType[]): LineType[] {
+  return lines.filter(line => !line.layerId);
+}
+
+/**
+ * Replaces a space with another option of the same room. Measured sizes, and
+ * the lines, parts and charges added in the order, carry over.
+ */
+export function replaceSpace({
+  previous,
+  next,
+}: {
+  previous: Space;
+  next: Space;
+}): Space {
+  const curtainLines = next.curtainLines.map(line => {
+    const [match] = listLayerLines(previous.curtainLines, line);
+    return match ? mergeCurtainLine(match, line) : line;
+  });
+  const wallLines = next.wallLines.map(line => {
+    const bands = listLayerLines(previous.wallLines, line);
+    const match = findByProduct(bands, line) ?? bands[0];
+    return match ? mergeWallLine(match, line) : line;
+  });
+  const itemLines = next.itemLines.map(line => {
+    const regions = listLayerLines(previous.itemLines, line);
+    // A panel divided into a different number of regions has different areas.
+    if (regions.length !== listLayerLines(next.itemLines, line).length) {
+      return line;
+    }
+    const match =
+      regions.length === 1 ? regions[0] : findByProduct(regions, line);
+    return match ? mergeItemLine(match, line) : line;
+  });
+
+  return {
+    ...next,
+    id: previous.id,
+    curtainLines: [...curtainLines, ...listAddedLines(previous.curtainLines)],
+    wallLines: [...wallLines, ...listAddedLines(previous.wallLines)],
+    itemLines: [...itemLines, ...listAddedLines(previous.itemLines)],
+  };
+}
