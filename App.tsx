@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayProvider } from './src/components/design-system';
+import type { AppConfig } from './src/config/AppConfig';
+import { ServicesProvider } from './src/context/ServicesProvider';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { PlatformServices } from './src/platform/PlatformServices';
+import { colors } from './src/theme/theme';
+import './src/translations/i18n';
+
+interface AppProps {
+  platform: PlatformServices;
+  config: AppConfig;
+}
+
+export function App({ platform, config }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar barStyle="dark-content" />
+        <ServicesProvider platform={platform} config={config}>
+          <OverlayProvider>
+            <RootNavigator />
+          </OverlayProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Button, useToast } from '../design-system';
+
+interface SubmitButtonProps {
+  label?: string;
+  testID: string;
+}
+
+export function SubmitButton({
+  label,
+  testID,
+}: SubmitButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const form = useForm();
+  const { submitting } = useFormState({ subscription: { submitting: true } });
+
+  function submitForm(): void {
+    // The invalid field may be scrolled out of view.
+    if (form.getState().hasValidationErrors) {
+      showToast({ message: t('common.checkFields'), isError: true });
+    }
+    form.submit();
+  }
+
+  return (
+    <Button
+      testID={testID}
+      label={label ?? t('common.save')}
+      isLoading={submitting}
+      onPress={submitForm}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CustomersScreen } from '../screens/customers/CustomersScreen';
+import { DesignScreen } from '../screens/design/DesignScreen';
+import { ProductsScreen } from '../screens/products/ProductsScreen';
+import { SchemesScreen } from '../screens/schemes/SchemesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TabBar } from './TabBar';
+
+export const HomeTabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: props => <TabBar {...props} />,
+  screens: {
+    Design: DesignScreen,
+    Products: ProductsScreen,
+    Schemes: SchemesScreen,
+    Customers: CustomersScreen,
+    Settings: SettingsScreen,
+  },
+});

@@ -1,0 +1,5 @@
+import { SignInScreen } from './SignInScreen';
+
+export const authRoutes = {
+  SignIn: SignInScreen,
+};

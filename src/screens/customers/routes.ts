@@ -1,0 +1,7 @@
+import { CustomerDetailScreen } from './CustomerDetailScreen';
+import { CustomerFormScreen } from './CustomerFormScreen';
+
+export const customerRoutes = {
+  CustomerDetail: CustomerDetailScreen,
+  CustomerForm: CustomerFormScreen,
+};

@@ -1,0 +1,5 @@
+import { EditorScreen } from './EditorScreen';
+
+export const editorRoutes = {
+  Editor: EditorScreen,
+};

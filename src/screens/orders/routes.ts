@@ -1,0 +1,5 @@
+import { OrderScreen } from './OrderScreen';
+
+export const orderRoutes = {
+  Order: OrderScreen,
+};

@@ -1,0 +1,5 @@
+import { QuoteScreen } from './QuoteScreen';
+
+export const quoteRoutes = {
+  Quote: QuoteScreen,
+};

@@ -1,0 +1,7 @@
+import { SchemeDetailScreen } from './SchemeDetailScreen';
+import { PresentationScreen } from './PresentationScreen';
+
+export const schemeRoutes = {
+  SchemeDetail: SchemeDetailScreen,
+  Presentation: PresentationScreen,
+};

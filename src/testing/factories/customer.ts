@@ -1,0 +1,25 @@
+import { v4 as createId } from 'uuid';
+import type { CustomerData, FollowUpData } from '../../domain/records';
+
+export function buildCustomerData(
+  overrides: Partial<CustomerData> = {},
+): CustomerData {
+  return {
+    name: 'Mara Ellis',
+    type: 'prospective',
+    archived: false,
+    ...overrides,
+  };
+}
+
+export function buildFollowUpData(
+  overrides: Partial<FollowUpData> = {},
+): FollowUpData {
+  return {
+    customerId: createId(),
+    stage: 'preSale',
+    text: 'Bring linen samples',
+    at: '2027-01-04',
+    ...overrides,
+  };
+}

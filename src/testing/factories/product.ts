@@ -1,0 +1,24 @@
+import { v4 as createId } from 'uuid';
+import type { ProductData, ProductSnapshot } from '../../domain/records';
+
+const FABRIC = {
+  name: 'Oatmeal linen',
+  model: 'LN-204',
+  category: 'curtainFabric',
+  unit: 'm',
+  price: '48.00',
+  rollWidthM: '1.4',
+  fixedHeight: false,
+} as const;
+
+export function buildProductData(
+  overrides: Partial<ProductData> = {},
+): ProductData {
+  return { ...FABRIC, imageKeys: [], ...overrides };
+}
+
+export function buildProductSnapshot(
+  overrides: Partial<ProductSnapshot> = {},
+): ProductSnapshot {
+  return { ...FABRIC, productId: createId(), ...overrides };
+}

@@ -1,0 +1,15 @@
+import type { SchemeData } from '../../domain/records';
+
+export function buildSchemeData(
+  overrides: Partial<SchemeData> = {},
+): SchemeData {
+  return {
+    name: 'Living room',
+    createdAt: '2027-01-04T10:00:00.000Z',
+    photoKey: `${'a'.repeat(64)}.jpg`,
+    photoWidthPx: 960,
+    photoHeightPx: 640,
+    layers: [],
+    ...overrides,
+  };
+}
