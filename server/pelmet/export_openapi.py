@@ -1,34 +1,26 @@
 """Writes `openapi.json`, from which the app's types are generated."""
 
+import argparse
 import json
+import sys
 from pathlib import Path
 
-from pydantic.json_schema import models_json_schema
+from pelmet.main import create_unconfigured_app
 
-from pelmet.records.customer import CustomerData, FollowUpData
-from pelmet.records.order import OrderData, OrderStatusData, PaymentData
-from pelmet.records.product import ProductData
-from pelmet.records.scheme import SchemeData
-from pelmet.records.settings import SettingsData
+OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
-MODELS = [
-    ProductData,
-    SchemeData,
-    CustomerData,
-    FollowUpData,
-    OrderData,
-    OrderStatusData,
-    PaymentData,
-    SettingsData,
-]
 
-_, schema = models_json_schema(
-    [(model, "validation") for model in MODELS], ref_template="#/components/schemas/{model}"
-)
-document = {
-    "openapi": "3.1.0",
-    "info": {"title": "Pelmet", "version": "1.0.0"},
-    "paths": {},
-    "components": {"schemas": schema["$defs"]},
-}
-Path("openapi.json").write_text(json.dumps(document, indent=2) + "\n")
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--check", action="store_true", help="fail if the file is out of date")
+    arguments = parser.parse_args()
+
+    document = json.dumps(create_unconfigured_app().openapi(), indent=2) + "\n"
+    if not arguments.check:
+        OPENAPI_PATH.write_text(document)
+    elif OPENAPI_PATH.read_text() != document:
+        sys.exit(f"{OPENAPI_PATH.name} is out of date. Run `npm run generate:api`.")
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,1 @@
+"""Accounts, tokens, password reset and rate limits."""

@@ -1,0 +1,1 @@
+"""Settings, database access, errors and middleware that every domain uses."""

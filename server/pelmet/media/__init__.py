@@ -1,0 +1,1 @@
+"""Each account's images: upload, download, reference counts and clean-up."""

@@ -1,0 +1,68 @@
+"""Tracks which media keys an account's records name."""
+
+import re
+from collections import Counter
+from collections.abc import Iterator
+from uuid import UUID
+
+from sqlalchemy import func, select, text
+from sqlalchemy.orm import Session
+
+from pelmet.media.models import IS_MISSING, MediaRow
+from pelmet.records.fields import MEDIA_KEY_PATTERN
+
+MAX_MISSING_KEYS = 1000
+MEDIA_KEY_REGEX = re.compile(MEDIA_KEY_PATTERN)
+
+UPSERT_REFERENCES = text("""
+    INSERT INTO media (owner_id, key, reference_count, retained)
+    SELECT :owner_id, * FROM unnest(
+        CAST(:keys AS text[]), CAST(:count_deltas AS bigint[]), CAST(:retained_flags AS boolean[])
+    )
+    ON CONFLICT (owner_id, key) DO UPDATE SET
+        reference_count = media.reference_count + excluded.reference_count,
+        retained = media.retained OR excluded.retained,
+        last_used_at = now()
+""")
+
+
+def iterate_media_keys(value: object, field_name: str = "") -> Iterator[str]:
+    """Yields the media keys in fields that end in `Key` or `Keys`, at any depth of `value`."""
+    if isinstance(value, str):
+        if field_name.endswith(("Key", "Keys")) and MEDIA_KEY_REGEX.fullmatch(value):
+            yield value
+    elif isinstance(value, dict):
+        for child_name, child in value.items():
+            yield from iterate_media_keys(child, child_name)
+    elif isinstance(value, list):
+        for child in value:
+            yield from iterate_media_keys(child, field_name)
+
+
+def update_references(
+    session: Session, owner_id: UUID, count_deltas: Counter[str], retained_keys: set[str]
+) -> None:
+    keys = list({key for key, delta in count_deltas.items() if delta != 0} | retained_keys)
+    if not keys:
+        return
+    session.execute(
+        UPSERT_REFERENCES,
+        {
+            "owner_id": owner_id,
+            "keys": keys,
+            "count_deltas": [count_deltas[key] for key in keys],
+            "retained_flags": [key in retained_keys for key in keys],
+        },
+    )
+
+
+def list_missing_keys(session: Session, owner_id: UUID) -> list[str]:
+    # The sample is random, so that keys which no device holds cannot starve the others.
+    return list(
+        session.scalars(
+            select(MediaRow.key)
+            .where(MediaRow.owner_id == owner_id, IS_MISSING)
+            .order_by(func.random())
+            .limit(MAX_MISSING_KEYS)
+        )
+    )

@@ -1,0 +1,1 @@
+"""Push, pull and live change notifications."""

@@ -1,0 +1,43 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Computed, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pelmet.auth.models import UserIdPrimaryKey
+from pelmet.core.database import Base
+from pelmet.sync.schemas import RecordType
+
+
+class RecordRow(Base):
+    __tablename__ = "records"
+    __table_args__ = (UniqueConstraint("owner_id", "version"),)
+
+    owner_id: Mapped[UserIdPrimaryKey]
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    type: Mapped[RecordType] = mapped_column(Text, primary_key=True)
+    change_id: Mapped[UUID]
+    version: Mapped[int]
+    updated_at: Mapped[datetime]
+    deleted: Mapped[bool]
+    data: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # Lets a pull limit its page size without reading `data`.
+    data_byte_count: Mapped[int] = mapped_column(
+        Computed("octet_length(data::text)", persisted=True)
+    )
+
+
+class ChangeRow(Base):
+    """One accepted change. Never pruned: it makes retries idempotent and reveals a restore."""
+
+    __tablename__ = "changes"
+    __table_args__ = (UniqueConstraint("owner_id", "version"),)
+
+    owner_id: Mapped[UserIdPrimaryKey]
+    change_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    type: Mapped[RecordType] = mapped_column(Text, primary_key=True)
+    version: Mapped[int]
+    updated_at: Mapped[datetime]

@@ -1,0 +1,88 @@
+"""Decides the result of each valid pushed record. No database access."""
+
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from typing import Literal, NamedTuple
+from uuid import UUID
+
+from pelmet.core.timestamps import UNIX_EPOCH, truncate_to_milliseconds
+from pelmet.sync.schemas import AcceptedResult, RecordKey, StaleResult, SyncRecord
+
+ChangeKey = tuple[RecordKey, UUID]
+
+
+class AcceptedChange(NamedTuple):
+    version: int
+    updated_at: datetime
+
+
+def clamp_timestamp(updated_at: datetime, now: datetime) -> datetime:
+    return truncate_to_milliseconds(max(UNIX_EPOCH, min(updated_at, now)))
+
+
+def resolve_concurrent_edit(
+    pushed: SyncRecord, stored: SyncRecord, now: datetime
+) -> Literal["accepted", "superseded", "conflict"]:
+    if pushed.type == "scheme":
+        return "conflict"
+    if pushed.type == "payment":
+        return "accepted" if pushed.deleted else "superseded"
+    is_later = clamp_timestamp(pushed.updated_at, now) > stored.updated_at
+    return "accepted" if is_later else "superseded"
+
+
+def calculate_updated_at(pushed: SyncRecord, stored: SyncRecord | None, now: datetime) -> datetime:
+    updated_at = clamp_timestamp(pushed.updated_at, now)
+    if stored is None:
+        return updated_at
+    return max(updated_at, stored.updated_at + timedelta(milliseconds=1))
+
+
+def calculate_next_version(last_version: int, now: datetime) -> int:
+    """The time floor stops a restored database from reusing a version."""
+    return max(last_version + 1, (now - UNIX_EPOCH) // timedelta(microseconds=1))
+
+
+@dataclass
+class PushPlan:
+    """Collects the writes of one batch, given the account's state under its lock."""
+
+    stored_records: dict[RecordKey, SyncRecord]
+    accepted_changes: dict[ChangeKey, AcceptedChange]
+    next_version: int
+    now: datetime
+    records_to_write: list[SyncRecord] = field(default_factory=list)
+
+    def add_record(self, pushed: SyncRecord) -> AcceptedResult | StaleResult:
+        stored = self.stored_records.get(pushed.key)
+        if stored is None:
+            return self._add_write(pushed, stored)
+
+        repeated_change = self.accepted_changes.get((pushed.key, pushed.change_id))
+        if repeated_change is not None:
+            return AcceptedResult(
+                status="accepted",
+                version=repeated_change.version,
+                updated_at=repeated_change.updated_at,
+                server_record=None if stored.version == repeated_change.version else stored,
+            )
+        if pushed.version >= stored.version:
+            return self._add_write(pushed, stored)
+
+        status = resolve_concurrent_edit(pushed, stored, self.now)
+        if status != "accepted":
+            return StaleResult(status=status, server_record=stored)
+        result = self._add_write(pushed, stored)
+        # A deleted payment is final, so the app must not offer to restore it.
+        if pushed.type != "payment":
+            result.overwritten_record = stored
+        return result
+
+    def _add_write(self, pushed: SyncRecord, stored: SyncRecord | None) -> AcceptedResult:
+        version = self.next_version
+        updated_at = calculate_updated_at(pushed, stored, self.now)
+        self.next_version += 1
+        self.records_to_write.append(
+            pushed.model_copy(update={"version": version, "updated_at": updated_at})
+        )
+        return AcceptedResult(status="accepted", version=version, updated_at=updated_at)

@@ -1,0 +1,92 @@
+"""Validates each pushed record on its own. Rules that span records belong to the app."""
+
+import json
+from typing import Any
+
+from pydantic import ValidationError
+
+from pelmet.core.errors import format_validation_error
+from pelmet.core.limits import MAX_RECORD_BYTES
+from pelmet.records.customer import CustomerData, FollowUpData
+from pelmet.records.fields import CamelCaseModel
+from pelmet.records.order import OrderData, OrderStatusData, PaymentData
+from pelmet.records.product import ProductData
+from pelmet.records.scheme import SchemeData
+from pelmet.records.settings import SettingsData
+from pelmet.sync.schemas import RecordKey, RecordType, RejectedResult, RejectionCode, SyncRecord
+
+DATA_MODELS_BY_TYPE: dict[RecordType, type[CamelCaseModel]] = {
+    "product": ProductData,
+    "scheme": SchemeData,
+    "customer": CustomerData,
+    "followUp": FollowUpData,
+    "order": OrderData,
+    "orderStatus": OrderStatusData,
+    "payment": PaymentData,
+    "settings": SettingsData,
+}
+
+JSON_ENCODER = json.JSONEncoder(ensure_ascii=False, allow_nan=False, separators=(",", ":"))
+
+
+class TombstoneData(CamelCaseModel):
+    """Has no field rules; validating it still applies the JSON parser's nesting limit."""
+
+
+def build_rejection(code: RejectionCode, message: str) -> RejectedResult:
+    return RejectedResult(status="rejected", code=code, message=message)
+
+
+def build_validation_rejection(error: ValidationError, root_name: str) -> RejectedResult:
+    detail = error.errors()[0]
+    message = format_validation_error((root_name, *detail["loc"]), detail["msg"])
+    return build_rejection("recordInvalid", message)
+
+
+def encode_storable_json(data: dict[str, Any]) -> bytes | None:
+    """Returns `None` if `data` holds NaN, infinity, a lone surrogate or NUL: jsonb refuses them."""
+    try:
+        data_json = JSON_ENCODER.encode(data).encode()
+    except (ValueError, RecursionError):
+        return None
+    # Escaped backslashes are removed first, so that a literal backslash before "u0000" passes.
+    has_nul = rb"\u0000" in data_json.replace(rb"\\", b"")
+    return None if has_nul else data_json
+
+
+def validate_record(raw_record: dict[str, Any]) -> SyncRecord | RejectedResult:
+    try:
+        record = SyncRecord.model_validate(raw_record)
+    except ValidationError as error:
+        return build_validation_rejection(error, "record")
+
+    data_json = encode_storable_json(record.data)
+    if data_json is None:
+        message = "data: must not contain NUL, a lone surrogate, NaN or infinity"
+        return build_rejection("recordInvalid", message)
+    if len(data_json) > MAX_RECORD_BYTES:
+        message = f"data: must be at most {MAX_RECORD_BYTES} bytes, received {len(data_json)}"
+        return build_rejection("recordTooLarge", message)
+
+    data_model = TombstoneData if record.deleted else DATA_MODELS_BY_TYPE[record.type]
+    try:
+        # Strict, because `data` is stored as sent: "true" must not pass for a boolean.
+        data_model.model_validate_json(data_json, strict=True)
+    except ValidationError as error:
+        return build_validation_rejection(error, "data")
+    return record
+
+
+def validate_batch(raw_records: list[dict[str, Any]]) -> list[SyncRecord | RejectedResult]:
+    outcomes: list[SyncRecord | RejectedResult] = []
+    seen_keys: set[RecordKey] = set()
+    for raw_record in raw_records:
+        outcome = validate_record(raw_record)
+        if isinstance(outcome, SyncRecord):
+            if outcome.key in seen_keys:
+                message = f"{outcome.type} {outcome.id} occurs earlier in the batch"
+                outcome = build_rejection("recordDuplicated", message)
+            else:
+                seen_keys.add(outcome.key)
+        outcomes.append(outcome)
+    return outcomes
