@@ -1,0 +1,95 @@
+import {
+  ClipOp,
+  ImageFormat,
+  Skia,
+  type SkCanvas,
+} from '@shopify/react-native-skia';
+
+import type { Rectangle } from '../../domain/geometry';
+import { drawScaledImage, renderOffscreen } from '../scene';
+import type { Fonts } from '../text/loadFonts';
+import { drawText } from '../text/paragraph';
+import type { QuoteElement } from './blocks';
+import type { QuotePage } from './layOutQuote';
+import { PAGE_MARGIN, PAGE_WIDTH, QUOTE_COLORS } from './quoteStyle';
+
+/** The width of A4 at 300 dots per inch. */
+const EXPORT_WIDTH_PX = 2480;
+
+function clipToRectangle(
+  canvas: SkCanvas,
+  { x, y, width, height }: Rectangle,
+  radius = 0,
+): void {
+  canvas.clipRRect(
+    { rect: { x, y, width, height }, rx: radius, ry: radius },
+    ClipOp.Intersect,
+    true,
+  );
+}
+
+function drawElement(
+  canvas: SkCanvas,
+  fonts: Fonts,
+  element: QuoteElement,
+): void {
+  switch (element.type) {
+    case 'text':
+      if (element.sliceOffset !== undefined) {
+        clipToRectangle(canvas, element);
+      }
+      drawText(canvas, fonts, {
+        ...element,
+        y: element.y - (element.sliceOffset ?? 0),
+      });
+      break;
+    case 'fill':
+      clipToRectangle(canvas, element, element.radius);
+      canvas.drawColor(Skia.Color(element.color));
+      break;
+    case 'image': {
+      // The image covers the element and is centred in it.
+      const { image, x, y, width, height } = element;
+      const scale = Math.max(width / image.width(), height / image.height());
+      const size = {
+        width: image.width() * scale,
+        height: image.height() * scale,
+      };
+      clipToRectangle(canvas, element, element.radius);
+      canvas.translate(
+        x + (width - size.width) / 2,
+        y + (height - size.height) / 2,
+      );
+      drawScaledImage(canvas, image, size);
+    }
+  }
+}
+
+/** Draws the page from the canvas origin, scaled to `width`. */
+export function drawQuotePage(
+  canvas: SkCanvas,
+  { page, fonts, width }: { page: QuotePage; fonts: Fonts; width: number },
+): void {
+  canvas.drawColor(Skia.Color(QUOTE_COLORS.paper));
+  canvas.scale(width / PAGE_WIDTH, width / PAGE_WIDTH);
+  canvas.translate(PAGE_MARGIN, PAGE_MARGIN);
+  for (const element of page.elements) {
+    canvas.save();
+    drawElement(canvas, fonts, element);
+    canvas.restore();
+  }
+}
+
+/** Returns the bytes of a PNG file. */
+export function encodeQuotePage(page: QuotePage, fonts: Fonts): Uint8Array {
+  const width = EXPORT_WIDTH_PX;
+  const height = Math.round((page.height * width) / PAGE_WIDTH);
+  const image = renderOffscreen({ width, height }, canvas =>
+    drawQuotePage(canvas, { page, fonts, width }),
+  );
+  try {
+    return image.encodeToBytes(ImageFormat.PNG);
+  } finally {
+    image.dispose();
+  }
+}

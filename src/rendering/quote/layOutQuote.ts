@@ -1,0 +1,121 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { createSpacer, stackBlocks, type Block } from './blocks';
+import { createFooterBlock, createHeaderBlock } from './headerBlocks';
+import { paginateBlocks, type FlowBlock } from './paginate';
+import type { QuoteAssets, QuoteContent } from './quoteContent';
+import {
+  CONTENT_WIDTH,
+  PAGE_HEIGHT,
+  PAGE_MARGIN,
+  QUOTE_COLORS,
+} from './quoteStyle';
+import { createTableBlocks, measureColumns } from './tableBlocks';
+import { createTermsBlocks, createTotalsBlock } from './totalsBlocks';
+
+/** `height` includes the margins. Elements are positioned from the top left margin. */
+export type QuotePage = Block;
+
+const FOOTER_GAP = 6;
+const FLOW_HEIGHT = PAGE_HEIGHT - 2 * PAGE_MARGIN - FOOTER_GAP;
+const SPACE_MARGIN_TOP = 14;
+/** Tried from the largest; a smaller picture is used only if it saves a page. */
+const PICTURE_HEIGHTS = [260, 220, 190, 160, 140, 120];
+/** A picture is narrowed instead of being cropped to less than this share of its height. */
+const MIN_VISIBLE_HEIGHT_SHARE = 0.45;
+
+function createPictureBlock(image: SkImage, height: number): Block {
+  const aspectRatio = image.width() / image.height();
+  const width = Math.min(
+    CONTENT_WIDTH,
+    (height / MIN_VISIBLE_HEIGHT_SHARE) * aspectRatio,
+  );
+  const radius = 6;
+  return {
+    height: height + 10,
+    elements: [
+      {
+        type: 'fill',
+        color: QUOTE_COLORS.panel,
+        radius,
+        x: 0,
+        y: 0,
+        width: CONTENT_WIDTH,
+        height,
+      },
+      {
+        type: 'image',
+        image,
+        radius: width === CONTENT_WIDTH ? radius : 0,
+        x: (CONTENT_WIDTH - width) / 2,
+        y: 0,
+        width,
+        height,
+      },
+    ],
+  };
+}
+
+function addPicture(
+  [firstBlock, ...otherBlocks]: FlowBlock[],
+  picture: Block,
+): FlowBlock[] {
+  return [
+    { ...stackBlocks([picture, firstBlock]), marginTop: SPACE_MARGIN_TOP },
+    ...otherBlocks,
+  ];
+}
+
+/** A quote of one page is as tall as its content. Longer quotes have numbered A4 pages. */
+export function layOutQuote(
+  content: QuoteContent,
+  assets: QuoteAssets,
+): QuotePage[] {
+  const { fonts, images } = assets;
+  const header = createHeaderBlock(content, assets);
+  const columns = measureColumns(content, fonts);
+  const tables = content.spaces.map(space => ({
+    image: space.imageKey ? images.get(space.imageKey) : undefined,
+    blocks: createTableBlocks({
+      space,
+      columnLabels: content.columnLabels,
+      columns,
+      fonts,
+    }),
+  }));
+  const closingBlocks = [
+    createTotalsBlock(content, fonts),
+    ...(content.terms ? createTermsBlocks(content.terms, fonts) : []),
+  ];
+
+  const candidates = PICTURE_HEIGHTS.map(pictureHeight => {
+    const spaceBlocks = tables.flatMap(({ image, blocks }) =>
+      addPicture(
+        blocks,
+        image ? createPictureBlock(image, pictureHeight) : createSpacer(0),
+      ),
+    );
+    return paginateBlocks(
+      [header, ...spaceBlocks, ...closingBlocks],
+      FLOW_HEIGHT,
+    );
+  });
+  const pages = candidates.reduce((shortest, candidate) =>
+    candidate.length < shortest.length ? candidate : shortest,
+  );
+
+  if (pages.length === 1) {
+    return [
+      { ...pages[0], height: Math.ceil(pages[0].height) + 2 * PAGE_MARGIN },
+    ];
+  }
+  return pages.map((page, index) => {
+    const footer = createFooterBlock(
+      fonts,
+      content.title,
+      content.formatPageNumber(index + 1, pages.length),
+    );
+    const gap = createSpacer(FLOW_HEIGHT + FOOTER_GAP - page.height);
+    return { ...stackBlocks([page, gap, footer]), height: PAGE_HEIGHT };
+  });
+}
