@@ -77,3 +77,4 @@ export type ItemLine = Schemas['ItemLine'];
 export type Charge = Schemas['Charge'];
 export type LineCharge = Schemas['LineCharge'];
 export type Allowances = Schemas['Allowances'];
+export type LibraryItem = Schemas['LibraryItem'];

@@ -7,14 +7,19 @@ type RunSave = (
   successMessage?: string,
 ) => Promise<boolean>;
 
-/** Returns a function that runs a write, shows its failure and resolves whether it succeeded. */
+/**
+ * Returns a function that runs a write, shows its failure and resolves whether it succeeded.
+ * `save` resolves `false` to report a refusal that it has already shown.
+ */
 export function useSaveFeedback(): RunSave {
   const { t } = useTranslation();
   const { showToast } = useToast();
   return useCallback(
     async (save, successMessage) => {
       try {
-        await save();
+        if ((await save()) === false) {
+          return false;
+        }
       } catch {
         showToast({ message: t('common.saveFailed'), isError: true });
         return false;

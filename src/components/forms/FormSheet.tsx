@@ -36,9 +36,12 @@ export function FormSheet<Values extends object>({
     }
   }
 
-  async function saveAndClose(values: Values): Promise<void> {
-    await onSave(values);
-    onClose();
+  async function saveAndClose(values: Values): Promise<boolean> {
+    const isSaved = (await onSave(values)) !== false;
+    if (isSaved) {
+      onClose();
+    }
+    return isSaved;
   }
 
   return (

@@ -9,7 +9,10 @@ export interface RecordFormProps<Values> {
   schema: Schema;
   /** Read once, so that a synced change never replaces what the user is typing. */
   initialValues: Values;
-  /** Writes the values. When it rejects, the failure is shown and the form keeps its values. */
+  /**
+   * Writes the values. The form stays open with them when it rejects, which shows a failed save,
+   * or when it resolves `false` after showing its own refusal.
+   */
   onSave: (values: Values) => Promise<unknown>;
   successMessage?: string;
   children: ReactNode;
