@@ -12,12 +12,11 @@ import { scaleSize } from './convertLayersToLines';
 
 type Line = CurtainLine | WallLine | ItemLine;
 
-/** A size typed in the order outranks the layer's; any measured size outranks an estimate. */
+/** A measured size outranks an estimate. Between equals, a size typed in the order wins. */
 function shouldKeepSize(previous: Line, next: Line): boolean {
-  return (
-    !previous.isSizeEstimated &&
-    (Boolean(previous.isSizeEdited) || next.isSizeEstimated)
-  );
+  return previous.isSizeEstimated === next.isSizeEstimated
+    ? Boolean(previous.isSizeEdited)
+    : next.isSizeEstimated;
 }
 
 function getSizeFlags({
