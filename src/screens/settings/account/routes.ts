@@ -1,1 +1,7 @@
-export const accountRoutes = {};
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { SyncStatusScreen } from './SyncStatusScreen';
+
+export const accountRoutes = {
+  SyncStatus: SyncStatusScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
