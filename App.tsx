@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayProvider } from './src/components/design-system';
+import { AppErrorBoundary } from './src/components/recovery/AppErrorBoundary';
 import type { AppConfig } from './src/config/AppConfig';
 import { ServicesProvider } from './src/context/ServicesProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -21,9 +22,11 @@ export function App({ platform, config }: AppProps): ReactElement {
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
         <ServicesProvider platform={platform} config={config}>
-          <OverlayProvider>
-            <RootNavigator />
-          </OverlayProvider>
+          <AppErrorBoundary crashReporter={platform.crashReporter}>
+            <OverlayProvider>
+              <RootNavigator />
+            </OverlayProvider>
+          </AppErrorBoundary>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

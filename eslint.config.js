@@ -166,6 +166,15 @@ module.exports = [
     },
   },
   {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
     files: ['App.tsx', 'index.js', 'src/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**', 'src/testing/**'],
     rules: {

@@ -1,1 +1,5 @@
-export const cameraRoutes = {};
+import { CameraScreen } from './CameraScreen';
+
+export const cameraRoutes = {
+  Camera: { screen: CameraScreen, options: { animation: 'slide_from_bottom' } },
+} as const;

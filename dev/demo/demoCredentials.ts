@@ -1,0 +1,4 @@
+export const DEMO_CREDENTIALS = {
+  email: 'demo@example.com',
+  password: 'pinch-pleat',
+};

@@ -1,0 +1,62 @@
+import notoSansSc from '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+import { createBrowserPlatformServices } from '../stand-ins/createBrowserPlatformServices';
+import { DEVICE_PROFILES, type DeviceName } from './devices';
+import { storeSession } from './storeSession';
+
+const query = new URLSearchParams(location.search);
+
+const CJK_UNICODE_RANGE = 'U+2E80-9FFF, U+FF00-FFEF';
+
+function applySafeAreaInsets(): void {
+  const deviceName = query.get('device') ?? 'phone';
+  const { top, bottom } = DEVICE_PROFILES[deviceName as DeviceName].insets;
+  document.body.style.setProperty('--inset-top', `${top}px`);
+  document.body.style.setProperty('--inset-bottom', `${bottom}px`);
+}
+
+/** Loads the app's fonts, and gives each the CJK fallback that a device takes from its system. */
+async function loadFonts(): Promise<void> {
+  const fonts = await Promise.all([...document.fonts].map(font => font.load()));
+  for (const { family } of fonts) {
+    document.fonts.add(
+      new FontFace(family, `url(${notoSansSc})`, {
+        unicodeRange: CJK_UNICODE_RANGE,
+      }),
+    );
+  }
+}
+
+/** Lets a test start signed in. The credentials leave the address, so a reload keeps the app's own state. */
+async function signInFromQuery(): Promise<void> {
+  const { email, password, ...otherParameters } = Object.fromEntries(query);
+  if (email) {
+    await storeSession({ email, password });
+    history.replaceState(null, '', `?${new URLSearchParams(otherParameters)}`);
+  }
+}
+
+async function startPreview(): Promise<void> {
+  // BottomSheetTextInput calls currentlyFocusedInput; react-native-web has only the older name.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+  applySafeAreaInsets();
+  const [platform] = await Promise.all([
+    createBrowserPlatformServices(),
+    LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+    loadFonts(),
+    signInFromQuery(),
+  ]);
+
+  // Skia reads global.CanvasKit at import time, so App is imported after LoadSkiaWeb resolves.
+  const { App } = await import('../../App');
+  createRoot(document.getElementById('root')!).render(
+    <App platform={platform} config={{ apiUrl: `${location.origin}/api` }} />,
+  );
+}
+
+startPreview();

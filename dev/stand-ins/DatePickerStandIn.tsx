@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { Modal } from 'react-native';
+import type { DatePickerDialogProps } from '../../src/platform/PlatformServices';
+
+export function DatePickerStandIn({
+  value,
+  minimumDate,
+  maximumDate,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: DatePickerDialogProps) {
+  const [selectedDate, setSelectedDate] = useState(value);
+  return (
+    <Modal transparent aria-label="Date picker" onRequestClose={onCancel}>
+      <div className="date-picker">
+        <form action={() => onConfirm(selectedDate)}>
+          <input
+            type="date"
+            aria-label="Selected date"
+            data-testid="date-picker-input"
+            required
+            min={minimumDate}
+            max={maximumDate}
+            value={selectedDate}
+            onChange={event => setSelectedDate(event.target.value)}
+          />
+          <button type="button" onClick={onCancel}>
+            {cancelLabel}
+          </button>
+          <button type="submit" data-testid="date-picker-confirm">
+            {confirmLabel}
+          </button>
+        </form>
+      </div>
+    </Modal>
+  );
+}

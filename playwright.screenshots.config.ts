@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import type { DeviceName } from './dev/preview/devices';
+import type { DeviceOptions } from './e2e/support/fixtures';
+import baseConfig from './playwright.config';
+
+const deviceNames = (process.env.DEVICES ?? 'phone,tablet').split(
+  ',',
+) as DeviceName[];
+
+export default defineConfig<DeviceOptions>({
+  ...baseConfig,
+  testMatch: '*.screenshots.ts',
+  projects: deviceNames.map(deviceName => ({
+    name: deviceName,
+    use: { deviceName },
+  })),
+});
