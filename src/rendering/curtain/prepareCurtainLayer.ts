@@ -1,26 +1,42 @@
-import { Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { createHomography, toPixelQuad } from '../../domain/geometry';
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { isTiedBack, setCurtainParams } from '../../domain/curtain/style';
 import type { CurtainLayer } from '../../domain/records';
 import type { LayerContext, PreparedLayer } from '../scene';
+import { loadCurtainResources } from './curtainResources';
+import { drawCurtain } from './drawCurtain';
+
+/** Keeps the fields that decided which templates are loaded; every other value is live. */
+function keepStructure(
+  liveLayer: CurtainLayer,
+  { templateId, params }: CurtainLayer,
+): CurtainLayer {
+  'worklet';
+  const { valance } = params;
+  return setCurtainParams(
+    { ...liveLayer, templateId },
+    {
+      isTiedBack: params.isTiedBack,
+      sheer: params.sheer,
+      valance: valance && {
+        ...valance,
+        depthM: liveLayer.params.valance?.depthM ?? valance.depthM,
+      },
+    },
+  );
+}
 
 export async function prepareCurtainLayer(
-  _layer: CurtainLayer,
+  layer: CurtainLayer,
   context: LayerContext,
 ): Promise<PreparedLayer<CurtainLayer>> {
-  // A worklet copies what it captures, so it captures single values and never `context`.
-  const { photoSize } = context;
+  const preparedLayer = setCurtainParams(layer, {
+    isTiedBack: isTiedBack(layer),
+  });
+  const resources = await loadCurtainResources(preparedLayer, context);
   return {
     draw: (canvas: SkCanvas, liveLayer: CurtainLayer) => {
       'worklet';
-      const paint = Skia.Paint();
-      paint.setColor(Skia.Color('tan'));
-      canvas.save();
-      canvas.concat(
-        createHomography(toPixelQuad(liveLayer.corners, photoSize)),
-      );
-      canvas.drawRect({ x: 0, y: 0, width: 1, height: 1 }, paint);
-      canvas.restore();
-      paint.dispose();
+      drawCurtain(canvas, keepStructure(liveLayer, preparedLayer), resources);
     },
   };
 }

@@ -1,0 +1,38 @@
+import type { SizedTemplate } from '../../../assets/curtain-templates/types';
+import type { CurtainProfile } from '../../../domain/curtain/profile';
+import { placeTemplate, type ClothPiece } from './clothPiece';
+
+/** The y of the lowest point of the template's bottom fold. */
+const TEMPLATE_LENGTH_M = 4.12;
+const RAISED_LENGTH_M = 0.36;
+/** The template's own bottom edge must stay inside the crop. */
+const HEM_MARGIN_M = 0.03;
+
+/** Anchors the template at the blind's bottom fold, and crops it at the outline's top. */
+export function layOutRomanBlind(
+  template: SizedTemplate,
+  { widthM, heightM }: CurtainProfile,
+  opening: number,
+): ClothPiece {
+  'worklet';
+  const travelM = Math.max(heightM - RAISED_LENGTH_M, 0);
+  const lengthM = heightM - opening * travelM;
+  const sliceHeightsM = template.sliceHeightsM.map(
+    y => y + lengthM - TEMPLATE_LENGTH_M,
+  );
+  // A blind longer than the template stretches its first slice.
+  sliceHeightsM[0] = Math.min(sliceHeightsM[0], 0);
+
+  return {
+    template,
+    isPanel: false,
+    windowExposure: 0,
+    geometry: {
+      ...placeTemplate(template, 0, widthM / template.spanM),
+      sliceHeightsM,
+      sliceTopWeights: [0, 0, 0, 0],
+      flatWidthM: widthM,
+      hemOffsetM: lengthM - heightM + HEM_MARGIN_M,
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import { CURTAIN_TEMPLATES } from '../../../assets/curtain-templates';
+import type { CurtainTemplate } from '../../../assets/curtain-templates/types';
+import type { CurtainValance } from '../../../domain/curtain/parts';
+import type { CurtainProfile } from '../../../domain/curtain/profile';
+import { placeTemplate, type ClothPiece } from './clothPiece';
+import { layOutHangingPanel } from './panels';
+
+/** A valance returns around the curtains on each side. */
+const OVERHANG_M = 0.015;
+const GATHERED_HEM_DEPTH_M = 0.03;
+const TEMPLATE_SWAG_DEPTH_M = 0.44;
+/** The swag and tail templates start this far above their y = 0. */
+const TEMPLATE_BOARD_M = 0.04;
+/** Tails narrow in proportion on a window less wide than this. */
+const FULL_TAIL_WINDOW_WIDTH_M = 1.6;
+
+function layOutGatheredValance(
+  profile: CurtainProfile,
+  depthM: number,
+  fullness: number,
+  cameraXM: number,
+): ClothPiece {
+  'worklet';
+  const panel = layOutHangingPanel(
+    CURTAIN_TEMPLATES.strips.pencilPleat,
+    {
+      profile,
+      outerXM: -OVERHANG_M,
+      direction: 1,
+      widthM: profile.widthM + 2 * OVERHANG_M,
+      opening: 0,
+      fullness,
+      headingOffsetM: 0,
+      topCropM: 0,
+    },
+    cameraXM,
+  );
+  // Short cloth opens into its folds sooner than the top of a full-length panel does.
+  const [headingM] = panel.geometry.sliceHeightsM;
+  const sliceHeightsM = panel.geometry.sliceHeightsM.map(
+    y => headingM + (y - headingM) / 3,
+  );
+  return {
+    ...panel,
+    isPanel: false,
+    geometry: {
+      ...panel.geometry,
+      sliceHeightsM,
+      maxLengthM: depthM,
+      hemDepthM: GATHERED_HEM_DEPTH_M,
+    },
+  };
+}
+
+function placeSwagPiece(
+  template: CurtainTemplate,
+  anchorXM: number,
+  stretch: number,
+  depthScale: number,
+): ClothPiece {
+  'worklet';
+  const sliceHeightsM = template.sliceHeightsM.map(
+    y => TEMPLATE_BOARD_M + y * depthScale,
+  );
+  return {
+    template,
+    isPanel: false,
+    windowExposure: 0,
+    geometry: {
+      ...placeTemplate(template, anchorXM, stretch),
+      sliceHeightsM,
+      maxLengthM: sliceHeightsM[3],
+    },
+  };
+}
+
+/** An odd number of swags, so that the overlaps are symmetrical, and a tail at each end. */
+function layOutSwags({ widthM }: CurtainProfile, depthM: number): ClothPiece[] {
+  'worklet';
+  const { swag, swagTail } = CURTAIN_TEMPLATES;
+  const depthScale = depthM / TEMPLATE_SWAG_DEPTH_M;
+  const swagCount = 2 * Math.floor(widthM / swag.spanM / 2) + 1;
+  const swagWidthM = widthM / swagCount;
+  // The template's second swag is the one in front, and belongs in the centre.
+  const anchorXM = (widthM - 3 * swagWidthM) / 2;
+  const swags = placeSwagPiece(
+    swag,
+    anchorXM,
+    swagWidthM / swag.spanM,
+    depthScale,
+  );
+  swags.geometry.sideEdgesM = [0, widthM];
+
+  const tailStretch = Math.min(1, widthM / FULL_TAIL_WINDOW_WIDTH_M);
+  return [
+    swags,
+    placeSwagPiece(swagTail, 0, tailStretch, depthScale),
+    placeSwagPiece(swagTail, widthM, -tailStretch, depthScale),
+  ];
+}
+
+export function layOutValance(
+  valance: CurtainValance,
+  profile: CurtainProfile,
+  fullness: number,
+  cameraXM: number,
+): ClothPiece[] {
+  'worklet';
+  const depthM = Math.min(Number(valance.depthM), profile.heightM);
+  return valance.style === 'swag'
+    ? layOutSwags(profile, depthM)
+    : [layOutGatheredValance(profile, depthM, fullness, cameraXM)];
+}
