@@ -1,3 +1,4 @@
+import areDeeplyEqual from 'fast-deep-equal';
 import {
   clamp,
   estimateAspectRatio,
@@ -49,4 +50,67 @@ export function estimateLayerSize<L extends Layer>(
   return layer.isWidthMeasured
     ? { ...layer, heightM: toSizeString(Number(layer.widthM) / aspectRatio) }
     : { ...layer, widthM: toSizeString(Number(layer.heightM) * aspectRatio) };
+}
+
+export type Dimension = 'width' | 'height';
+
+/** A null `lengthM` makes the size an estimate again. */
+export function setMeasuredSize<L extends Layer>(
+  layer: L,
+  dimension: Dimension,
+  lengthM: DecimalString | null,
+): L {
+  const isMeasured = lengthM !== null;
+  return dimension === 'width'
+    ? { ...layer, widthM: lengthM ?? layer.widthM, isWidthMeasured: isMeasured }
+    : {
+        ...layer,
+        heightM: lengthM ?? layer.heightM,
+        isHeightMeasured: isMeasured,
+      };
+}
+
+/**
+ * Gives the measured sizes of `source` to the layer of `scheme` that has the same id, as the layers
+ * of a derived scheme do. Returns null when there is no such layer, or it has those sizes already.
+ */
+export function copyMeasuredSizes(
+  source: Layer,
+  scheme: SchemeData,
+): SchemeData | null {
+  const target = scheme.layers.find(layer => layer.id === source.id);
+  if (!target) {
+    return null;
+  }
+  const withWidth = source.isWidthMeasured
+    ? setMeasuredSize(target, 'width', source.widthM)
+    : target;
+  const measured = source.isHeightMeasured
+    ? setMeasuredSize(withWidth, 'height', source.heightM)
+    : withWidth;
+  if (areDeeplyEqual(measured, target)) {
+    return null;
+  }
+  const photoSize = getPhotoSize(scheme);
+  const resized = estimateLayerSize(
+    measured,
+    photoSize,
+    estimateSharedFocalLength(scheme.layers, photoSize),
+  );
+  return {
+    ...scheme,
+    layers: scheme.layers.map(layer => (layer === target ? resized : layer)),
+  };
+}
+
+/** Estimates the sizes that are not measured, in every layer. */
+export function estimateSchemeSizes(scheme: SchemeData): SchemeData {
+  const photoSize = getPhotoSize(scheme);
+  const focalLengthPx = estimateSharedFocalLength(scheme.layers, photoSize);
+  return {
+    ...scheme,
+    layers: scheme.layers.map(layer =>
+      estimateLayerSize(layer, photoSize, focalLengthPx),
+    ),
+  };
 }

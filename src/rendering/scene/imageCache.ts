@@ -12,26 +12,27 @@ interface CacheEntry {
 
 const entries = new Map<string, CacheEntry>();
 
-function decodeImage(bytes: Uint8Array): SkImage | null {
+function decodeImage(key: CacheKey, bytes: Uint8Array): SkImage {
   const data = Skia.Data.fromBytes(bytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
+  if (!image) {
+    throw new Error(
+      `The file of key ${JSON.stringify(key)} is not a readable image`,
+    );
+  }
   sceneCounters.decodedImageCount++;
   return image;
 }
 
-function countImage<Image extends SkImage | null>(image: Image): Image {
-  if (image) {
-    sceneCounters.liveImageCount++;
-  }
+function countImage(image: SkImage): SkImage {
+  sceneCounters.liveImageCount++;
   return image;
 }
 
-function disposeImage(image: SkImage | null): void {
-  if (image) {
-    image.dispose();
-    sceneCounters.liveImageCount--;
-  }
+function disposeImage(image: SkImage): void {
+  image.dispose();
+  sceneCounters.liveImageCount--;
 }
 
 /**
@@ -42,14 +43,13 @@ export class CacheLease {
   private readonly heldEntries = new Map<string, CacheEntry>();
   private isReleased = false;
 
-  /** Resolves null when the bytes are not a readable image. */
   loadImage(
     key: CacheKey,
     readBytes: () => Promise<Uint8Array>,
-  ): Promise<SkImage | null> {
+  ): Promise<SkImage> {
     return this.acquire(
       ['file', key],
-      async () => countImage(decodeImage(await readBytes())),
+      async () => countImage(decodeImage(key, await readBytes())),
       disposeImage,
     );
   }

@@ -4,6 +4,7 @@ import { estimateSharedFocalLength } from '../../domain/layers';
 import type { MediaKey } from '../../domain/records';
 import { getImageSize } from './drawing';
 import type { CacheLease } from './imageCache';
+import { MissingMediaError } from './MissingMediaError';
 import { readImagePixels, resizeImage } from './renderOffscreen';
 import type { ImageFiles, LayerContext, Scene } from './types';
 
@@ -16,9 +17,6 @@ export interface SceneRequest {
   files: ImageFiles;
 }
 
-/** The scene's photo is not on the device, or is not a readable image. */
-export class MissingPhotoError extends Error {}
-
 /** Loads the photo into `lease`. Adds each key that `loadMedia` cannot load to `missingMediaKeys`. */
 export async function createLayerContext(
   { scene, longEdgePx, files }: SceneRequest,
@@ -26,23 +24,15 @@ export async function createLayerContext(
   missingMediaKeys: Set<MediaKey>,
 ): Promise<LayerContext> {
   async function loadMedia(key: MediaKey): Promise<SkImage | null> {
-    const image = files.hasMedia(key)
-      ? await lease.loadImage([key], () => files.readMediaBytes(key))
-      : null;
-    if (!image) {
+    if (!files.hasMedia(key)) {
       missingMediaKeys.add(key);
+      return null;
     }
-    return image;
+    return lease.loadImage([key], () => files.readMediaBytes(key));
   }
 
-  async function loadAsset(asset: BundledAsset): Promise<SkImage> {
-    const image = await lease.loadImage([asset], () =>
-      files.readAssetBytes(asset),
-    );
-    if (!image) {
-      throw new Error(`asset ${asset} is not a readable image`);
-    }
-    return image;
+  function loadAsset(asset: BundledAsset): Promise<SkImage> {
+    return lease.loadImage([asset], () => files.readAssetBytes(asset));
   }
 
   const photoId = 'photoKey' in scene ? scene.photoKey : scene.photoAsset;
@@ -50,9 +40,7 @@ export async function createLayerContext(
     ? loadMedia(scene.photoKey)
     : loadAsset(scene.photoAsset));
   if (!photo) {
-    throw new MissingPhotoError(
-      `photoKey ${photoId} has no readable local file`,
-    );
+    throw new MissingMediaError([...missingMediaKeys]);
   }
 
   const photoSize = getImageSize(photo);

@@ -6,8 +6,11 @@ import { drawScaledImage } from './drawing';
 import { CacheLease } from './imageCache';
 import { createLayerContext, type SceneRequest } from './layerContext';
 import { prepareLayer } from './prepareLayer';
-import { renderOffscreen } from './renderOffscreen';
+import { renderOffscreen, type PixelBuffer } from './renderOffscreen';
 import type { LayerContext, PreparedLayer } from './types';
+
+/** The long edge of an imported photo, beyond which a larger output shows no more detail. */
+export const MAX_OUTPUT_EDGE_PX = 2400;
 
 export interface SceneLayer {
   layer: Layer;
@@ -74,7 +77,7 @@ export function flattenLayers(
   });
 }
 
-/** Draws a scene offscreen. Rejects with `MissingPhotoError` when its photo is not downloaded. */
+/** Draws a scene offscreen. Rejects with `MissingMediaError` when its photo is not downloaded. */
 export async function renderScene(
   request: SceneRequest,
 ): Promise<RenderedScene> {
@@ -88,6 +91,19 @@ export async function renderScene(
       image: flattenLayers(context, context.photo, layers),
       missingMediaKeys,
     };
+  } finally {
+    lease.release();
+  }
+}
+
+/** Resolves `LayerContext.smallPhotoPixels` for the scene's photo. */
+export async function readSmallPhotoPixels(
+  request: SceneRequest,
+): Promise<PixelBuffer> {
+  const lease = new CacheLease();
+  try {
+    const context = await createLayerContext(request, lease, new Set());
+    return context.smallPhotoPixels;
   } finally {
     lease.release();
   }

@@ -1,5 +1,6 @@
 import { EditorScreen } from './EditorScreen';
 
 export const editorRoutes = {
-  Editor: EditorScreen,
+  // The swipe-back gesture would take drags from handles near the left edge.
+  Editor: { screen: EditorScreen, options: { gestureEnabled: false } },
 };

@@ -1,6 +1,10 @@
 import { createContext, useContext } from 'react';
 import type { Size } from '../../../domain/geometry';
-import type { Layer, SchemeData } from '../../../domain/records';
+import type {
+  Layer,
+  ProductSnapshot,
+  SchemeData,
+} from '../../../domain/records';
 import type { ToolId } from '../tools/EditorTool';
 
 /** Each command that changes the scheme is one undo step. */
@@ -9,6 +13,8 @@ export interface EditorCommands {
   addLayer(layer: Layer): void;
   /** Afterwards drops unused snapshots and estimates the sizes that are not measured. */
   updateLayer(layerId: string, update: (layer: Layer) => Layer): void;
+  /** Like `updateLayer`, as part of the latest undo step. */
+  amendLayer(layerId: string, update: (layer: Layer) => Layer): void;
   duplicateLayer(layerId: string): void;
   removeLayer(layerId: string): void;
   /** Moves the layer `stepCount` positions toward the front; a negative count moves it back. */
@@ -16,10 +22,15 @@ export interface EditorCommands {
   /** Null closes the sheet. */
   selectLayer(layerId: string | null): void;
   /** Adds the tool's default layer, or opens its `NewLayerSheet`. */
-  startNewLayer(toolId: ToolId): void;
+  startNewLayer(toolId: ToolId, product?: ProductSnapshot): void;
   /** Shows "Keep in front" for the selected layer instead of its tool. */
   openMaskMode(): void;
   closeMaskMode(): void;
+  /** Shows the selected layer's size fields instead of its tool. */
+  openSizeMode(): void;
+  openLayerMenu(layerId: string): void;
+  undo(): void;
+  redo(): void;
 }
 
 export interface Editor extends EditorCommands {
@@ -27,6 +38,8 @@ export interface Editor extends EditorCommands {
   /** The draft, with every committed edit. */
   scheme: SchemeData;
   photoSize: Size;
+  /** The tool whose sheet is open. */
+  activeToolId: ToolId | null;
 }
 
 export const EditorContext = createContext<Editor | null>(null);

@@ -7,15 +7,18 @@ import type {
   ProductSnapshot,
   SchemeData,
 } from '../../../domain/records';
+import type { PixelBuffer } from '../../../rendering/scene';
 
 export type ToolId = 'curtain' | 'wall' | 'panel' | 'hardFinish' | 'furniture';
 
 export interface NewLayerInput {
   scheme: SchemeData;
-  /** The tool's label, numbered when the scheme already uses it: "Curtain 2". */
+  /** The tool's label. The editor numbers a name that the scheme already uses: "Curtain 2". */
   name: string;
   /** The product to start with, from "Try in a room". */
   product?: ProductSnapshot;
+  /** The photo at 480 pixels on its long edge. Absent until the photo is downloaded. */
+  photoPixels?: PixelBuffer;
 }
 
 export interface EditorTool {

@@ -1,0 +1,152 @@
+import {
+  calculateBounds,
+  clamp,
+  type Point,
+  type Rectangle,
+  type Size,
+} from '../../../domain/geometry';
+import type { PhotoPoint } from '../../../domain/records';
+
+// Screen positions are in points from the editor's top left. `photoBounds` is the photo on the
+// screen, and `visibleArea` is the part of the screen that no bar or sheet covers.
+
+/** Half of a handle's touch target, and room for the size label above the top edge. */
+const HANDLE_MARGIN = { x: 24, y: 40 };
+const MIN_ZOOM = 0.4;
+const MAX_ZOOM = 8;
+/** Panning leaves at least this much of the photo in the visible area. */
+const MIN_VISIBLE_LENGTH = 80;
+
+export function toScreenPoint(
+  point: PhotoPoint,
+  photoBounds: Rectangle,
+): Point {
+  'worklet';
+  return {
+    x: photoBounds.x + point.x * photoBounds.width,
+    y: photoBounds.y + point.y * photoBounds.height,
+  };
+}
+
+export function fromScreenPoint(
+  point: Point,
+  photoBounds: Rectangle,
+): PhotoPoint {
+  'worklet';
+  return {
+    x: (point.x - photoBounds.x) / photoBounds.width,
+    y: (point.y - photoBounds.y) / photoBounds.height,
+  };
+}
+
+function calculateContainedWidth(
+  photoSize: Size,
+  visibleArea: Rectangle,
+): number {
+  'worklet';
+  return Math.min(
+    visibleArea.width,
+    (visibleArea.height * photoSize.width) / photoSize.height,
+  );
+}
+
+/** Returns the part of `visibleArea` in which a handle is whole. */
+function getHandleArea(visibleArea: Rectangle): Rectangle {
+  const marginX = Math.min(HANDLE_MARGIN.x, visibleArea.width / 4);
+  const marginY = Math.min(HANDLE_MARGIN.y, visibleArea.height / 4);
+  return {
+    x: visibleArea.x + marginX,
+    y: visibleArea.y + marginY,
+    width: visibleArea.width - 2 * marginX,
+    height: visibleArea.height - 2 * marginY,
+  };
+}
+
+interface FitInput {
+  photoSize: Size;
+  visibleArea: Rectangle;
+  handlePoints: readonly PhotoPoint[];
+  /** Crops the top and bottom of a tall photo, instead of showing all of it. */
+  fillsWidth: boolean;
+}
+
+/** Returns photo bounds that are as large and as centred as they can be with every handle visible. */
+export function fitPhoto({
+  photoSize,
+  visibleArea,
+  handlePoints,
+  fillsWidth,
+}: FitInput): Rectangle {
+  const aspectRatio = photoSize.width / photoSize.height;
+  const handleArea = getHandleArea(visibleArea);
+  const handles = calculateBounds(
+    handlePoints.length > 0 ? handlePoints : [{ x: 0.5, y: 0.5 }],
+  );
+  const width = Math.min(
+    fillsWidth
+      ? visibleArea.width
+      : calculateContainedWidth(photoSize, visibleArea),
+    handleArea.width / handles.width,
+    (handleArea.height / handles.height) * aspectRatio,
+  );
+  const height = width / aspectRatio;
+  return {
+    x: clamp(
+      visibleArea.x + (visibleArea.width - width) / 2,
+      handleArea.x - handles.x * width,
+      handleArea.x + handleArea.width - (handles.x + handles.width) * width,
+    ),
+    y: clamp(
+      visibleArea.y + (visibleArea.height - height) / 2,
+      handleArea.y - handles.y * height,
+      handleArea.y + handleArea.height - (handles.y + handles.height) * height,
+    ),
+    width,
+    height,
+  };
+}
+
+export function panPhoto(
+  photoBounds: Rectangle,
+  offset: Point,
+  visibleArea: Rectangle,
+): Rectangle {
+  'worklet';
+  return {
+    ...photoBounds,
+    x: clamp(
+      photoBounds.x + offset.x,
+      visibleArea.x + MIN_VISIBLE_LENGTH - photoBounds.width,
+      visibleArea.x + visibleArea.width - MIN_VISIBLE_LENGTH,
+    ),
+    y: clamp(
+      photoBounds.y + offset.y,
+      visibleArea.y + MIN_VISIBLE_LENGTH - photoBounds.height,
+      visibleArea.y + visibleArea.height - MIN_VISIBLE_LENGTH,
+    ),
+  };
+}
+
+/** Scales the photo about `focalPoint`, a screen position that keeps showing the same part of it. */
+export function zoomPhoto(
+  photoBounds: Rectangle,
+  scale: number,
+  focalPoint: Point,
+  visibleArea: Rectangle,
+): Rectangle {
+  'worklet';
+  const zoom =
+    photoBounds.width / calculateContainedWidth(photoBounds, visibleArea);
+  // A fit to distant corners can start below `MIN_ZOOM`, and must not jump to it.
+  const limitedScale = clamp(
+    scale,
+    Math.min(1, MIN_ZOOM / zoom),
+    MAX_ZOOM / zoom,
+  );
+  return {
+    x: focalPoint.x + (photoBounds.x - focalPoint.x) * limitedScale,
+    y: focalPoint.y + (photoBounds.y - focalPoint.y) * limitedScale,
+    width: photoBounds.width * limitedScale,
+    height: photoBounds.height * limitedScale,
+  };
+}

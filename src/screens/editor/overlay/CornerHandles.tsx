@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { mapQuad, type Quad } from '../../../domain/geometry';
+import { getVisibleLayers, moveLayerCorners } from '../../../domain/layers';
+import type { Layer, PhotoPoint } from '../../../domain/records';
+import { useEditor } from '../context/EditorContext';
+import { useLayerEditor } from '../context/LayerEditorContext';
+import { DragHandle } from './DragHandle';
+import { OverlayPolygon } from './OverlayLine';
+
+const CORNER_NAMES = [
+  'topLeft',
+  'topRight',
+  'bottomRight',
+  'bottomLeft',
+] as const;
+
+function getCorners(layer: Layer): Quad {
+  'worklet';
+  return layer.corners;
+}
+
+/** The curtains of a bay meet one another; so do the walls, floor and ceiling of a room. */
+function findSnapPoints(layer: Layer, layers: readonly Layer[]): PhotoPoint[] {
+  return getVisibleLayers(layers)
+    .filter(other => other.id !== layer.id && other.kind !== 'furniture')
+    .filter(other => (other.kind === 'curtain') === (layer.kind === 'curtain'))
+    .flatMap(getCorners);
+}
+
+/** The quad that sets the selected layer's plane, with a handle on each corner. */
+export function CornerHandles(): ReactElement {
+  const { t } = useTranslation();
+  const { scheme } = useEditor();
+  const { layer } = useLayerEditor();
+  const snapPoints = findSnapPoints(layer, scheme.layers);
+  return (
+    <>
+      <OverlayPolygon getPolygon={getCorners} />
+      {CORNER_NAMES.map((name, cornerIndex) => (
+        <DragHandle
+          key={name}
+          testID={`corner-handle-${cornerIndex}`}
+          label={t(`editor.corner.${name}`)}
+          snapPoints={snapPoints}
+          getPosition={liveLayer => {
+            'worklet';
+            return liveLayer.corners[cornerIndex];
+          }}
+          moveTo={(startLayer, point) => {
+            'worklet';
+            const corners = mapQuad(startLayer.corners, (corner, index) =>
+              index === cornerIndex ? point : corner,
+            );
+            return moveLayerCorners(startLayer, corners);
+          }}
+        />
+      ))}
+    </>
+  );
+}

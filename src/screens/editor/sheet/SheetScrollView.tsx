@@ -1,0 +1,51 @@
+import {
+  useRef,
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout';
+import { spacing } from '../../../theme/theme';
+import { useSheetLayout } from '../context/SheetLayoutContext';
+
+/** The height of a field's label, which stays visible above the focused input. */
+const FIELD_LABEL_HEIGHT_PT = 28;
+
+/** A sheet's scrolling body. When the keyboard shortens it, it scrolls to the focused field. */
+export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
+  const { margin } = useLayout();
+  const { isKeyboardOpen } = useSheetLayout();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+
+  function scrollToFocusedField(): void {
+    if (isKeyboardOpen && contentRef.current) {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        contentRef.current,
+        (_x, y) =>
+          scrollViewRef.current?.scrollTo({ y: y - FIELD_LABEL_HEIGHT_PT }),
+      );
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={scrollToFocusedField}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, { paddingHorizontal: margin }]}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingBottom: spacing.md },
+});

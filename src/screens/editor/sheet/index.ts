@@ -1,0 +1,5 @@
+export { EstimateRow } from './EstimateRow';
+export { LayerOptions } from './LayerOptions';
+export { LiveSlider } from './LiveSlider';
+export { SizeFields } from './SizeFields';
+export { ToolSheet } from './ToolSheet';
