@@ -1,26 +1,65 @@
-import { Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { createHomography, toPixelQuad } from '../../domain/geometry';
+import {
+  MipmapMode,
+  processUniforms,
+  Skia,
+  type SkCanvas,
+} from '@shopify/react-native-skia';
 import type { SurfaceLayer } from '../../domain/records';
-import type { LayerContext, PreparedLayer } from '../scene';
+import { drawPanelShadow } from '../panel/drawPanelShadow';
+import { getRuntimeEffect, type LayerContext, type PreparedLayer } from '../scene';
+import { getRegions } from './getRegions';
+import { prepareLighting } from './lighting/prepareLighting';
+import { RELIGHT_SHADER } from './lighting/relightShader';
+import { fillOutline } from './outline';
+import { createRegionShader, prepareRegions } from './pattern/region';
+import { createImageShader } from './shaderPass';
 
+/** Walls, panels and hard finishes: a flat pattern in metres, perspective, room light, then the mask. */
 export async function prepareSurfaceLayer(
-  _layer: SurfaceLayer,
+  layer: SurfaceLayer,
   context: LayerContext,
 ): Promise<PreparedLayer<SurfaceLayer>> {
   // A worklet copies what it captures, so it captures single values and never `context`.
-  const { photoSize } = context;
+  const { photo, photoSize, outputScale } = context;
+  const foregroundMask = layer.maskKey ? await context.loadMedia(layer.maskKey) : null;
+  const regions = await prepareRegions(layer, getRegions(layer), context);
+  const newAlbedo =
+    regions.reduce((sum, { material }) => sum + material.meanAlbedo, 0) / regions.length;
+  const { shadingMap, lightSide, uniforms } = await prepareLighting(
+    { layer, foregroundMask, newAlbedo },
+    context,
+  );
+  const relightEffect = getRuntimeEffect(RELIGHT_SHADER);
+  const view = { canvasSize: photoSize, outputScale, lightSide };
+
   return {
+    appliesMask: true,
     draw: (canvas: SkCanvas, liveLayer: SurfaceLayer) => {
       'worklet';
-      const paint = Skia.Paint();
-      paint.setColor(Skia.Color('tan'));
-      canvas.save();
-      canvas.concat(
-        createHomography(toPixelQuad(liveLayer.corners, photoSize)),
-      );
-      canvas.drawRect({ x: 0, y: 0, width: 1, height: 1 }, paint);
-      canvas.restore();
-      paint.dispose();
+      const photoShader = createImageShader(photo, photoSize, MipmapMode.Linear);
+      const shadingShader = createImageShader(shadingMap, photoSize, MipmapMode.None);
+      const maskShader = foregroundMask
+        ? createImageShader(foregroundMask, photoSize, MipmapMode.Linear)
+        : Skia.Shader.MakeColor(Skia.Color('transparent'));
+      const roomShaders = [photoShader, shadingShader, maskShader];
+      const relightUniforms = processUniforms(relightEffect, {
+        ...uniforms,
+        blend: liveLayer.params.blendPercent / 100,
+        brightness: liveLayer.params.brightness,
+      });
+
+      if (liveLayer.kind === 'panel') {
+        drawPanelShadow(canvas, liveLayer, maskShader, view);
+      }
+      for (const region of regions) {
+        const pattern = createRegionShader(region, liveLayer, view);
+        const shader = relightEffect.makeShaderWithChildren(relightUniforms, [pattern, ...roomShaders]);
+        const paint = Skia.Paint();
+        paint.setShader(shader);
+        fillOutline(canvas, liveLayer, photoSize, paint);
+        [paint, shader, pattern].forEach(resource => resource.dispose());
+      }
+      roomShaders.forEach(shader => shader.dispose());
     },
   };
 }

@@ -1,0 +1,139 @@
+import type { Rectangle, Size } from '../geometry';
+import type { PanelLayer } from '../records';
+import type { PanelParams, PanelShape } from './defaults';
+import { getPlaneSize } from './plane';
+
+type PanelRegion = PanelParams['center'];
+type PanelSurround = NonNullable<PanelParams['surround']>;
+export type PanelRegionName = 'center' | 'surround';
+export type SurroundLayout = PanelSurround['layout'] | 'none';
+
+/** A rectangle on the plane, in metres, that holds a whole number of one region's cells. */
+export interface PanelField extends Rectangle {
+  region: PanelRegion;
+}
+
+interface ShapeProperties {
+  /** The size of one repeat, in multiples of the grid size. */
+  repeat: Size;
+  acceptsButtons: boolean;
+}
+
+export const PANEL_SHAPES: Record<PanelShape, ShapeProperties> = {
+  diamond: { repeat: { width: 1, height: 1.4 }, acceptsButtons: true },
+  square: { repeat: { width: 1, height: 1 }, acceptsButtons: true },
+  round: { repeat: { width: 1, height: 1 }, acceptsButtons: true },
+  herringbone: { repeat: { width: 1, height: 1 }, acceptsButtons: false },
+  fluted: { repeat: { width: 0.5, height: Infinity }, acceptsButtons: false },
+  hexagon: { repeat: { width: 1, height: Math.sqrt(3) }, acceptsButtons: true },
+};
+
+/** Of the panel's width or height, so that a centre always remains. */
+const MAX_SURROUND_SHARE = 0.4;
+
+const DEFAULT_SURROUNDS: Record<PanelSurround['layout'], PanelSurround> = {
+  border: { layout: 'border', shape: 'square', gridSizeM: 0.6, widthM: 0.3 },
+  sides: { layout: 'sides', shape: 'fluted', gridSizeM: 0.25, widthM: 0.7 },
+};
+
+/** In whole centimetres. */
+export function getMaxSurroundWidthM(
+  layer: PanelLayer,
+  layout: PanelSurround['layout'],
+): number {
+  'worklet';
+  const { width, height } = getPlaneSize(layer);
+  const lengthM = layout === 'sides' ? width : Math.min(width, height);
+  return Math.floor(MAX_SURROUND_SHARE * lengthM * 100) / 100;
+}
+
+/** Returns the fields that cover the plane, in rows from the top left. */
+export function getPanelFields(layer: PanelLayer): PanelField[] {
+  'worklet';
+  const { center, surround } = layer.params;
+  const { width, height } = getPlaneSize(layer);
+  if (!surround) {
+    return [{ region: center, x: 0, y: 0, width, height }];
+  }
+
+  const sideM = Math.min(surround.widthM, getMaxSurroundWidthM(layer, surround.layout));
+  const topM = surround.layout === 'border' ? sideM : 0;
+  const row = { y: topM, height: height - 2 * topM };
+  const middleFields = [
+    { ...row, region: surround, x: 0, width: sideM },
+    { ...row, region: center, x: sideM, width: width - 2 * sideM },
+    { ...row, region: surround, x: width - sideM, width: sideM },
+  ];
+  if (surround.layout === 'sides') {
+    return middleFields;
+  }
+  const rail = { region: surround, x: 0, width, height: topM };
+  return [{ ...rail, y: 0 }, ...middleFields, { ...rail, y: height - topM }];
+}
+
+/** Returns the repeat nearest to the region's grid size that divides the field exactly. */
+export function fitCellSize({ region, width, height }: PanelField): Size {
+  'worklet';
+  const { repeat } = PANEL_SHAPES[region.shape];
+  const fitLength = (lengthM: number, multiple: number) =>
+    lengthM / Math.max(1, Math.round(lengthM / (multiple * region.gridSizeM)));
+  return {
+    width: fitLength(width, repeat.width),
+    height: fitLength(height, repeat.height),
+  };
+}
+
+export function acceptsButtons({
+  construction,
+  center,
+  surround,
+}: PanelParams): boolean {
+  return (
+    construction === 'upholstered' &&
+    [center, surround].some(
+      region => region && PANEL_SHAPES[region.shape].acceptsButtons,
+    )
+  );
+}
+
+/** A panel without a surround answers with its centre. */
+export function getPanelRegion(
+  { params }: PanelLayer,
+  name: PanelRegionName,
+): PanelRegion {
+  'worklet';
+  return params[name] ?? params.center;
+}
+
+export function updatePanelRegion(
+  layer: PanelLayer,
+  name: PanelRegionName,
+  changes: Partial<PanelSurround>,
+): PanelLayer {
+  'worklet';
+  const region = layer.params[name];
+  return region
+    ? { ...layer, params: { ...layer.params, [name]: { ...region, ...changes } } }
+    : layer;
+}
+
+/** A new surround starts in the centre's finish. */
+export function setSurroundLayout(
+  layer: PanelLayer,
+  layout: SurroundLayout,
+): PanelLayer {
+  const { center, surround } = layer.params;
+  if (layout === (surround?.layout ?? 'none')) {
+    return layer;
+  }
+  if (layout === 'none') {
+    return { ...layer, params: { ...layer.params, surround: null } };
+  }
+  const defaults = DEFAULT_SURROUNDS[layout];
+  const newSurround = {
+    ...defaults,
+    productId: (surround ?? center).productId,
+    widthM: Math.min(defaults.widthM, getMaxSurroundWidthM(layer, layout)),
+  };
+  return { ...layer, params: { ...layer.params, surround: newSurround } };
+}
