@@ -15,8 +15,12 @@ export const TEXTURE_KEY = 'texture.png';
 
 const lengthSchema = number().positive().required();
 const descriptionSchema = object({
-  surface: string().oneOf(['wall', 'floor', 'ceiling'] as const).required(),
-  corners: array(object({ x: number().required(), y: number().required() })).length(4).required(),
+  surface: string()
+    .oneOf(['wall', 'floor', 'ceiling'] as const)
+    .required(),
+  corners: array(object({ x: number().required(), y: number().required() }))
+    .length(4)
+    .required(),
   widthM: lengthSchema,
   heightM: lengthSchema,
   textureWidthM: lengthSchema,
@@ -30,7 +34,9 @@ export interface GroundTruthScene {
   textureBytes: Uint8Array;
 }
 
-function createLayer(description: InferType<typeof descriptionSchema>): SurfaceLayer {
+function createLayer(
+  description: InferType<typeof descriptionSchema>,
+): SurfaceLayer {
   const product = buildProductSnapshot({
     textureKey: TEXTURE_KEY,
     textureWidthM: String(description.textureWidthM),
@@ -46,10 +52,16 @@ function createLayer(description: InferType<typeof descriptionSchema>): SurfaceL
     return buildWallLayer(fields);
   }
   // The texture of a scene already shows its joints.
-  return buildHardFinishLayer({ ...fields, kind: description.surface, params: { layout: 'continuous' } });
+  return buildHardFinishLayer({
+    ...fields,
+    kind: description.surface,
+    params: { layout: 'continuous' },
+  });
 }
 
-export async function readGroundTruthScene(sceneDirectory: string): Promise<GroundTruthScene> {
+export async function readGroundTruthScene(
+  sceneDirectory: string,
+): Promise<GroundTruthScene> {
   const json = await readFile(path.join(sceneDirectory, 'scene.json'), 'utf8');
   return {
     layer: createLayer(descriptionSchema.validateSync(JSON.parse(json))),

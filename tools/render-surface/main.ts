@@ -40,7 +40,10 @@ async function main(): Promise<void> {
   if (maskOutput) {
     await writeOutput(maskOutput, surfaceMask);
   }
-  await writeOutput(positionals[1], await renderGroundTruthScene(scene, surfaceMask));
+  await writeOutput(
+    positionals[1],
+    await renderGroundTruthScene(scene, surfaceMask),
+  );
 }
 
 main().catch((error: Error) => {

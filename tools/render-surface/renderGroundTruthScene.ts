@@ -1,18 +1,28 @@
 import sharp from 'sharp';
 import { renderScenePixels } from '../../src/testing/renderScenePixels';
-import { PHOTO_KEY, TEXTURE_KEY, type GroundTruthScene } from './groundTruthScene';
+import {
+  PHOTO_KEY,
+  TEXTURE_KEY,
+  type GroundTruthScene,
+} from './groundTruthScene';
 
 const MASK_KEY = 'foreground.png';
 
 /** A scene's mask is white on the surface. A layer's mask is opaque where the photo is in front. */
-async function convertToForegroundMask(surfaceMask: Uint8Array): Promise<Uint8Array> {
+async function convertToForegroundMask(
+  surfaceMask: Uint8Array,
+): Promise<Uint8Array> {
   const { data, info } = await sharp(surfaceMask)
     .extractChannel(0)
     .raw()
     .toBuffer({ resolveWithObject: true });
   const pixels = new Uint8Array(data.length * 4);
   data.forEach((value, index) => (pixels[index * 4 + 3] = 255 - value));
-  return sharp(pixels, { raw: { width: info.width, height: info.height, channels: 4 } }).png().toBuffer();
+  return sharp(pixels, {
+    raw: { width: info.width, height: info.height, channels: 4 },
+  })
+    .png()
+    .toBuffer();
 }
 
 /** Draws the scene with the app's renderer. `surfaceMask` and the result are PNG files. */
@@ -28,5 +38,8 @@ export async function renderGroundTruthScene(
       [MASK_KEY]: await convertToForegroundMask(surfaceMask),
     },
   );
-  return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha().png().toBuffer();
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .removeAlpha()
+    .png()
+    .toBuffer();
 }

@@ -15,15 +15,23 @@ const LINEAR_VALUES = Array.from(
 );
 
 async function decodeImage(bytes: Uint8Array): Promise<PixelBuffer> {
-  const { data, info } = await sharp(bytes).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(bytes)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
 }
 
-function readBlurredColor({ data, width }: PixelBuffer, x: number, y: number): Lrgb {
+function readBlurredColor(
+  { data, width }: PixelBuffer,
+  x: number,
+  y: number,
+): Lrgb {
   const color: Lrgb = { mode: 'lrgb', r: 0, g: 0, b: 0 };
   BLUR_KERNEL.forEach((rowWeight, row) =>
     BLUR_KERNEL.forEach((columnWeight, column) => {
-      const offset = ((y + row - BLUR_RADIUS_PX) * width + x + column - BLUR_RADIUS_PX) * 4;
+      const offset =
+        ((y + row - BLUR_RADIUS_PX) * width + x + column - BLUR_RADIUS_PX) * 4;
       const weight = rowWeight * columnWeight;
       color.r += weight * LINEAR_VALUES[data[offset]];
       color.g += weight * LINEAR_VALUES[data[offset + 1]];
@@ -33,9 +41,17 @@ function readBlurredColor({ data, width }: PixelBuffer, x: number, y: number): L
   return color;
 }
 
-function isInsideErodedMask({ data, width }: PixelBuffer, x: number, y: number): boolean {
+function isInsideErodedMask(
+  { data, width }: PixelBuffer,
+  x: number,
+  y: number,
+): boolean {
   for (let row = y - EROSION_RADIUS_PX; row <= y + EROSION_RADIUS_PX; row++) {
-    for (let column = x - EROSION_RADIUS_PX; column <= x + EROSION_RADIUS_PX; column++) {
+    for (
+      let column = x - EROSION_RADIUS_PX;
+      column <= x + EROSION_RADIUS_PX;
+      column++
+    ) {
       if (data[(row * width + column) * 4] < MIN_MASK_VALUE) {
         return false;
       }
@@ -63,7 +79,10 @@ export async function scoreComposite(input: ScoreInput): Promise<number> {
   for (let y = EROSION_RADIUS_PX; y < mask.height - EROSION_RADIUS_PX; y++) {
     for (let x = EROSION_RADIUS_PX; x < mask.width - EROSION_RADIUS_PX; x++) {
       if (isInsideErodedMask(mask, x, y)) {
-        differenceSum += calculateDifference(readBlurredColor(expected, x, y), readBlurredColor(actual, x, y));
+        differenceSum += calculateDifference(
+          readBlurredColor(expected, x, y),
+          readBlurredColor(actual, x, y),
+        );
         pixelCount++;
       }
     }

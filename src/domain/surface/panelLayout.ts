@@ -56,7 +56,10 @@ export function getPanelFields(layer: PanelLayer): PanelField[] {
     return [{ region: center, x: 0, y: 0, width, height }];
   }
 
-  const sideM = Math.min(surround.widthM, getMaxSurroundWidthM(layer, surround.layout));
+  const sideM = Math.min(
+    surround.widthM,
+    getMaxSurroundWidthM(layer, surround.layout),
+  );
   const topM = surround.layout === 'border' ? sideM : 0;
   const row = { y: topM, height: height - 2 * topM };
   const middleFields = [
@@ -113,7 +116,10 @@ export function updatePanelRegion(
   'worklet';
   const region = layer.params[name];
   return region
-    ? { ...layer, params: { ...layer.params, [name]: { ...region, ...changes } } }
+    ? {
+        ...layer,
+        params: { ...layer.params, [name]: { ...region, ...changes } },
+      }
     : layer;
 }
 

@@ -83,7 +83,8 @@ export function moveJoin(
   const bands = [...layer.params.bands];
   const { width, height } = getPlaneSize(layer);
   const { x, y } = toPlanePoint(layer, point);
-  const edge = layer.params.bandDirection === 'vertical' ? x / width : y / height;
+  const edge =
+    layer.params.bandDirection === 'vertical' ? x / width : y / height;
   if (Number.isNaN(edge)) {
     return layer;
   }

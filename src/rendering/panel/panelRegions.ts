@@ -40,7 +40,9 @@ function getFieldBounds(field: Rectangle, plane: Size): PlaneBounds {
   'worklet';
   const getStart = (startM: number) => (startM > 0 ? startM : -UNBOUNDED_M);
   const getEnd = (endM: number, lengthM: number) =>
-    endM < lengthM - EDGE_TOLERANCE_M ? endM + FIELD_OVERLAP * lengthM : UNBOUNDED_M;
+    endM < lengthM - EDGE_TOLERANCE_M
+      ? endM + FIELD_OVERLAP * lengthM
+      : UNBOUNDED_M;
   return [
     getStart(field.x),
     getStart(field.y),

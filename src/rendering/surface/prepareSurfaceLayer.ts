@@ -6,7 +6,11 @@ import {
 } from '@shopify/react-native-skia';
 import type { SurfaceLayer } from '../../domain/records';
 import { drawPanelShadow } from '../panel/drawPanelShadow';
-import { getRuntimeEffect, type LayerContext, type PreparedLayer } from '../scene';
+import {
+  getRuntimeEffect,
+  type LayerContext,
+  type PreparedLayer,
+} from '../scene';
 import { getRegions } from './getRegions';
 import { prepareLighting } from './lighting/prepareLighting';
 import { RELIGHT_SHADER } from './lighting/relightShader';
@@ -21,10 +25,13 @@ export async function prepareSurfaceLayer(
 ): Promise<PreparedLayer<SurfaceLayer>> {
   // A worklet copies what it captures, so it captures single values and never `context`.
   const { photo, photoSize, outputScale } = context;
-  const foregroundMask = layer.maskKey ? await context.loadMedia(layer.maskKey) : null;
+  const foregroundMask = layer.maskKey
+    ? await context.loadMedia(layer.maskKey)
+    : null;
   const regions = await prepareRegions(layer, getRegions(layer), context);
   const newAlbedo =
-    regions.reduce((sum, { material }) => sum + material.meanAlbedo, 0) / regions.length;
+    regions.reduce((sum, { material }) => sum + material.meanAlbedo, 0) /
+    regions.length;
   const { shadingMap, lightSide, uniforms } = await prepareLighting(
     { layer, foregroundMask, newAlbedo },
     context,
@@ -36,8 +43,16 @@ export async function prepareSurfaceLayer(
     appliesMask: true,
     draw: (canvas: SkCanvas, liveLayer: SurfaceLayer) => {
       'worklet';
-      const photoShader = createImageShader(photo, photoSize, MipmapMode.Linear);
-      const shadingShader = createImageShader(shadingMap, photoSize, MipmapMode.None);
+      const photoShader = createImageShader(
+        photo,
+        photoSize,
+        MipmapMode.Linear,
+      );
+      const shadingShader = createImageShader(
+        shadingMap,
+        photoSize,
+        MipmapMode.None,
+      );
       const maskShader = foregroundMask
         ? createImageShader(foregroundMask, photoSize, MipmapMode.Linear)
         : Skia.Shader.MakeColor(Skia.Color('transparent'));
@@ -53,7 +68,10 @@ export async function prepareSurfaceLayer(
       }
       for (const region of regions) {
         const pattern = createRegionShader(region, liveLayer, view);
-        const shader = relightEffect.makeShaderWithChildren(relightUniforms, [pattern, ...roomShaders]);
+        const shader = relightEffect.makeShaderWithChildren(relightUniforms, [
+          pattern,
+          ...roomShaders,
+        ]);
         const paint = Skia.Paint();
         paint.setShader(shader);
         fillOutline(canvas, liveLayer, photoSize, paint);

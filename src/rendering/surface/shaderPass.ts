@@ -9,7 +9,7 @@ import {
   type Uniforms,
 } from '@shopify/react-native-skia';
 import type { Size } from '../../domain/geometry';
-import { getImageSize, getRuntimeEffect, renderOffscreen } from '../scene';
+import { getRuntimeEffect, renderOffscreen } from '../scene';
 
 /** Returns a shader of `image` stretched to `size`. The caller disposes it. */
 export function createImageShader(
@@ -49,7 +49,12 @@ export function renderShaderPass({
   const effect = getRuntimeEffect(source);
   return renderOffscreen(size, canvas => {
     const children = inputs.map(input =>
-      createImageShader(input, getImageSize(input), MipmapMode.None),
+      input.makeShaderOptions(
+        TileMode.Clamp,
+        TileMode.Clamp,
+        FilterMode.Nearest,
+        MipmapMode.None,
+      ),
     );
     const shader = effect.makeShaderWithChildren(
       processUniforms(effect, uniforms),

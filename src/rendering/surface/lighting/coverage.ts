@@ -1,7 +1,11 @@
 import { BlendMode, Skia, type SkImage } from '@shopify/react-native-skia';
 import type { Point, Size } from '../../../domain/geometry';
 import type { SurfaceLayer } from '../../../domain/records';
-import { drawScaledImage, renderOffscreen, type PixelBuffer } from '../../scene';
+import {
+  drawScaledImage,
+  renderOffscreen,
+  type PixelBuffer,
+} from '../../scene';
 import { fillOutline } from '../outline';
 
 const MIN_COVERED_ALPHA = 250;
@@ -24,7 +28,10 @@ export function renderCoverage(
   });
 }
 
-export function isInsideImage({ width, height }: Size, { x, y }: Point): boolean {
+export function isInsideImage(
+  { width, height }: Size,
+  { x, y }: Point,
+): boolean {
   return x >= 0 && x < width && y >= 0 && y < height;
 }
 

@@ -67,13 +67,18 @@ function estimateFromRoom(
  * Assumes that the ceiling or the side walls are white. Two surfaces that meet at a corner receive
  * the same light, apart from what they reflect onto each other, so their contrast gives the albedo.
  */
-function estimateFromEdge(surfaceColor: LinearColor, edgeContrast: LinearColor): Light {
+function estimateFromEdge(
+  surfaceColor: LinearColor,
+  edgeContrast: LinearColor,
+): Light {
   const illuminant = createColor(channel => {
-    const directReflection = (1 - CORNER_VIEW_FACTOR) * WHITE_PAINT_ALBEDO[channel];
+    const directReflection =
+      (1 - CORNER_VIEW_FACTOR) * WHITE_PAINT_ALBEDO[channel];
     const mutualReflection = CORNER_VIEW_FACTOR * WHITE_PAINT_ALBEDO[channel];
     const surfaceIrradiance = 1 - CORNER_VIEW_FACTOR + mutualReflection;
     const inverseAlbedo =
-      (edgeContrast[channel] * surfaceIrradiance - mutualReflection) / directReflection;
+      (edgeContrast[channel] * surfaceIrradiance - mutualReflection) /
+      directReflection;
     return (surfaceColor[channel] + BLACK_LEVEL) * Math.max(1, inverseAlbedo);
   });
   return {
@@ -87,7 +92,11 @@ function combineEstimates(room: Light, edge: Light): Light {
     (edge.level / room.level - EDGE_REJECTION_RATIO) /
     (EDGE_ACCEPTANCE_RATIO - EDGE_REJECTION_RATIO);
   const weight = MAX_EDGE_WEIGHT * clamp(confidence, 0, 1);
-  const warmthChange = clamp(edge.warmth - room.warmth, -MAX_EDGE_WARMTH_CHANGE, MAX_EDGE_WARMTH_CHANGE);
+  const warmthChange = clamp(
+    edge.warmth - room.warmth,
+    -MAX_EDGE_WARMTH_CHANGE,
+    MAX_EDGE_WARMTH_CHANGE,
+  );
   return {
     level: room.level * (edge.level / room.level) ** weight,
     warmth: room.warmth + weight * warmthChange,
@@ -96,7 +105,9 @@ function combineEstimates(room: Light, edge: Light): Light {
 
 /** Returns the colour of luminance 1 with this warmth. */
 function createTint(warmth: number): LinearColor {
-  const color = createColor(channel => Math.exp(WARMTH_EXPONENTS[channel] * warmth));
+  const color = createColor(channel =>
+    Math.exp(WARMTH_EXPONENTS[channel] * warmth),
+  );
   return createColor(channel => color[channel] / getLuminance(color));
 }
 
@@ -116,10 +127,13 @@ export function estimateLight(
 
   const tint = createTint(light.warmth);
   const paleLevel = Math.max(
-    ...createColor(channel => surfaceColor[channel] / tint[channel] / MAX_ALBEDO),
+    ...createColor(
+      channel => surfaceColor[channel] / tint[channel] / MAX_ALBEDO,
+    ),
     MIN_LEVEL,
   );
-  const level = oldSurface === 'pale' ? paleLevel : Math.max(paleLevel, light.level);
+  const level =
+    oldSurface === 'pale' ? paleLevel : Math.max(paleLevel, light.level);
   return {
     illuminant: createColor(channel => level * tint[channel]),
     oldAlbedo: getLuminance(surfaceColor) / level,

@@ -1,7 +1,10 @@
 import { createColor, type LinearColor } from '../linearColor';
 
 /** `fraction` is 0 for the least value and 1 for the greatest. Returns 0 for no values. */
-export function getPercentile(values: readonly number[], fraction: number): number {
+export function getPercentile(
+  values: readonly number[],
+  fraction: number,
+): number {
   const sorted = Float32Array.from(values).sort();
   return sorted[Math.floor(fraction * (sorted.length - 1))] ?? 0;
 }

@@ -6,7 +6,11 @@ import { getImageSize, readImagePixels, type LayerContext } from '../../scene';
 import { CHANNEL_OFFSET, type LinearColor } from '../linearColor';
 import { renderCoverage } from './coverage';
 import { applyBounceLight, estimateLight } from './estimateLight';
-import { createShadingMap, measureMedianShading, selectSmoothing } from './shadingMap';
+import {
+  createShadingMap,
+  measureMedianShading,
+  selectSmoothing,
+} from './shadingMap';
 import { measureSurface } from './surfaceStatistics';
 
 interface LightingInput {
@@ -33,11 +37,15 @@ const NO_SHEEN_ALBEDO = 0.22;
 
 /** A saturated old colour has a channel too dark to show the colour of the light. */
 function getNeutrality(color: LinearColor): number {
-  return Math.min(1, (4 * Math.min(...color)) / Math.max(...color, CHANNEL_OFFSET));
+  return Math.min(
+    1,
+    (4 * Math.min(...color)) / Math.max(...color, CHANNEL_OFFSET),
+  );
 }
 
 function getFloorSheenShare(oldAlbedo: number): number {
-  const darkness = (NO_SHEEN_ALBEDO - oldAlbedo) / (NO_SHEEN_ALBEDO - FULL_SHEEN_ALBEDO);
+  const darkness =
+    (NO_SHEEN_ALBEDO - oldAlbedo) / (NO_SHEEN_ALBEDO - FULL_SHEEN_ALBEDO);
   return MAX_SHEEN_SHARE * clamp(darkness, 0, 1);
 }
 
@@ -54,8 +62,10 @@ export async function prepareLighting(
   const coverage = await context.deriveImage(['surfaceCoverage', areaKey], () =>
     renderCoverage(layer, foregroundMask, getImageSize(smallPhoto)),
   );
-  const statistics = await context.deriveValue(['surfaceStatistics', areaKey], () =>
-    measureSurface(smallPhotoPixels, readImagePixels(coverage), layer.points),
+  const statistics = await context.deriveValue(
+    ['surfaceStatistics', areaKey],
+    () =>
+      measureSurface(smallPhotoPixels, readImagePixels(coverage), layer.points),
   );
   const { surfaceColor, patternEnergy, lightSide } = statistics;
   const smoothing = selectSmoothing(patternEnergy, orientation, oldSurface);
@@ -64,7 +74,10 @@ export async function prepareLighting(
     createShadingMap({ photo: smallPhoto, coverage, surfaceColor, smoothing }),
   );
   const medianShading = await context.deriveValue(shadingKey, () =>
-    measureMedianShading(readImagePixels(shadingMap), readImagePixels(coverage)),
+    measureMedianShading(
+      readImagePixels(shadingMap),
+      readImagePixels(coverage),
+    ),
   );
 
   const light = estimateLight(statistics, orientation, oldSurface);
@@ -78,8 +91,11 @@ export async function prepareLighting(
       medianShading,
       illuminant: applyBounceLight(light, newAlbedo),
       // Sharpening a blurred map would bring the old pattern back.
-      sharpeningRadiusPx: smoothing.finalSigmaPx ? 0 : SHARPENING_RADIUS * mapPixelSize,
-      localWarmthShare: getNeutrality(surfaceColor) * (isFloor ? FLOOR_WARMTH_SHARE : 1),
+      sharpeningRadiusPx: smoothing.finalSigmaPx
+        ? 0
+        : SHARPENING_RADIUS * mapPixelSize,
+      localWarmthShare:
+        getNeutrality(surfaceColor) * (isFloor ? FLOOR_WARMTH_SHARE : 1),
       sheenShare: isFloor ? getFloorSheenShare(light.oldAlbedo) : 0,
     },
   };

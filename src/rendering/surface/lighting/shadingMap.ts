@@ -6,7 +6,11 @@ import { createColor, type LinearColor } from '../linearColor';
 import { renderShaderPass, replaceImage } from '../shaderPass';
 import { getSamplePoints, isCovered } from './coverage';
 import { getMedian } from './percentile';
-import { ENCODE_SHADING, NORMALIZE_ALPHA, SMOOTH_WITHIN_EDGES } from './shadingShaders';
+import {
+  ENCODE_SHADING,
+  NORMALIZE_ALPHA,
+  SMOOTH_WITHIN_EDGES,
+} from './shadingShaders';
 
 /** How to remove the old surface's own detail while keeping its shadows. */
 export interface Smoothing {
@@ -19,9 +23,19 @@ export interface Smoothing {
 const TEXTURED_PASS = { spatialSigmaPx: 8, rangeSigma: 0.06 };
 const PATTERNED_PASS = { spatialSigmaPx: 6, rangeSigma: 0.06 };
 
-const PLAIN: Smoothing = { guideSigmaPx: 0.8, passes: [{ spatialSigmaPx: 2, rangeSigma: 0.03 }] };
-const TEXTURED: Smoothing = { guideSigmaPx: 0.6, passes: [TEXTURED_PASS, TEXTURED_PASS] };
-const PATTERNED: Smoothing = { guideSigmaPx: 3.5, passes: [PATTERNED_PASS, PATTERNED_PASS], finalSigmaPx: 1.2 };
+const PLAIN: Smoothing = {
+  guideSigmaPx: 0.8,
+  passes: [{ spatialSigmaPx: 2, rangeSigma: 0.03 }],
+};
+const TEXTURED: Smoothing = {
+  guideSigmaPx: 0.6,
+  passes: [TEXTURED_PASS, TEXTURED_PASS],
+};
+const PATTERNED: Smoothing = {
+  guideSigmaPx: 3.5,
+  passes: [PATTERNED_PASS, PATTERNED_PASS],
+  finalSigmaPx: 1.2,
+};
 const COARSE: Smoothing = { guideSigmaPx: 20, passes: [], finalSigmaPx: 6.7 };
 
 const MAX_PLAIN_ENERGY = 0.025;
@@ -41,7 +55,9 @@ export function selectSmoothing(
   if (patternEnergy > MAX_TEXTURED_ENERGY) {
     return PATTERNED;
   }
-  return patternEnergy > MAX_PLAIN_ENERGY || orientation === 'floor' ? TEXTURED : PLAIN;
+  return patternEnergy > MAX_PLAIN_ENERGY || orientation === 'floor'
+    ? TEXTURED
+    : PLAIN;
 }
 
 function blurWithinCoverage(shading: SkImage, sigmaPx: number): SkImage {
@@ -71,7 +87,9 @@ function smoothWithinEdges(
       uniforms: { ...pass, direction },
       inputs: [image, guide],
     });
-  return replaceImage(smoothAxis(shading, [1, 0]), image => smoothAxis(image, [0, 1]));
+  return replaceImage(smoothAxis(shading, [1, 0]), image =>
+    smoothAxis(image, [0, 1]),
+  );
 }
 
 function removeDetail(
@@ -80,7 +98,9 @@ function removeDetail(
 ): SkImage {
   let result = blurWithinCoverage(shading, guideSigmaPx);
   for (const pass of passes) {
-    result = replaceImage(result, guide => smoothWithinEdges(shading, guide, pass));
+    result = replaceImage(result, guide =>
+      smoothWithinEdges(shading, guide, pass),
+    );
   }
   return finalSigmaPx
     ? replaceImage(result, image => blurWithinCoverage(image, finalSigmaPx))
@@ -107,25 +127,36 @@ interface ShadingMapInput {
 }
 
 /** Extracts the room's shadows and sun patches from the old surface. The caller disposes the result. */
-export function createShadingMap({ photo, coverage, surfaceColor, smoothing }: ShadingMapInput): SkImage {
+export function createShadingMap({
+  photo,
+  coverage,
+  surfaceColor,
+  smoothing,
+}: ShadingMapInput): SkImage {
   const encoded = renderShaderPass({
     source: ENCODE_SHADING,
     size: getImageSize(photo),
     uniforms: { surfaceColor },
     inputs: [photo, coverage],
   });
-  const smoothed = replaceImage(encoded, image => removeDetail(image, smoothing));
+  const smoothed = replaceImage(encoded, image =>
+    removeDetail(image, smoothing),
+  );
   return replaceImage(smoothed, fillGaps);
 }
 
 /** Smoothing moves the median of a patterned surface away from 0.5. */
-export function measureMedianShading(shadingMap: PixelBuffer, coverage: PixelBuffer): number[] {
+export function measureMedianShading(
+  shadingMap: PixelBuffer,
+  coverage: PixelBuffer,
+): number[] {
   const offsets = getSamplePoints(coverage)
     .filter(point => isCovered(coverage, point))
     .map(({ x, y }) => (y * shadingMap.width + x) * 4);
   return createColor(channel =>
     offsets.length > 0
-      ? getMedian(offsets.map(offset => shadingMap.data[offset + channel])) / 255
+      ? getMedian(offsets.map(offset => shadingMap.data[offset + channel])) /
+        255
       : 0.5,
   );
 }

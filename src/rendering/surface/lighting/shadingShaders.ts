@@ -52,16 +52,20 @@ uniform float2 direction;
 uniform float spatialSigmaPx;
 uniform float rangeSigma;
 
-const int RADIUS = 8;
+const int MAX_TAP_COUNT = 17;
 
 half4 main(float2 point) {
-  float centerGuide = guide.eval(point).r;
-  float spacingPx = max(1, 2 * spatialSigmaPx / float(RADIUS));
+  float4 centerGuide = guide.eval(point);
+  float radiusPx = 2 * spatialSigmaPx;
+  float spacingPx = max(1, 2 * radiusPx / float(MAX_TAP_COUNT - 1));
   float4 sum = float4(0);
-  for (int index = -RADIUS; index <= RADIUS; index++) {
-    float offsetPx = float(index) * spacingPx;
+  for (int index = 0; index < MAX_TAP_COUNT; index++) {
+    float offsetPx = float(index) * spacingPx - radiusPx;
+    if (centerGuide.a == 0 || offsetPx > radiusPx) {
+      break;
+    }
     float2 tap = point + direction * offsetPx;
-    float2 deviation = float2(offsetPx / spatialSigmaPx, (guide.eval(tap).r - centerGuide) / rangeSigma);
+    float2 deviation = float2(offsetPx / spatialSigmaPx, (guide.eval(tap).r - centerGuide.r) / rangeSigma);
     sum += exp(-0.5 * dot(deviation, deviation)) * shading.eval(tap);
   }
   return sum.a > 0.0001 ? half4(sum / sum.a) : half4(0);

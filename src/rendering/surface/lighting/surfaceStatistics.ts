@@ -55,12 +55,18 @@ export const BLACK_LEVEL = 0.004;
 const FULL_SIDE_LIGHT_CONTRAST = 0.1;
 
 function measureWarmth(colors: readonly LinearColor[]): number {
-  const threshold = getPercentile(colors.map(getLuminance), LIGHT_SURFACE_PERCENTILE);
+  const threshold = getPercentile(
+    colors.map(getLuminance),
+    LIGHT_SURFACE_PERCENTILE,
+  );
   let weightedSum = 0;
   let totalWeight = Number.EPSILON;
   for (const color of colors.filter(item => getLuminance(item) >= threshold)) {
     const [red, green, blue] = color;
-    const chroma = Math.hypot(getLogRatio(red, green), getLogRatio(blue, green));
+    const chroma = Math.hypot(
+      getLogRatio(red, green),
+      getLogRatio(blue, green),
+    );
     const weight = Math.exp(-chroma / NEUTRAL_CHROMA);
     weightedSum += weight * getWarmth(color);
     totalWeight += weight;
@@ -73,19 +79,31 @@ function measurePatternEnergy(
   coverage: PixelBuffer,
   surfacePoints: readonly Point[],
 ): number {
-  const readLuminance = ({ x, y }: Point) => getLuminance(readLinearColor(photo, x, y));
+  const readLuminance = ({ x, y }: Point) =>
+    getLuminance(readLinearColor(photo, x, y));
   const blocks = new Map<number, { sum: number; count: number }>();
   for (const point of surfacePoints) {
-    const before = { x: point.x - DETAIL_RADIUS_PX, y: point.y - DETAIL_RADIUS_PX };
-    const after = { x: point.x + DETAIL_RADIUS_PX, y: point.y + DETAIL_RADIUS_PX };
+    const before = {
+      x: point.x - DETAIL_RADIUS_PX,
+      y: point.y - DETAIL_RADIUS_PX,
+    };
+    const after = {
+      x: point.x + DETAIL_RADIUS_PX,
+      y: point.y + DETAIL_RADIUS_PX,
+    };
     if (isCovered(coverage, before) && isCovered(coverage, after)) {
       const luminance = readLuminance(point);
       const curvature =
-        getLogRatio(luminance, readLuminance(before)) + getLogRatio(luminance, readLuminance(after));
+        getLogRatio(luminance, readLuminance(before)) +
+        getLogRatio(luminance, readLuminance(after));
       const blockId =
-        Math.floor(point.y / BLOCK_SIZE_PX) * photo.width + Math.floor(point.x / BLOCK_SIZE_PX);
+        Math.floor(point.y / BLOCK_SIZE_PX) * photo.width +
+        Math.floor(point.x / BLOCK_SIZE_PX);
       const { sum, count } = blocks.get(blockId) ?? { sum: 0, count: 0 };
-      blocks.set(blockId, { sum: sum + Math.abs(curvature) / 2, count: count + 1 });
+      blocks.set(blockId, {
+        sum: sum + Math.abs(curvature) / 2,
+        count: count + 1,
+      });
     }
   }
   const energies = [...blocks.values()]
@@ -103,8 +121,14 @@ interface EdgeSample {
 function getEdgeSamples(start: Point, end: Point): EdgeSample[] {
   const lengthPx = calculateDistance(start, end);
   // The outline is clockwise, so this points outward.
-  const normal = { x: (end.y - start.y) / lengthPx, y: (start.x - end.x) / lengthPx };
-  const sampleCount = Math.min(Math.floor(lengthPx / EDGE_SPACING_PX), MAX_SAMPLES_PER_EDGE);
+  const normal = {
+    x: (end.y - start.y) / lengthPx,
+    y: (start.x - end.x) / lengthPx,
+  };
+  const sampleCount = Math.min(
+    Math.floor(lengthPx / EDGE_SPACING_PX),
+    MAX_SAMPLES_PER_EDGE,
+  );
   return Array.from({ length: sampleCount }, (_value, index) => {
     const { x, y } = interpolatePoints(start, end, (index + 0.5) / sampleCount);
     const getOffsetPoint = (offsetPx: number) => ({
@@ -126,14 +150,21 @@ function measureEdgeContrast(
 ): LinearColor | null {
   const vertices = outline.map(point => toPixelPoint(point, photo));
   const samples = vertices
-    .flatMap((start, index) => getEdgeSamples(start, vertices[(index + 1) % vertices.length]))
-    .filter(({ inside, outside }) => isCovered(coverage, inside) && isInsideImage(photo, outside));
+    .flatMap((start, index) =>
+      getEdgeSamples(start, vertices[(index + 1) % vertices.length]),
+    )
+    .filter(
+      ({ inside, outside }) =>
+        isCovered(coverage, inside) && isInsideImage(photo, outside),
+    );
 
   function getContrast({ inside, outside }: EdgeSample): LinearColor {
     const insideColor = readLinearColor(photo, inside.x, inside.y);
     const outsideColor = readLinearColor(photo, outside.x, outside.y);
     return createColor(
-      channel => (outsideColor[channel] + BLACK_LEVEL) / (insideColor[channel] + BLACK_LEVEL),
+      channel =>
+        (outsideColor[channel] + BLACK_LEVEL) /
+        (insideColor[channel] + BLACK_LEVEL),
     );
   }
 
@@ -152,13 +183,18 @@ export function measureSurface(
   outline: readonly PhotoPoint[],
 ): SurfaceStatistics {
   const readColor = ({ x, y }: Point) => readLinearColor(photo, x, y);
-  const isUnclipped = (color: LinearColor) => Math.max(...color) < CLIPPED_LEVEL;
+  const isUnclipped = (color: LinearColor) =>
+    Math.max(...color) < CLIPPED_LEVEL;
 
   const points = getSamplePoints(photo);
   const surfacePoints = points.filter(point => isCovered(coverage, point));
   const surfaceColors = surfacePoints.map(readColor);
-  const otherColors = points.filter(point => !isCovered(coverage, point)).map(readColor);
-  const luminances = [...surfaceColors, ...otherColors].filter(isUnclipped).map(getLuminance);
+  const otherColors = points
+    .filter(point => !isCovered(coverage, point))
+    .map(readColor);
+  const luminances = [...surfaceColors, ...otherColors]
+    .filter(isUnclipped)
+    .map(getLuminance);
 
   const middleIndex = surfaceColors.length / 2;
   const sideContrast = getLogRatio(
@@ -168,7 +204,9 @@ export function measureSurface(
 
   return {
     // An outline outside the photo covers nothing until it is dragged in.
-    surfaceColor: getMedianColor(surfaceColors.length > 0 ? surfaceColors : otherColors),
+    surfaceColor: getMedianColor(
+      surfaceColors.length > 0 ? surfaceColors : otherColors,
+    ),
     patternEnergy: measurePatternEnergy(photo, coverage, surfacePoints),
     whiteLevel: getPercentile(luminances, WHITE_PERCENTILE),
     roomWarmth: measureWarmth(otherColors.filter(isUnclipped)),

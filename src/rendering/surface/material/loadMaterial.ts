@@ -66,7 +66,10 @@ async function deriveMaterial(
 function getTextureSize(product: ProductSnapshot, texture: SkImage): Size {
   const width = Number(product.textureWidthM ?? DEFAULT_TEXTURE_WIDTH_M);
   const proportionalHeight = (width * texture.height()) / texture.width();
-  return { width, height: Number(product.textureHeightM ?? proportionalHeight) };
+  return {
+    width,
+    height: Number(product.textureHeightM ?? proportionalHeight),
+  };
 }
 
 /** Uses the neutral texture when `product` is absent, has no texture or is not downloaded yet. */

@@ -31,7 +31,11 @@ half4 main(float2 point) {
 
 function createLevels(texture: SkImage): SkImage[] {
   const longEdgePx = Math.max(texture.width(), texture.height());
-  let sizePx = clamp(2 ** Math.round(Math.log2(longEdgePx)), 2, MAX_TILE_SIZE_PX);
+  let sizePx = clamp(
+    2 ** Math.round(Math.log2(longEdgePx)),
+    2,
+    MAX_TILE_SIZE_PX,
+  );
   const levels = [resizeImage(texture, { width: sizePx, height: sizePx })];
   while (sizePx > 1) {
     sizePx /= 2;

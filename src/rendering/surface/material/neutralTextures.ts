@@ -15,10 +15,42 @@ interface NeutralTexture {
 
 /** What a surface shows until it has a product with a texture. */
 export const NEUTRAL_TEXTURES: Record<NeutralTextureName, NeutralTexture> = {
-  linen: { color: '#BDB29E', sizeM: 0.6, octaves: [[128, 12, 0.06], [12, 128, 0.06], [64, 64, 0.03]] },
-  oak: { color: '#B8966C', sizeM: 0.7, octaves: [[3, 110, 0.13], [2, 22, 0.12], [2, 5, 0.07]] },
-  stone: { color: '#D0CAC0', sizeM: 1, octaves: [[4, 5, 0.06], [14, 18, 0.04], [90, 90, 0.035]] },
-  plaster: { color: '#D8CBB8', sizeM: 2, octaves: [[6, 6, 0.03], [18, 18, 0.025], [80, 80, 0.02]] },
+  linen: {
+    color: '#BDB29E',
+    sizeM: 0.6,
+    octaves: [
+      [128, 12, 0.06],
+      [12, 128, 0.06],
+      [64, 64, 0.03],
+    ],
+  },
+  oak: {
+    color: '#B8966C',
+    sizeM: 0.7,
+    octaves: [
+      [3, 110, 0.13],
+      [2, 22, 0.12],
+      [2, 5, 0.07],
+    ],
+  },
+  stone: {
+    color: '#D0CAC0',
+    sizeM: 1,
+    octaves: [
+      [4, 5, 0.06],
+      [14, 18, 0.04],
+      [90, 90, 0.035],
+    ],
+  },
+  plaster: {
+    color: '#D8CBB8',
+    sizeM: 2,
+    octaves: [
+      [6, 6, 0.03],
+      [18, 18, 0.025],
+      [80, 80, 0.02],
+    ],
+  },
 };
 
 const TILE_SIZE_PX = 256;

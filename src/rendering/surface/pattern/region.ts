@@ -31,7 +31,12 @@ export type PlaneBounds = [number, number, number, number];
 
 /** An outline may extend beyond the plane's corners. */
 export const UNBOUNDED_M = 10_000;
-export const WHOLE_PLANE: PlaneBounds = [-UNBOUNDED_M, -UNBOUNDED_M, UNBOUNDED_M, UNBOUNDED_M];
+export const WHOLE_PLANE: PlaneBounds = [
+  -UNBOUNDED_M,
+  -UNBOUNDED_M,
+  UNBOUNDED_M,
+  UNBOUNDED_M,
+];
 
 interface RegionPlacement {
   boundsM: PlaneBounds;
@@ -81,7 +86,10 @@ export function prepareRegions(
   );
 }
 
-function createCanvasToPlane(layer: SurfaceLayer, canvasSize: Size): Homography {
+function createCanvasToPlane(
+  layer: SurfaceLayer,
+  canvasSize: Size,
+): Homography {
   'worklet';
   const { width, height } = getPlaneSize(layer);
   return multiplyHomographies(
@@ -110,7 +118,11 @@ export function createRegionShader(
     textureSizeM: [sizeM.width, sizeM.height],
     hasVerticalGrain: Number(material.hasVerticalGrain),
   });
-  const atlasShader = createImageShader(atlas, getImageSize(atlas), MipmapMode.None);
+  const atlasShader = createImageShader(
+    atlas,
+    getImageSize(atlas),
+    MipmapMode.None,
+  );
   const shader = effect.makeShaderWithChildren(uniforms, [atlasShader]);
   atlasShader.dispose();
   return shader;
