@@ -29,6 +29,8 @@ function createSpawnOptions({ databaseUrl, smtpPort }: ApiOptions) {
   return {
     cwd: SERVER_DIRECTORY,
     env: {
+      // Celery warns over several lines when it runs as root, as it does in CI.
+      PYTHONWARNINGS: "ignore:You're running the worker with superuser",
       MAIL_FROM: 'pelmet@example.com',
       MEDIA_DIRECTORY: mediaDirectory,
       SIGNING_KEY: 'development-only-signing-key-0123456789',
@@ -59,13 +61,7 @@ export async function prepareDatabase(
     ...(shouldReset ? ['--reset'] : []),
   );
   await runPython('-m', 'alembic', 'upgrade', 'head');
-  if (existsSync(join(SERVER_DIRECTORY, 'library-content/manifest.json'))) {
-    await runPython(
-      '-m',
-      'pelmet.library.load',
-      'library-content/manifest.json',
-    );
-  }
+  await runPython('-m', 'pelmet.library.load', 'library-content/manifest.json');
 }
 
 export async function startApi(options: ApiOptions): Promise<void> {

@@ -5,7 +5,7 @@ import type {
   PlatformServices,
 } from '../../src/platform/PlatformServices';
 import { createFetchFileTransfer } from '../../src/testing/platform/createFetchFileTransfer';
-import { InMemoryNetworkStatus } from '../../src/testing/platform/InMemoryNetworkStatus';
+import { SettableNetworkStatus } from '../../src/platform/SettableNetworkStatus';
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { browserKeyValueStorage, browserSecureStorage } from './browserStorage';
 import { createBrowserImageResizer } from './createBrowserImageResizer';
@@ -17,7 +17,7 @@ import { selectFiles } from './selectFiles';
 import { recordSystemAction, type SystemAction } from './systemActions';
 
 function createNetworkStatus(): NetworkStatus {
-  const network = new InMemoryNetworkStatus();
+  const network = new SettableNetworkStatus();
   const updateStatus = () =>
     network.setOnline(navigator.onLine && !hasCondition('offline'));
   cookieStore.addEventListener('change', updateStatus);

@@ -7,11 +7,11 @@ import { createFetchFileTransfer } from './platform/createFetchFileTransfer';
 import { createSharpImageResizer } from './platform/createSharpImageResizer';
 import { InMemoryFileSystem } from './platform/InMemoryFileSystem';
 import { InMemoryKeyValueStore } from './platform/InMemoryKeyValueStore';
-import { InMemoryNetworkStatus } from './platform/InMemoryNetworkStatus';
+import { SettableNetworkStatus } from '../platform/SettableNetworkStatus';
 
 export interface InMemoryPlatformServices extends PlatformServices {
   files: InMemoryFileSystem;
-  network: InMemoryNetworkStatus;
+  network: SettableNetworkStatus;
 }
 
 function createInMemoryKeyValueStorage(): KeyValueStorage {
@@ -54,7 +54,7 @@ export function createInMemoryPlatformServices(
       decimalSeparator: '.',
       groupingSeparator: ',',
     },
-    network: new InMemoryNetworkStatus(),
+    network: new SettableNetworkStatus(),
     permissions: {
       requestPermission: async () => 'granted',
       openSettings: async () => {},

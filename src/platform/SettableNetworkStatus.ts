@@ -1,6 +1,6 @@
-import type { NetworkStatus } from '../../platform/PlatformServices';
+import type { NetworkStatus } from './PlatformServices';
 
-export class InMemoryNetworkStatus implements NetworkStatus {
+export class SettableNetworkStatus implements NetworkStatus {
   private isConnected = true;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 

@@ -1,0 +1,92 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import moment from 'moment';
+import { useState, type ReactElement } from 'react';
+import { Button, Modal, Platform, StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme/theme';
+import type { DatePickerDialogProps } from '../PlatformServices';
+
+/** Both conversions use local time, as the system picker does. */
+function parseDate(calendarDate: string): Date {
+  return moment(calendarDate).toDate();
+}
+
+function formatDate(date: Date): string {
+  return moment(date).format(moment.HTML5_FMT.DATE);
+}
+
+export function DatePickerDialog({
+  value,
+  minimumDate,
+  maximumDate,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: DatePickerDialogProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState(() => parseDate(value));
+  const sharedProps = {
+    testID: 'date-picker',
+    value: selectedDate,
+    minimumDate: minimumDate ? parseDate(minimumDate) : undefined,
+    maximumDate: maximumDate ? parseDate(maximumDate) : undefined,
+  };
+
+  if (Platform.OS === 'android') {
+    return (
+      <DateTimePicker
+        {...sharedProps}
+        positiveButton={{ label: confirmLabel }}
+        negativeButton={{ label: cancelLabel }}
+        onValueChange={(_event, date) => onConfirm(formatDate(date))}
+        onDismiss={onCancel}
+      />
+    );
+  }
+
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.dialog}>
+          <DateTimePicker
+            {...sharedProps}
+            display="inline"
+            accentColor={colors.accent}
+            onValueChange={(_event, date) => setSelectedDate(date)}
+          />
+          <View style={styles.actions}>
+            <Button
+              title={cancelLabel}
+              color={colors.text}
+              onPress={onCancel}
+            />
+            <Button
+              title={confirmLabel}
+              color={colors.accentText}
+              onPress={() => onConfirm(formatDate(selectedDate))}
+            />
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    padding: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  actions: { flexDirection: 'row', justifyContent: 'space-between' },
+});
