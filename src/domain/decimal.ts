@@ -34,3 +34,8 @@ export function countFractionDigits(value: BigSource): number {
   const [, fraction = ''] = Big(value).toFixed().split('.');
   return fraction.length;
 }
+
+/** Converts "0.21" to "21". */
+export function convertToPercent(fraction: BigSource): string {
+  return Big(fraction).times(100).toFixed();
+}

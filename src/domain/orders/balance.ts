@@ -50,16 +50,6 @@ export function calculateBalance({
   };
 }
 
-export function isPaymentAllowed({
-  amount,
-  balance,
-}: {
-  amount: DecimalString;
-  balance: Balance;
-}): boolean {
-  return Big(amount).gt(0) && Big(amount).lte(balance.outstanding);
-}
-
 /** An overpaid order still accepts an edit that does not lower its total. */
 export function isTotalChangeAllowed({
   previousTotal,

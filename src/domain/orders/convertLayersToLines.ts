@@ -1,6 +1,7 @@
 import Big, { type BigSource } from 'big.js';
 
 import { getMaximum, getMinimum } from '../decimal';
+import { groupByKey } from '../grouping';
 import { findSnapshot } from '../layers';
 import type { SpaceLines } from '../pricing/priceOrder';
 import type {
@@ -85,25 +86,19 @@ function convertAreaLayer(layer: PanelLayer | HardFinishLayer): ItemLine[] {
 }
 
 function convertFurnitureLayers(layers: FurnitureLayer[]): ItemLine[] {
-  const linesByProductId = new Map<string, ItemLine>();
-  for (const layer of layers) {
-    const { productId } = layer.params;
-    if (!linesByProductId.has(productId)) {
-      const product = findSnapshot(layer, productId);
-      const copies = layers.filter(
-        other => other.params.productId === productId,
-      );
-      linesByProductId.set(productId, {
-        ...createItemLine(product?.name ?? layer.name, product),
-        layerId: layer.id,
-        quantity: String(copies.length),
-      });
-    }
-  }
-  return [...linesByProductId.values()];
+  const layersByProductId = groupByKey(layers, layer => layer.params.productId);
+  return [...layersByProductId].map(([productId, copies]) => {
+    const [layer] = copies;
+    const product = findSnapshot(layer, productId);
+    return {
+      ...createItemLine(product?.name ?? layer.name, product),
+      layerId: layer.id,
+      quantity: String(copies.length),
+    };
+  });
 }
 
-export function isLayerQuoted(layer: Layer): boolean {
+function isLayerQuoted(layer: Layer): boolean {
   return !layer.isHidden && !layer.isExcludedFromQuote;
 }
 

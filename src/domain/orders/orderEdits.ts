@@ -12,7 +12,7 @@ import type { OrderData, Space } from '../records';
 /** A pure change to an order. The order editor applies it to the latest stored data. */
 export type OrderEdit = (order: OrderData) => OrderData;
 
-export function groupLines(lines: readonly TaggedLine[]): SpaceLines {
+function groupLines(lines: readonly TaggedLine[]): SpaceLines {
   return {
     curtainLines: lines.flatMap(({ kind, line }) =>
       kind === 'curtain' ? [line] : [],
@@ -62,7 +62,7 @@ function editLines(
   return { ...order, spaces };
 }
 
-export function mapLines(
+function mapLines(
   order: OrderData,
   mapLine: (line: TaggedLine) => TaggedLine,
 ): OrderData {
@@ -129,6 +129,16 @@ export function updateLine<Line extends TaggedLine['line']>(
         } as TaggedLine)
       : tagged,
   );
+}
+
+export function confirmLineSize(
+  order: OrderData,
+  line: TaggedLine['line'],
+): OrderData {
+  return updateLine(order, line, () => ({
+    isSizeEstimated: false,
+    isSizeEdited: true,
+  }));
 }
 
 /** The copy belongs to no layer, so replacing the space keeps it. */

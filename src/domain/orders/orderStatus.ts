@@ -1,5 +1,8 @@
 import type { OrderStatus } from '../records';
 
+export type TargetStatus = Exclude<OrderStatus, 'draft'>;
+export type FinalStatus = 'closed' | 'cancelled';
+
 /** The statuses that an order passes through, in order. */
 export const STATUS_SEQUENCE = [
   'draft',
@@ -9,7 +12,8 @@ export const STATUS_SEQUENCE = [
   'closed',
 ] as const;
 
-const NEXT_STATUSES: Record<OrderStatus, OrderStatus[]> = {
+/** The forward move comes first. */
+export const NEXT_STATUSES: Record<OrderStatus, readonly TargetStatus[]> = {
   draft: ['confirmed', 'cancelled'],
   confirmed: ['inProduction', 'cancelled'],
   inProduction: ['installed', 'cancelled'],
@@ -18,11 +22,11 @@ const NEXT_STATUSES: Record<OrderStatus, OrderStatus[]> = {
   cancelled: [],
 };
 
-export function canMoveStatus(from: OrderStatus, to: OrderStatus): boolean {
+export function canMoveStatus(from: OrderStatus, to: TargetStatus): boolean {
   return NEXT_STATUSES[from].includes(to);
 }
 
 /** A closed or cancelled order is read-only apart from its payments. */
-export function isFinalStatus(status: OrderStatus): boolean {
+export function isFinalStatus(status: OrderStatus): status is FinalStatus {
   return status === 'closed' || status === 'cancelled';
 }

@@ -1,13 +1,101 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/design-system';
+import { useTranslation } from 'react-i18next';
 
-export function QuoteScreen(
-  _props: StaticScreenProps<{ orderId: string }>,
-): ReactElement {
+import {
+  Banner,
+  Button,
+  Header,
+  Screen,
+  ScreenFooter,
+} from '../../components/design-system';
+import { MissingOrder } from '../../components/orders/MissingOrder';
+import { QuotePreview } from '../../components/orders/quote/QuotePreview';
+import { useQuote } from '../../components/orders/quote/useQuote';
+import { useQuoteExport } from '../../components/orders/quote/useQuoteExport';
+import { useLineCheck } from '../../components/orders/useLineCheck';
+import { useOrderSummary } from '../../components/orders/useOrderSummary';
+import type { Order } from '../../domain/records';
+import { useRecord } from '../../hooks/useRecord';
+
+export function QuoteScreen({
+  route,
+}: StaticScreenProps<{ orderId: string }>): ReactElement {
+  const order = useRecord('order', route.params.orderId);
+  return order && !order.deleted ? (
+    <OrderQuote order={order} />
+  ) : (
+    <MissingOrder />
+  );
+}
+
+function OrderQuote({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const summary = useOrderSummary(order);
+  const quote = useQuote(summary);
+  const checkLines = useLineCheck(showIncompleteLines);
+  const { exportQuote, activeTarget, isDisabled } = useQuoteExport(quote, () =>
+    checkLines(summary.priced),
+  );
+  const incompleteCount = summary.priced.incompleteLines.length;
+
+  function showIncompleteLines(): void {
+    navigation.dispatch(
+      StackActions.popTo('Order', {
+        orderId: order.id,
+        scrollTarget: 'incompleteLine',
+      }),
+    );
+  }
+
   return (
-    <Screen testID="placeholder">
-      <Header title="Quote" />
+    <Screen testID="quote-screen" background="surfaceMuted">
+      <Header title={t('quote.title')} onBack={navigation.goBack} />
+      <QuotePreview
+        quote={quote}
+        banner={
+          incompleteCount > 0 && (
+            <Banner
+              icon={TriangleAlert}
+              title={t('orders.incomplete.title', { count: incompleteCount })}
+              actions={[
+                {
+                  testID: 'quote-show-lines',
+                  label: t('orders.incomplete.show'),
+                  onPress: showIncompleteLines,
+                },
+              ]}
+            />
+          )
+        }
+      />
+      <ScreenFooter>
+        <Button
+          testID="quote-print"
+          variant="surface"
+          icon={Printer}
+          label={t('quote.print')}
+          isDisabled={isDisabled}
+          isLoading={activeTarget === 'print'}
+          onPress={() => exportQuote('print')}
+        />
+        <Button
+          testID="quote-share"
+          icon={Share}
+          label={t('common.share')}
+          isDisabled={isDisabled}
+          isLoading={activeTarget === 'share'}
+          onPress={() => exportQuote('share')}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }

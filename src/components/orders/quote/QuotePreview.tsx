@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Store from 'lucide-react-native/icons/store';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useLayout } from '../../../hooks/useLayout';
+import { sizes, spacing } from '../../../theme/theme';
+import { Banner, EmptyState, Skeleton } from '../../design-system';
+import { QuotePageView } from './QuotePageView';
+import type { Quote } from './useQuote';
+
+interface QuotePreviewProps {
+  quote: Quote;
+  /** Shown above the pages. */
+  banner?: ReactNode;
+}
+
+/** The scrolling pages of a quote, exactly as they are shared. It fills its parent. */
+export function QuotePreview({
+  quote,
+  banner,
+}: QuotePreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { margin } = useLayout();
+  const [listWidth, setListWidth] = useState(0);
+  const { content, pages, assets, status, retry } = quote;
+  const hasMissingImages = status === 'incomplete';
+  const pageWidth = Math.floor(
+    Math.min(listWidth - 2 * margin, sizes.formMaxWidth),
+  );
+  const hasBanner =
+    Boolean(banner) || !content.businessName || hasMissingImages;
+
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        testID="quote-error"
+        icon={CircleAlert}
+        title={t('quote.errorTitle')}
+        message={t('quote.errorMessage')}
+        actions={[
+          { testID: 'quote-retry', label: t('common.retry'), onPress: retry },
+        ]}
+      />
+    );
+  }
+
+  const banners = (
+    <View style={styles.banners}>
+      {banner}
+      {!content.businessName && (
+        <Banner
+          tone="accent"
+          icon={Store}
+          message={t('quote.missingBusinessName')}
+          actions={[
+            {
+              testID: 'quote-add-business',
+              label: t('quote.addBusinessName'),
+              onPress: () => navigation.navigate('BusinessSettings'),
+            },
+          ]}
+        />
+      )}
+      {hasMissingImages && (
+        <Banner icon={CloudDownload} message={t('quote.missingImages')} />
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      testID="quote-preview"
+      tabIndex={0}
+      data={pageWidth > 0 ? pages : []}
+      initialNumToRender={2}
+      windowSize={3}
+      onLayout={event => setListWidth(event.nativeEvent.layout.width)}
+      contentContainerStyle={[
+        styles.pages,
+        { paddingHorizontal: (listWidth - pageWidth) / 2 },
+      ]}
+      ListHeaderComponent={hasBanner ? banners : undefined}
+      ListEmptyComponent={<Skeleton style={styles.skeleton} />}
+      renderItem={({ item }) =>
+        assets && (
+          <QuotePageView page={item} fonts={assets.fonts} width={pageWidth} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pages: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  banners: { gap: spacing.sm },
+  skeleton: { aspectRatio: 0.75 },
+});

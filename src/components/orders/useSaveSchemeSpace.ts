@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createSpace } from '../../domain/orders/createOrder';
+import type { OrderDestination } from '../../domain/orders/orderDestinations';
+import { upsertById } from '../../domain/orders/orderEdits';
+import { replaceSpace } from '../../domain/orders/replaceSpace';
+import type { SpaceLines } from '../../domain/pricing/priceOrder';
+import type { OrderData, Scheme, Space } from '../../domain/records';
+import { TEXT_LIMITS } from '../../domain/validation';
+import { useSchemeRenderer } from '../scene/useSchemeRenderer';
+import { useCreateOrder } from './useCreateOrder';
+import { useSaveOrderEdit } from './useSaveOrderEdit';
+
+export interface SchemeOrderRequest {
+  scheme: Pick<Scheme, 'id' | 'data'>;
+  customerId: string;
+  lines: SpaceLines;
+}
+
+interface SchemeSpaceWriter {
+  /** Puts the scheme in `destination`, or in a new order for null, and opens that order. */
+  saveSchemeSpace: (
+    request: SchemeOrderRequest,
+    destination: OrderDestination | null,
+  ) => Promise<void>;
+  isSaving: boolean;
+}
+
+function putSpace(
+  order: OrderData,
+  space: Space,
+  replacedSpaceId?: string,
+): OrderData {
+  const previous = order.spaces.find(({ id }) => id === replacedSpaceId);
+  const spaces = upsertById(
+    order.spaces,
+    previous ? replaceSpace({ previous, next: space }) : space,
+  );
+  return {
+    ...order,
+    spaces,
+    schemeId: spaces.find(({ schemeId }) => schemeId)?.schemeId,
+  };
+}
+
+export function useSaveSchemeSpace(): SchemeSpaceWriter {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { renderThumbnail } = useSchemeRenderer();
+  const createOrder = useCreateOrder();
+  const saveOrderEdit = useSaveOrderEdit();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function createSchemeSpace({
+    scheme,
+    lines,
+  }: SchemeOrderRequest): Promise<Space> {
+    // A scheme's name can exceed the limit by its " (copy)" suffix.
+    const name = [...scheme.data.name].slice(0, TEXT_LIMITS.name).join('');
+    const imageKey = await renderThumbnail(scheme.data);
+    return {
+      ...createSpace(name),
+      ...lines,
+      schemeId: scheme.id,
+      imageKey: imageKey ?? scheme.data.thumbKey,
+    };
+  }
+
+  async function updateOrder(
+    { order, replacedSpace }: OrderDestination,
+    space: Space,
+  ): Promise<void> {
+    const orderId = order.id;
+    const isSaved = await saveOrderEdit({
+      orderId,
+      edit: data => putSpace(data, space, replacedSpace?.id),
+      successMessage: replacedSpace && t('orders.fromScheme.replaced'),
+      onViewPayments: () =>
+        navigation.navigate('Order', { orderId, scrollTarget: 'payments' }),
+    });
+    if (isSaved) {
+      navigation.navigate('Order', { orderId });
+    }
+  }
+
+  async function saveSchemeSpace(
+    request: SchemeOrderRequest,
+    destination: OrderDestination | null,
+  ): Promise<void> {
+    if (isSaving) {
+      return;
+    }
+    setIsSaving(true);
+    const space = await createSchemeSpace(request);
+    await (destination
+      ? updateOrder(destination, space)
+      : createOrder(request.customerId, space));
+    setIsSaving(false);
+  }
+
+  return { saveSchemeSpace, isSaving };
+}

@@ -1,0 +1,55 @@
+import type {
+  CurtainLine,
+  CurtainPart,
+  OrderData,
+  ProductCategory,
+  WallLine,
+} from '../records';
+import type { ProductFields } from './createLines';
+import { updateLine, upsertById } from './orderEdits';
+
+/** A curtain part or a wall line: a row whose quantity is calculated from its product. */
+export type MaterialTarget =
+  | { kind: 'curtain'; line: CurtainLine; part: CurtainPart }
+  | { kind: 'wall'; line: WallLine };
+
+/** The fields beyond `ProductFields` apply only to a curtain part. */
+export type MaterialChanges = ProductFields &
+  Partial<Pick<CurtainPart, 'fullness' | 'depthM' | 'isCutInWidths'>>;
+
+export const PART_ROLES: readonly CurtainPart['role'][] = [
+  'main',
+  'sheer',
+  'valance',
+  'lining',
+];
+
+/** Adds a curtain part that is not in its line yet. Parts stay in the order of `PART_ROLES`. */
+export function updateMaterial(
+  order: OrderData,
+  target: MaterialTarget,
+  changes: MaterialChanges,
+): OrderData {
+  if (target.kind === 'wall') {
+    return updateLine(order, target.line, () => changes);
+  }
+  return updateLine(order, target.line, line => {
+    const part =
+      line.parts.find(({ id }) => id === target.part.id) ?? target.part;
+    const parts = upsertById(line.parts, { ...part, ...changes });
+    return {
+      parts: PART_ROLES.flatMap(role =>
+        parts.filter(other => other.role === role),
+      ),
+    };
+  });
+}
+
+export function getMaterialCategories(
+  target: MaterialTarget,
+): ProductCategory[] {
+  if (target.kind === 'wall') {
+    return ['wallpaper', 'wallCloth'];
+  }
+  return target.part.role === 'sheer' ? ['sheer'] : ['curtainFabric'];
+}

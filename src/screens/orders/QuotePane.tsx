@@ -1,0 +1,66 @@
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  IconButton,
+  Screen,
+  Text,
+} from '../../components/design-system';
+import { QuotePreview } from '../../components/orders/quote/QuotePreview';
+import { useQuote } from '../../components/orders/quote/useQuote';
+import { useQuoteExport } from '../../components/orders/quote/useQuoteExport';
+import { spacing } from '../../theme/theme';
+import { useOrderEditor } from './OrderEditorContext';
+
+/** The live quote beside the order, on a wide window. */
+export function QuotePane(): ReactElement {
+  const { t } = useTranslation();
+  const { summary, checkOrder } = useOrderEditor();
+  const quote = useQuote(summary);
+  const { exportQuote, activeTarget, isDisabled } = useQuoteExport(
+    quote,
+    checkOrder,
+  );
+
+  return (
+    <Screen testID="quote-pane" background="secondary">
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {t('quote.title')}
+        </Text>
+        <IconButton
+          testID="quote-print"
+          icon={Printer}
+          label={t('quote.print')}
+          isDisabled={isDisabled}
+          onPress={() => exportQuote('print')}
+        />
+        <Button
+          testID="quote-share"
+          size="small"
+          icon={Share}
+          label={t('common.share')}
+          isDisabled={isDisabled}
+          isLoading={activeTarget === 'share'}
+          onPress={() => exportQuote('share')}
+        />
+      </View>
+      <QuotePreview quote={quote} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+  title: { flex: 1 },
+});

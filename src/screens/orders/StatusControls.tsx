@@ -1,0 +1,81 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Text, Touchable } from '../../components/design-system';
+import {
+  NEXT_STATUSES,
+  STATUS_SEQUENCE,
+} from '../../domain/orders/orderStatus';
+import { colors, radii, sizes, spacing } from '../../theme/theme';
+import { useOrderEditor } from './OrderEditorContext';
+import { useStatusMove } from './useStatusMove';
+
+/** The order's progress. Pressing it opens the menu of status moves. */
+export function StatusStepper(): ReactElement | null {
+  const { t } = useTranslation();
+  const { summary, openSheet } = useOrderEditor();
+  if (summary.status === 'cancelled') {
+    return null;
+  }
+  const currentIndex = STATUS_SEQUENCE.indexOf(summary.status);
+
+  return (
+    <Touchable
+      testID="order-status"
+      aria-label={t('orders.statusLabel', {
+        status: t(`orders.status.${summary.status}`),
+      })}
+      style={styles.stepper}
+      onPress={() => openSheet({ name: 'orderMenu' })}
+    >
+      {STATUS_SEQUENCE.map((status, index) => (
+        <View key={status} style={styles.step}>
+          <View
+            style={[styles.bar, index <= currentIndex && styles.reachedBar]}
+          />
+          <Text
+            variant="badge"
+            color={index === currentIndex ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            allowFontScaling={false}
+          >
+            {t(`orders.status.${status}`)}
+          </Text>
+        </View>
+      ))}
+    </Touchable>
+  );
+}
+
+export function NextStatusButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const moveStatus = useStatusMove();
+  const [nextStatus] = NEXT_STATUSES[useOrderEditor().summary.status];
+  if (!nextStatus) {
+    return null;
+  }
+  return (
+    <Button
+      testID="order-next-status"
+      variant="accent"
+      trailingIcon={ArrowRight}
+      label={t(`orders.move.${nextStatus}`)}
+      onPress={() => moveStatus(nextStatus)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target is taller than the steps and overlaps the gap below them.
+  stepper: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.lg,
+  },
+  step: { flexGrow: 1, minWidth: 48, gap: spacing.xs },
+  bar: { height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
+  reachedBar: { backgroundColor: colors.primary },
+});

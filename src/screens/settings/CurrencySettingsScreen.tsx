@@ -1,0 +1,70 @@
+import Big from 'big.js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { Banner } from '../../components/design-system';
+import {
+  FormDecimalField,
+  FormScreen,
+  FormSelectField,
+} from '../../components/forms';
+import { joinTextParts } from '../../components/orders/useRowText';
+import { convertToPercent } from '../../domain/decimal';
+import { createDecimalSchema } from '../../domain/validation';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useSettings } from '../../hooks/useSettings';
+
+const CURRENCY_SCHEMA = object({
+  taxPercent: createDecimalSchema({ minimum: '0', maximum: '100' }),
+});
+
+export function CurrencySettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { currency, taxRate } = useSettings();
+  const { saveSettings } = useSaveSettings();
+  const deviceCurrency = usePlatform().locale.currencyCode;
+  const nameByCode: Record<string, string> = t('settings.currencyNames', {
+    returnObjects: true,
+  });
+  const codes = new Set([currency, deviceCurrency, ...Object.keys(nameByCode)]);
+
+  return (
+    <FormScreen
+      testID="currency-settings"
+      title={t('settings.money.title')}
+      schema={CURRENCY_SCHEMA}
+      initialValues={{ currency, taxPercent: convertToPercent(taxRate) }}
+      successMessage={t('settings.saved')}
+      onSave={values =>
+        saveSettings({
+          currency: values.currency,
+          taxRate: Big(values.taxPercent || 0)
+            .div(100)
+            .toFixed(),
+        })
+      }
+    >
+      <FormSelectField
+        testID="currency"
+        name="currency"
+        isSearchable
+        label={t('settings.label.currency')}
+        hint={t('settings.money.currencyHint')}
+        options={[...codes].map(code => ({
+          value: code,
+          label: joinTextParts([code, nameByCode[code]]),
+        }))}
+      />
+      <FormDecimalField
+        testID="tax-rate"
+        name="taxPercent"
+        label={t('settings.label.tax')}
+        hint={t('settings.money.taxHint')}
+        suffix="%"
+      />
+      <Banner tone="neutral" message={t('settings.appliesToNewOrders')} />
+    </FormScreen>
+  );
+}
