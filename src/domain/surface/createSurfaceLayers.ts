@@ -44,11 +44,21 @@ const STARTING_CORNERS: Record<SurfaceOrientation, Quad> = {
   ],
 };
 
+const STARTING_PANEL_CORNERS = createRectangleQuad({
+  x: 0.3,
+  y: 0.2,
+  width: 0.4,
+  height: 0.52,
+});
+
 function createSurfaceBase(
   kind: SurfaceLayer['kind'],
   name: string,
 ): BaseLayer {
-  const corners = STARTING_CORNERS[SURFACE_ORIENTATIONS[kind]];
+  const corners =
+    kind === 'panel'
+      ? STARTING_PANEL_CORNERS
+      : STARTING_CORNERS[SURFACE_ORIENTATIONS[kind]];
   return { ...createBaseLayer({ name, corners }), isMaskAutomatic: true };
 }
 

@@ -9,7 +9,7 @@ export type HardFinishParams = HardFinishLayer['params'];
 export type HardFinishLayout = HardFinishParams['layout'];
 export type OldSurface = WallParams['oldSurface'];
 
-const DEFAULT_SURFACE_PARAMS = {
+export const DEFAULT_SURFACE_PARAMS = {
   blendPercent: 100,
   brightness: 1,
   oldSurface: 'automatic' as const,

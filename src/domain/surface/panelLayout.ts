@@ -1,5 +1,6 @@
 import type { Rectangle, Size } from '../geometry';
-import type { PanelLayer } from '../records';
+import { attachSnapshots } from '../layers';
+import type { PanelLayer, ProductSnapshot } from '../records';
 import type { PanelParams, PanelShape } from './defaults';
 import { getPlaneSize } from './plane';
 
@@ -30,6 +31,8 @@ export const PANEL_SHAPES: Record<PanelShape, ShapeProperties> = {
 
 /** Of the panel's width or height, so that a centre always remains. */
 const MAX_SURROUND_SHARE = 0.4;
+/** The limit of the record model. */
+const MAX_SURROUND_WIDTH_M = 5;
 
 const DEFAULT_SURROUNDS: Record<PanelSurround['layout'], PanelSurround> = {
   border: { layout: 'border', shape: 'square', gridSizeM: 0.6, widthM: 0.3 },
@@ -44,7 +47,10 @@ export function getMaxSurroundWidthM(
   'worklet';
   const { width, height } = getPlaneSize(layer);
   const lengthM = layout === 'sides' ? width : Math.min(width, height);
-  return Math.floor(MAX_SURROUND_SHARE * lengthM * 100) / 100;
+  return Math.min(
+    Math.floor(MAX_SURROUND_SHARE * lengthM * 100) / 100,
+    MAX_SURROUND_WIDTH_M,
+  );
 }
 
 /** Returns the fields that cover the plane, in rows from the top left. */
@@ -142,4 +148,15 @@ export function setSurroundLayout(
     widthM: Math.min(defaults.widthM, getMaxSurroundWidthM(layer, layout)),
   };
   return { ...layer, params: { ...layer.params, surround: newSurround } };
+}
+
+export function setPanelFinish(
+  layer: PanelLayer,
+  name: PanelRegionName,
+  product: ProductSnapshot,
+): PanelLayer {
+  const { productId } = product;
+  return attachSnapshots(updatePanelRegion(layer, name, { productId }), [
+    product,
+  ]);
 }

@@ -1,6 +1,6 @@
 import { clamp } from '../geometry';
-import { toPlanePoint } from '../layers';
-import type { PhotoPoint, WallLayer } from '../records';
+import { attachSnapshots, toPlanePoint } from '../layers';
+import type { PhotoPoint, ProductSnapshot, WallLayer } from '../records';
 import type { WallBand } from './defaults';
 import { getPlaneSize, projectPlaneFraction } from './plane';
 
@@ -97,4 +97,17 @@ export function moveJoin(
   bands[joinIndex] = setUnits(bands[joinIndex], firstUnits);
   bands[joinIndex + 1] = setUnits(bands[joinIndex + 1], pairUnits - firstUnits);
   return { ...layer, params: { ...layer.params, bands } };
+}
+
+export function setBandProduct(
+  layer: WallLayer,
+  bandIndex: number,
+  product: ProductSnapshot,
+): WallLayer {
+  const bands = layer.params.bands.map((band, index) =>
+    index === bandIndex ? { ...band, productId: product.productId } : band,
+  );
+  return attachSnapshots({ ...layer, params: { ...layer.params, bands } }, [
+    product,
+  ]);
 }

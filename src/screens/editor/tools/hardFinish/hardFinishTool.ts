@@ -1,13 +1,33 @@
+import { t } from 'i18next';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import { createHardFinishLayer } from '../../../../domain/surface/createSurfaceLayers';
+import {
+  HARD_FINISH_CATEGORIES,
+  HARD_FINISH_KINDS,
+  setHardFinishProduct,
+} from '../../../../domain/surface/hardFinish';
 import type { EditorTool } from '../EditorTool';
-import { PlaceholderControls } from '../PlaceholderControls';
+import { HardFinishControls } from './HardFinishControls';
+import { NewHardFinishSheet } from './NewHardFinishSheet';
 
 export const hardFinishTool: EditorTool = {
   id: 'hardFinish',
   icon: BrickWall,
-  layerKinds: ['floor', 'tile', 'ceiling', 'featureWall'],
-  productCategories: ['flooring', 'tile', 'ceiling', 'featureWall'],
-  createLayer: ({ name }) => createHardFinishLayer('floor', name),
-  Controls: PlaceholderControls,
+  layerKinds: HARD_FINISH_KINDS,
+  productCategories: HARD_FINISH_KINDS.map(
+    kind => HARD_FINISH_CATEGORIES[kind][0],
+  ),
+  createLayer: ({ product }) => {
+    const kind =
+      HARD_FINISH_KINDS.find(
+        item => HARD_FINISH_CATEGORIES[item][0] === product?.category,
+      ) ?? 'floor';
+    const layer = createHardFinishLayer(
+      kind,
+      t(`surface.hardFinish.kind.${kind}`),
+    );
+    return product ? setHardFinishProduct(layer, product) : layer;
+  },
+  Controls: HardFinishControls,
+  NewLayerSheet: NewHardFinishSheet,
 };

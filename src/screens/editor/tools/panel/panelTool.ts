@@ -1,13 +1,17 @@
 import Diamond from 'lucide-react-native/icons/diamond';
 import { createPanelLayer } from '../../../../domain/surface/createSurfaceLayers';
+import { setPanelFinish } from '../../../../domain/surface/panelLayout';
 import type { EditorTool } from '../EditorTool';
-import { PlaceholderControls } from '../PlaceholderControls';
+import { PANEL_CATEGORIES, PanelControls } from './PanelControls';
 
 export const panelTool: EditorTool = {
   id: 'panel',
   icon: Diamond,
   layerKinds: ['panel'],
-  productCategories: ['panelFinish'],
-  createLayer: ({ name }) => createPanelLayer(name),
-  Controls: PlaceholderControls,
+  productCategories: PANEL_CATEGORIES,
+  createLayer: ({ name, product }) => {
+    const layer = createPanelLayer(name);
+    return product ? setPanelFinish(layer, 'center', product) : layer;
+  },
+  Controls: PanelControls,
 };

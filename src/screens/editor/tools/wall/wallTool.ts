@@ -1,13 +1,17 @@
 import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import { createWallLayer } from '../../../../domain/surface/createSurfaceLayers';
+import { setBandProduct } from '../../../../domain/surface/wallBands';
 import type { EditorTool } from '../EditorTool';
-import { PlaceholderControls } from '../PlaceholderControls';
+import { WALL_CATEGORIES, WallControls } from './WallControls';
 
 export const wallTool: EditorTool = {
   id: 'wall',
   icon: PaintRoller,
   layerKinds: ['wall'],
-  productCategories: ['wallpaper', 'wallCloth'],
-  createLayer: ({ name }) => createWallLayer(name),
-  Controls: PlaceholderControls,
+  productCategories: WALL_CATEGORIES,
+  createLayer: ({ name, product }) => {
+    const layer = createWallLayer(name);
+    return product ? setBandProduct(layer, 0, product) : layer;
+  },
+  Controls: WallControls,
 };

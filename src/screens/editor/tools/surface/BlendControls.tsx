@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, SwitchRow, Text } from '../../../../components/design-system';
+import type { SurfaceLayer } from '../../../../domain/records';
+import type { OldSurface } from '../../../../domain/surface/defaults';
+import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ParamSlider } from './ParamSlider';
+import { ScrollRow } from './ScrollRow';
+
+const OLD_SURFACES: OldSurface[] = ['automatic', 'patterned', 'pale'];
+
+export function BlendControls(): ReactElement {
+  const { t } = useTranslation();
+  const { layer, updateParams } = useLayerEditor<SurfaceLayer>();
+  return (
+    <>
+      <SwitchRow
+        testID="surface-blend-switch"
+        title={t('surface.blend.switch')}
+        value={layer.params.blendPercent > 0}
+        onChange={isOn => updateParams({ blendPercent: isOn ? 100 : 0 })}
+      />
+      <ScrollRow>
+        <Text variant="label" color="textSecondary">
+          {t('surface.blend.oldSurfaceTitle')}
+        </Text>
+        {OLD_SURFACES.map(oldSurface => (
+          <Chip
+            key={oldSurface}
+            testID={`old-surface-${oldSurface}`}
+            label={t(`surface.blend.oldSurface.${oldSurface}`)}
+            isSelected={oldSurface === layer.params.oldSurface}
+            onPress={() => updateParams({ oldSurface })}
+          />
+        ))}
+      </ScrollRow>
+    </>
+  );
+}
+
+export function BlendSliders(): ReactElement {
+  const { t } = useTranslation();
+  const formatPercent = (value: number) => t('surface.percent', { value });
+  return (
+    <>
+      <ParamSlider
+        testID="surface-blend"
+        label={t('surface.blend.amount')}
+        param="blendPercent"
+        minimum={0}
+        maximum={100}
+        step={1}
+        formatValue={formatPercent}
+      />
+      <ParamSlider
+        testID="surface-brightness"
+        label={t('surface.blend.brightness')}
+        param="brightness"
+        scale={100}
+        minimum={40}
+        maximum={200}
+        step={2}
+        formatValue={formatPercent}
+      />
+    </>
+  );
+}
