@@ -53,31 +53,47 @@ export function getMaxSurroundWidthM(
   );
 }
 
+/** Returns the part of the plane, in metres, that the surround leaves for the centre. */
+export function getCenterRectangle(layer: PanelLayer): Rectangle {
+  'worklet';
+  const { surround } = layer.params;
+  const { width, height } = getPlaneSize(layer);
+  const x = surround
+    ? Math.min(surround.widthM, getMaxSurroundWidthM(layer, surround.layout))
+    : 0;
+  const y = surround?.layout === 'border' ? x : 0;
+  return { x, y, width: width - 2 * x, height: height - 2 * y };
+}
+
 /** Returns the fields that cover the plane, in rows from the top left. */
 export function getPanelFields(layer: PanelLayer): PanelField[] {
   'worklet';
-  const { center, surround } = layer.params;
-  const { width, height } = getPlaneSize(layer);
+  const { surround } = layer.params;
+  const center = { ...getCenterRectangle(layer), region: layer.params.center };
   if (!surround) {
-    return [{ region: center, x: 0, y: 0, width, height }];
+    return [center];
   }
 
-  const sideM = Math.min(
-    surround.widthM,
-    getMaxSurroundWidthM(layer, surround.layout),
-  );
-  const topM = surround.layout === 'border' ? sideM : 0;
-  const row = { y: topM, height: height - 2 * topM };
-  const middleFields = [
-    { ...row, region: surround, x: 0, width: sideM },
-    { ...row, region: center, x: sideM, width: width - 2 * sideM },
-    { ...row, region: surround, x: width - sideM, width: sideM },
+  const side = { ...center, region: surround, width: center.x };
+  const middleRow = [
+    { ...side, x: 0 },
+    center,
+    { ...side, x: center.x + center.width },
   ];
   if (surround.layout === 'sides') {
-    return middleFields;
+    return middleRow;
   }
-  const rail = { region: surround, x: 0, width, height: topM };
-  return [{ ...rail, y: 0 }, ...middleFields, { ...rail, y: height - topM }];
+  const rail = {
+    region: surround,
+    x: 0,
+    width: getPlaneSize(layer).width,
+    height: center.y,
+  };
+  return [
+    { ...rail, y: 0 },
+    ...middleRow,
+    { ...rail, y: center.y + center.height },
+  ];
 }
 
 /** Returns the repeat nearest to the region's grid size that divides the field exactly. */
