@@ -1,16 +1,60 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/design-system';
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { EmptyState, Header, Screen } from '../../components/design-system';
+import { useSchemeRenderer } from '../../components/scene/useSchemeRenderer';
+import type { ProductSnapshot } from '../../domain/records';
+import { useAccountServices } from '../../hooks/useAccountServices';
+import { useRecord } from '../../hooks/useRecord';
+import { EditorWorkspace } from './EditorWorkspace';
+import { openEditorSession } from './state/EditorSession';
 
-export function EditorScreen(
-  _props: StaticScreenProps<{
-    schemeId: string;
-    initialProduct?: import('../../domain/records').ProductSnapshot;
-  }>,
-): ReactElement {
+type EditorParams = {
+  /** A stored scheme, or the draft of a new design. */
+  schemeId: string;
+  /** Starts the matching tool with this product. */
+  initialProduct?: ProductSnapshot;
+};
+
+export function EditorScreen({
+  route,
+}: StaticScreenProps<EditorParams>): ReactElement {
+  return <SchemeEditor key={route.params.schemeId} {...route.params} />;
+}
+
+function SchemeEditor({
+  schemeId,
+  initialProduct,
+}: EditorParams): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { recordStore, draftStore } = useAccountServices();
+  const { renderThumbnail } = useSchemeRenderer();
+  const isReadOnly = useRecord('scheme', schemeId)?.isReadOnly;
+  const [session] = useState(() =>
+    openEditorSession(schemeId, { recordStore, draftStore, renderThumbnail }),
+  );
+
+  if (!session || isReadOnly) {
+    const reason = isReadOnly ? 'readOnly' : 'notFound';
+    return (
+      <Screen testID="editor-unavailable">
+        <Header title={t('editor.title')} />
+        <EmptyState
+          testID={`editor-${reason}`}
+          icon={ImageOff}
+          title={t(`editor.${reason}.title`)}
+          message={t(`editor.${reason}.message`)}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen testID="placeholder">
-      <Header title="Editor" />
-    </Screen>
+    <>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <EditorWorkspace session={session} initialProduct={initialProduct} />
+    </>
   );
 }

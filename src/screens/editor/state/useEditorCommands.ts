@@ -5,13 +5,14 @@ import { useToast } from '../../../components/design-system';
 import { useImageFiles } from '../../../components/scene/useImageFiles';
 import { MAX_LAYER_COUNT } from '../../../domain/layers';
 import type { Layer, ProductSnapshot } from '../../../domain/records';
+import { useSettings } from '../../../hooks/useSettings';
 import { readSmallPhotoPixels } from '../../../rendering/scene/renderScene';
 import type { EditorCommands } from '../context/EditorContext';
 import type { ToolId } from '../tools/EditorTool';
 import { EDITOR_TOOLS } from '../tools/editorTools';
 import type { EditorSession } from './EditorSession';
 
-/** Returns commands that keep their identity for the life of the editor. */
+/** Returns commands that keep their identity between edits. */
 export function useEditorCommands(
   session: EditorSession,
   openLayerMenu: (layerId: string) => void,
@@ -19,6 +20,7 @@ export function useEditorCommands(
   const { t } = useTranslation();
   const { showToast } = useToast();
   const files = useImageFiles();
+ const settings = useSettings();
 
   return useMemo((): EditorCommands => {
     const { dispatch, getState } = session;
@@ -57,7 +59,7 @@ export function useEditorCommands(
         files,
       }).catch(() => undefined);
       const name = t(`editor.tools.${toolId}`);
-      addLayer(tool.createLayer({ scheme, name, product, photoPixels }));
+      addLayer(tool.createLayer({ scheme, settings, name, product, photoPixels }));
     }
 
     function setLayerMode(type: 'tool' | 'mask' | 'size'): void {
@@ -98,5 +100,5 @@ export function useEditorCommands(
       undo: () => dispatch({ type: 'undo' }),
       redo: () => dispatch({ type: 'redo' }),
     };
-  }, [session, openLayerMenu, files, showToast, t]);
+  }, [session, openLayerMenu, files, settings, showToast, t]);
 }

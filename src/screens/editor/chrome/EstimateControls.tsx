@@ -1,0 +1,64 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Text } from '../../../components/design-system';
+import { joinTextParts } from '../../../components/orders/useRowText';
+import { useEstimateText } from './useEstimateText';
+
+interface ToOrderButtonProps {
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+export function ToOrderButton({
+  isLoading,
+  onPress,
+}: ToOrderButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { total, hasOrderLines } = useEstimateText();
+  return hasOrderLines ? (
+    <Button
+      testID="editor-to-order"
+      variant="accent"
+      size="small"
+      label={joinTextParts([total, t('editor.toOrder')])}
+      trailingIcon={isLoading ? undefined : ArrowRight}
+      isLoading={isLoading}
+      onPress={onPress}
+      style={styles.shrinking}
+    />
+  ) : null;
+}
+
+export function EstimateSummary(): ReactElement | null {
+  const { total, caption } = useEstimateText();
+  return total ? (
+    <View accessible style={styles.shrinking}>
+      <Text
+        variant="caption"
+        color="editorTextSecondary"
+        align="right"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {caption}
+      </Text>
+      <Text
+        testID="editor-estimate"
+        variant="heading"
+        color="editorText"
+        align="right"
+        isNumeric
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {total}
+      </Text>
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  shrinking: { flexShrink: 1 },
+});
