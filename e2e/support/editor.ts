@@ -18,44 +18,76 @@ export async function waitForEditorFrame(page: Page): Promise<void> {
   let previousBox;
   let box = JSON.stringify(await photo.boundingBox());
   while (box !== previousBox) {
-    await expect(photo).toHaveAttribute('aria-busy', 'false', { timeout: 60_000 });
-    await page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(resolve, 50)))));
+    await expect(photo).toHaveAttribute('aria-busy', 'false', {
+      timeout: 60_000,
+    });
+    await page.evaluate(
+      () =>
+        new Promise(resolve =>
+          requestAnimationFrame(() =>
+            requestAnimationFrame(() => setTimeout(resolve, 50)),
+          ),
+        ),
+    );
     previousBox = box;
     box = JSON.stringify(await photo.boundingBox());
   }
 }
 
 /** Opens a stored scheme from the Schemes tab. */
-export async function openSchemeInEditor(page: Page, schemeName: string): Promise<void> {
+export async function openSchemeInEditor(
+  page: Page,
+  schemeName: string,
+): Promise<void> {
   await page.getByTestId('tab-schemes').click();
-  await page.getByTestId('scheme-card').filter({ hasText: schemeName, visible: true }).first().click();
+  await page
+    .getByTestId('scheme-card')
+    .filter({ hasText: schemeName, visible: true })
+    .first()
+    .click();
   await page.getByTestId('scheme-open').click();
   await waitForEditorFrame(page);
-  await expect(page.getByTestId(/^editor-(status-missingPhoto|canvas-notice)$/)).toHaveCount(0, { timeout: 60_000 });
+  await expect(
+    page.getByTestId(/^editor-(status-missingPhoto|canvas-notice)$/),
+  ).toHaveCount(0, { timeout: 60_000 });
   await waitForEditorFrame(page);
 }
 
-async function findScreenPoints(page: Page, points: PhotoPoint[]): Promise<Point[]> {
+async function findScreenPoints(
+  page: Page,
+  points: PhotoPoint[],
+): Promise<Point[]> {
   await waitForEditorFrame(page);
   const photoBox = (await page.getByTestId('editor-photo').boundingBox())!;
   return points.map(point => toScreenPoint(point, photoBox));
 }
 
 /** Drags a handle to a point of the photo and keeps holding it. */
-export async function holdHandleAt(page: Page, testID: string, point: PhotoPoint): Promise<void> {
+export async function holdHandleAt(
+  page: Page,
+  testID: string,
+  point: PhotoPoint,
+): Promise<void> {
   const [end] = await findScreenPoints(page, [point]);
   await page.getByTestId(testID).hover();
   await page.mouse.down();
   await page.mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
 }
 
-export async function dragHandle(page: Page, testID: string, point: PhotoPoint): Promise<void> {
+export async function dragHandle(
+  page: Page,
+  testID: string,
+  point: PhotoPoint,
+): Promise<void> {
   await holdHandleAt(page, testID, point);
   await page.mouse.up();
   await waitForEditorFrame(page);
 }
 
-export async function dragOnPhoto(page: Page, path: PhotoPoint[]): Promise<void> {
+export async function dragOnPhoto(
+  page: Page,
+  path: PhotoPoint[],
+): Promise<void> {
   const [start, ...laterPoints] = await findScreenPoints(page, path);
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
@@ -76,11 +108,14 @@ export async function tapPhoto(page: Page, point: PhotoPoint): Promise<void> {
 export async function capturePhotoPixels(page: Page): Promise<PhotoPixels> {
   await waitForEditorFrame(page);
   const photoBox = (await page.getByTestId('editor-photo').boundingBox())!;
-  const { data, info } = await sharp(await page.screenshot({ scale: 'css' })).raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(await page.screenshot({ scale: 'css' }))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return {
     getColor: point => {
       const { x, y } = toScreenPoint(point, photoBox);
-      const offset = (Math.floor(y) * info.width + Math.floor(x)) * info.channels;
+      const offset =
+        (Math.floor(y) * info.width + Math.floor(x)) * info.channels;
       return [...data.subarray(offset, offset + 3)];
     },
   };

@@ -18,7 +18,7 @@ interface SchemeRenderer {
    */
   renderImage(scheme: Scene, longEdgePx?: number): Promise<SkImage>;
   /** Stores a thumbnail as account media. Resolves null on failure, so that it never blocks a save. */
-  renderThumbnail(scheme: Scene): Promise<MediaKey | null>;
+  renderThumbnail(scheme: Scene, longEdgePx?: number): Promise<MediaKey | null>;
 }
 
 /** Renders schemes offscreen, with the renderer that the editor uses. */
@@ -44,9 +44,12 @@ export function useSchemeRenderer(): SchemeRenderer {
       return image;
     }
 
-    async function renderThumbnail(scene: Scene): Promise<MediaKey | null> {
+    async function renderThumbnail(
+      scene: Scene,
+      longEdgePx = THUMBNAIL_LONG_EDGE_PX,
+    ): Promise<MediaKey | null> {
       try {
-        const image = await renderImage(scene, THUMBNAIL_LONG_EDGE_PX);
+        const image = await renderImage(scene, longEdgePx);
         return await mediaStore.importBytes(encodeJpegAndDispose(image), 'jpg');
       } catch (error) {
         if (!(error instanceof MissingMediaError)) {

@@ -1,6 +1,17 @@
 import * as fc from 'fast-check';
-import { calculatePolygonArea, containsPoint, createRectangleQuad, isValidQuad, moveVertex, removeVertex, splitEdge } from '..';
-import { photoPointArbitrary, PROPERTY_OPTIONS } from '../../../testing/geometryArbitraries';
+import {
+  calculatePolygonArea,
+  containsPoint,
+  createRectangleQuad,
+  isValidQuad,
+  moveVertex,
+  removeVertex,
+  splitEdge,
+} from '..';
+import {
+  photoPointArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../../testing/geometryArbitraries';
 
 const SQUARE = createRectangleQuad({ x: 0.2, y: 0.2, width: 0.6, height: 0.6 });
 const NOTCHED_SQUARE = [SQUARE[0], { x: 0.5, y: 0.5 }, ...SQUARE.slice(1)];
@@ -14,15 +25,23 @@ function hasCrossingEdges(polygon) {
   return edges.some(first =>
     edges.some(second => {
       const determinant = first.dx * second.dy - first.dy * second.dx;
-      const fractions = [second, first].map(({ dx, dy }) => ((second.x - first.x) * dy - (second.y - first.y) * dx) / determinant);
-      return Math.abs(determinant) > 1e-9 && fractions.every(fraction => fraction > 1e-6 && fraction < 1 - 1e-6);
+      const fractions = [second, first].map(
+        ({ dx, dy }) =>
+          ((second.x - first.x) * dy - (second.y - first.y) * dx) / determinant,
+      );
+      return (
+        Math.abs(determinant) > 1e-9 &&
+        fractions.every(fraction => fraction > 1e-6 && fraction < 1 - 1e-6)
+      );
     }),
   );
 }
 
 describe('isValidQuad', () => {
   it('accepts a corner outside the photo', () => {
-    expect(isValidQuad([{ x: -0.3, y: -0.2 }, SQUARE[1], SQUARE[2], SQUARE[3]])).toBe(true);
+    expect(
+      isValidQuad([{ x: -0.3, y: -0.2 }, SQUARE[1], SQUARE[2], SQUARE[3]]),
+    ).toBe(true);
   });
 
   it.each([
@@ -49,7 +68,10 @@ describe('a concave polygon', () => {
 
 describe('outline edits', () => {
   it('adds a point at the middle of an edge', () => {
-    expect(splitEdge(SQUARE, 3)).toEqual([...SQUARE, { x: 0.2, y: expect.closeTo(0.5) }]);
+    expect(splitEdge(SQUARE, 3)).toEqual([
+      ...SQUARE,
+      { x: 0.2, y: expect.closeTo(0.5) },
+    ]);
   });
 
   it('refuses to remove a point of a triangle', () => {
@@ -57,11 +79,19 @@ describe('outline edits', () => {
   });
 
   it('never gives crossing edges or fewer than three points', async () => {
-    const editArbitrary = fc.tuple(fc.constantFrom(moveVertex, moveVertex, splitEdge, removeVertex), fc.nat(), photoPointArbitrary);
+    const editArbitrary = fc.tuple(
+      fc.constantFrom(moveVertex, moveVertex, splitEdge, removeVertex),
+      fc.nat(),
+      photoPointArbitrary,
+    );
 
     await fc.assert(
       fc.property(fc.array(editArbitrary, { minLength: 30 }), edits => {
-        const outline = edits.reduce((polygon, [applyEdit, index, point]) => applyEdit(polygon, index % polygon.length, point) ?? polygon, SQUARE);
+        const outline = edits.reduce(
+          (polygon, [applyEdit, index, point]) =>
+            applyEdit(polygon, index % polygon.length, point) ?? polygon,
+          SQUARE,
+        );
 
         expect(outline.length).toBeGreaterThanOrEqual(3);
         expect(hasCrossingEdges(outline)).toBe(false);

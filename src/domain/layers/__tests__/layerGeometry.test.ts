@@ -2,18 +2,32 @@ import * as fc from 'fast-check';
 import { findLayerAtPoint, moveLayerCorners, toPlanePoint } from '..';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
-import { PROPERTY_OPTIONS, validQuadArbitrary } from '../../../testing/geometryArbitraries';
+import {
+  PROPERTY_OPTIONS,
+  validQuadArbitrary,
+} from '../../../testing/geometryArbitraries';
 import { createRectangleQuad } from '../../geometry';
 
 const CORNERS = createRectangleQuad({ x: 0, y: 0, width: 1, height: 1 });
-const CUTOUT = createRectangleQuad({ x: 0.25, y: 0.5, width: 0.1, height: 0.1 });
-const WALL = buildWallLayer({ corners: CORNERS, params: { cutouts: [CUTOUT] } });
+const CUTOUT = createRectangleQuad({
+  x: 0.25,
+  y: 0.5,
+  width: 0.1,
+  height: 0.1,
+});
+const WALL = buildWallLayer({
+  corners: CORNERS,
+  params: { cutouts: [CUTOUT] },
+});
 
 describe('moveLayerCorners', () => {
   it('keeps an unedited outline exactly on the corners', async () => {
     await fc.assert(
       fc.property(validQuadArbitrary, corners => {
-        expect(moveLayerCorners(WALL, corners)).toMatchObject({ corners, points: corners });
+        expect(moveLayerCorners(WALL, corners)).toMatchObject({
+          corners,
+          points: corners,
+        });
       }),
       PROPERTY_OPTIONS,
     );
@@ -24,20 +38,34 @@ describe('moveLayerCorners', () => {
       fc.property(validQuadArbitrary, corners => {
         const movedWall = moveLayerCorners(WALL, corners);
 
-        expect(toPlanePoint(movedWall, movedWall.params.cutouts[0][0])).toEqual({ x: expect.closeTo(1, 6), y: expect.closeTo(1.3, 6) });
+        expect(toPlanePoint(movedWall, movedWall.params.cutouts[0][0])).toEqual(
+          { x: expect.closeTo(1, 6), y: expect.closeTo(1.3, 6) },
+        );
       }),
       PROPERTY_OPTIONS,
     );
   });
 
   it('refuses crossed corners', () => {
-    expect(moveLayerCorners(WALL, [CORNERS[1], CORNERS[0], CORNERS[2], CORNERS[3]])).toBeNull();
+    expect(
+      moveLayerCorners(WALL, [CORNERS[1], CORNERS[0], CORNERS[2], CORNERS[3]]),
+    ).toBeNull();
   });
 
   it('refuses corners that send an outline point beyond the horizon', () => {
-    const gableWall = { ...WALL, points: [CORNERS[0], { x: 0.5, y: -2 }, ...CORNERS.slice(1)] };
+    const gableWall = {
+      ...WALL,
+      points: [CORNERS[0], { x: 0.5, y: -2 }, ...CORNERS.slice(1)],
+    };
 
-    expect(moveLayerCorners(gableWall, [CORNERS[0], CORNERS[1], { x: 0.6, y: 1 }, { x: 0.4, y: 1 }])).toBeNull();
+    expect(
+      moveLayerCorners(gableWall, [
+        CORNERS[0],
+        CORNERS[1],
+        { x: 0.6, y: 1 },
+        { x: 0.4, y: 1 },
+      ]),
+    ).toBeNull();
   });
 });
 
@@ -51,7 +79,12 @@ describe('findLayerAtPoint', () => {
   });
 
   it.each(['isLocked', 'isHidden'])('skips a layer with %s', flag => {
-    expect(findLayerAtPoint([buildCurtainLayer({ z: 1, [flag]: true }), WALL], CENTER)).toBe(WALL);
+    expect(
+      findLayerAtPoint(
+        [buildCurtainLayer({ z: 1, [flag]: true }), WALL],
+        CENTER,
+      ),
+    ).toBe(WALL);
   });
 
   it('finds nothing in a cut-out', () => {

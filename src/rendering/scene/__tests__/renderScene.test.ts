@@ -3,7 +3,10 @@ import { readImagePixels, renderOffscreen } from '..';
 import { createRectangleQuad } from '../../../domain/geometry';
 import { translateLayer } from '../../../domain/layers';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
-import { createInMemoryImageFiles, renderScenePixels } from '../../../testing/renderScenePixels';
+import {
+  createInMemoryImageFiles,
+  renderScenePixels,
+} from '../../../testing/renderScenePixels';
 import { createEditorFrame, drawEditorFrame } from '../editorFrame';
 import { CacheLease } from '../imageCache';
 import { MissingMediaError } from '../MissingMediaError';
@@ -15,13 +18,20 @@ const PHOTO_COLOR = [0, 0, 255];
 
 function encodeRectangle(color, width) {
   const image = renderOffscreen(SIZE, canvas => {
-    canvas.clipRect({ x: 0, y: 0, width, height: SIZE.height }, ClipOp.Intersect, false);
+    canvas.clipRect(
+      { x: 0, y: 0, width, height: SIZE.height },
+      ClipOp.Intersect,
+      false,
+    );
     canvas.drawColor(Skia.Color(color));
   });
   return image.encodeToBytes();
 }
 
-const MEDIA = { 'photo.png': encodeRectangle('blue', 40), 'left-half.png': encodeRectangle('white', 20) };
+const MEDIA = {
+  'photo.png': encodeRectangle('blue', 40),
+  'left-half.png': encodeRectangle('white', 20),
+};
 const files = createInMemoryImageFiles(MEDIA);
 
 function buildScene(...layers) {
@@ -29,7 +39,11 @@ function buildScene(...layers) {
 }
 
 function buildClosedCurtain({ x = 0.1, width = 0.8, ...overrides } = {}) {
-  return buildCurtainLayer({ corners: createRectangleQuad({ x, y: 0.1, width, height: 0.8 }), params: { opening: 0 }, ...overrides });
+  return buildCurtainLayer({
+    corners: createRectangleQuad({ x, y: 0.1, width, height: 0.8 }),
+    params: { opening: 0 },
+    ...overrides,
+  });
 }
 
 /** Returns the colour in the middle row. */
@@ -39,24 +53,37 @@ function getColor({ data, width }, x) {
 }
 
 async function prepareFrame(scene, activeLayerId) {
-  return createEditorFrame(await prepareScene({ scene, files }, new CacheLease()), activeLayerId);
+  return createEditorFrame(
+    await prepareScene({ scene, files }, new CacheLease()),
+    activeLayerId,
+  );
 }
 
 function renderFramePixels(frame, previewedLayer) {
-  return readImagePixels(renderOffscreen(SIZE, canvas => drawEditorFrame(canvas, frame, previewedLayer)));
+  return readImagePixels(
+    renderOffscreen(SIZE, canvas =>
+      drawEditorFrame(canvas, frame, previewedLayer),
+    ),
+  );
 }
 
 describe('renderScene', () => {
   it('releases every image that it loaded', async () => {
     const { liveImageCount } = sceneCounters;
 
-    await renderScenePixels(buildScene(buildClosedCurtain({ maskKey: 'left-half.png' })), MEDIA);
+    await renderScenePixels(
+      buildScene(buildClosedCurtain({ maskKey: 'left-half.png' })),
+      MEDIA,
+    );
 
     expect(sceneCounters.liveImageCount).toBe(liveImageCount);
   });
 
   it('shows the photo where the mask keeps it in front', async () => {
-    const pixels = await renderScenePixels(buildScene(buildClosedCurtain({ maskKey: 'left-half.png' })), MEDIA);
+    const pixels = await renderScenePixels(
+      buildScene(buildClosedCurtain({ maskKey: 'left-half.png' })),
+      MEDIA,
+    );
 
     expect(getColor(pixels, 12)).toEqual(PHOTO_COLOR);
     expect(getColor(pixels, 28)).not.toEqual(PHOTO_COLOR);
@@ -66,36 +93,58 @@ describe('renderScene', () => {
     ['a hidden layer', { isHidden: true }],
     ['a layer kind from a newer version', { kind: 'shutter' }],
   ])('does not draw %s', async (_description, overrides) => {
-    const pixels = await renderScenePixels(buildScene(buildClosedCurtain(overrides)), MEDIA);
+    const pixels = await renderScenePixels(
+      buildScene(buildClosedCurtain(overrides)),
+      MEDIA,
+    );
 
     expect(getColor(pixels, 12)).toEqual(PHOTO_COLOR);
   });
 
   it('renders at the requested long edge', async () => {
-    const { image } = await renderScene({ scene: buildScene(), longEdgePx: 20, files });
+    const { image } = await renderScene({
+      scene: buildScene(),
+      longEdgePx: 20,
+      files,
+    });
 
     expect([image.width(), image.height()]).toEqual([20, 15]);
   });
 
   it('lists the images that are not downloaded', async () => {
-    const { missingMediaKeys } = await renderScene({ scene: buildScene(buildClosedCurtain({ maskKey: 'absent.png' })), files });
+    const { missingMediaKeys } = await renderScene({
+      scene: buildScene(buildClosedCurtain({ maskKey: 'absent.png' })),
+      files,
+    });
 
     expect(missingMediaKeys).toEqual(['absent.png']);
   });
 
   it('rejects when the photo is not downloaded', async () => {
-    await expect(renderScenePixels(buildScene(), {})).rejects.toThrow(MissingMediaError);
+    await expect(renderScenePixels(buildScene(), {})).rejects.toThrow(
+      MissingMediaError,
+    );
   });
 });
 
 describe('the editor frame', () => {
   it('shows the same picture as an export', async () => {
-    const layers = [0.1, 0.3, 0.5].map((x, z) => buildClosedCurtain({ x, width: 0.4, z }));
-    const exportedPixels = await renderScenePixels(buildScene(...layers), MEDIA);
+    const layers = [0.1, 0.3, 0.5].map((x, z) =>
+      buildClosedCurtain({ x, width: 0.4, z }),
+    );
+    const exportedPixels = await renderScenePixels(
+      buildScene(...layers),
+      MEDIA,
+    );
 
-    const { data } = renderFramePixels(await prepareFrame(buildScene(...layers), layers[1].id), null);
+    const { data } = renderFramePixels(
+      await prepareFrame(buildScene(...layers), layers[1].id),
+      null,
+    );
 
-    const differences = [...data].map((value, index) => Math.abs(value - exportedPixels.data[index]));
+    const differences = [...data].map((value, index) =>
+      Math.abs(value - exportedPixels.data[index]),
+    );
     expect(Math.max(...differences)).toBeLessThanOrEqual(3);
   });
 
@@ -103,7 +152,10 @@ describe('the editor frame', () => {
     const layer = buildClosedCurtain({ x: 0, width: 0.3 });
     const frame = await prepareFrame(buildScene(layer), layer.id);
 
-    const pixels = renderFramePixels(frame, translateLayer(layer, { x: 0.6, y: 0 }));
+    const pixels = renderFramePixels(
+      frame,
+      translateLayer(layer, { x: 0.6, y: 0 }),
+    );
 
     expect(getColor(pixels, 3)).toEqual(PHOTO_COLOR);
     expect(getColor(pixels, 27)).not.toEqual(PHOTO_COLOR);
@@ -111,11 +163,21 @@ describe('the editor frame', () => {
 
   it('reuses the images behind and in front of an edited layer', async () => {
     const [back, middle, front] = [0, 1, 2].map(z => buildClosedCurtain({ z }));
-    const { activeLayer } = await prepareFrame(buildScene(back, middle, front), middle.id);
+    const { activeLayer } = await prepareFrame(
+      buildScene(back, middle, front),
+      middle.id,
+    );
 
-    const nextFrame = await prepareFrame(buildScene(back, { ...middle, widthM: '2' }, front), middle.id);
+    const nextFrame = await prepareFrame(
+      buildScene(back, { ...middle, widthM: '2' }, front),
+      middle.id,
+    );
 
-    expect(nextFrame.activeLayer.background === activeLayer.background).toBe(true);
-    expect(nextFrame.activeLayer.foreground === activeLayer.foreground).toBe(true);
+    expect(nextFrame.activeLayer.background === activeLayer.background).toBe(
+      true,
+    );
+    expect(nextFrame.activeLayer.foreground === activeLayer.foreground).toBe(
+      true,
+    );
   });
 });

@@ -41,7 +41,11 @@ export function useSchemeActions(
   const runSave = useSaveFeedback();
   const { confirmAction } = useDialog();
 
-  const { orderScheme, sheets: orderSheets } = useSchemeToOrder({
+  const {
+    orderScheme,
+    isOrdering,
+    sheets: orderSheets,
+  } = useSchemeToOrder({
     assignCustomer: async customerId => {
       await session.save({ customerId });
     },
@@ -49,7 +53,7 @@ export function useSchemeActions(
   const [openSheet, setOpenSheet] = useState<
     'menu' | 'details' | 'newOption' | null
   >(null);
-  const [isOrdering, setIsOrdering] = useState(false);
+  const [isSavingForOrder, setIsSavingForOrder] = useState(false);
   const { scheme } = state.editor;
   const optionNames = useRoomOptions(scheme).map(({ data }) => data.name);
   const isStored = state.loadedData !== null;
@@ -72,11 +76,11 @@ export function useSchemeActions(
   }
 
   async function order(): Promise<void> {
-    setIsOrdering(true);
+    setIsSavingForOrder(true);
     await runSave(async () => {
       orderScheme(await session.save());
     });
-    setIsOrdering(false);
+    setIsSavingForOrder(false);
   }
 
   async function discardChanges(): Promise<void> {
@@ -159,7 +163,7 @@ export function useSchemeActions(
 
   return {
     isSaved: isStored && !hasChanges,
-    isOrdering,
+    isOrdering: isSavingForOrder || isOrdering,
     save,
     present,
     order,

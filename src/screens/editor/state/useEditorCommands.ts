@@ -20,7 +20,7 @@ export function useEditorCommands(
   const { t } = useTranslation();
   const { showToast } = useToast();
   const files = useImageFiles();
- const settings = useSettings();
+  const settings = useSettings();
 
   return useMemo((): EditorCommands => {
     const { dispatch, getState } = session;
@@ -59,7 +59,9 @@ export function useEditorCommands(
         files,
       }).catch(() => undefined);
       const name = t(`editor.tools.${toolId}`);
-      addLayer(tool.createLayer({ scheme, settings, name, product, photoPixels }));
+      addLayer(
+        tool.createLayer({ scheme, settings, name, product, photoPixels }),
+      );
     }
 
     function setLayerMode(type: 'tool' | 'mask' | 'size'): void {

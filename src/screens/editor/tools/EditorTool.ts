@@ -5,14 +5,16 @@ import type {
   LayerKind,
   ProductCategory,
   ProductSnapshot,
-  SchemeData, SettingsData } from '../../../domain/records';
+  SchemeData,
+  SettingsData,
+} from '../../../domain/records';
 import type { PixelBuffer } from '../../../rendering/scene';
 
 export type ToolId = 'curtain' | 'wall' | 'panel' | 'hardFinish' | 'furniture';
 
 export interface NewLayerInput {
   scheme: SchemeData;
- settings: SettingsData;
+  settings: SettingsData;
   /** The tool's label. The editor numbers a name that the scheme already uses: "Curtain 2". */
   name: string;
   /** The product to start with, from "Try in a room". */

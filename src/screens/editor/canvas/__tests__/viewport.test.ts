@@ -1,6 +1,15 @@
 import * as fc from 'fast-check';
-import { PROPERTY_OPTIONS, validQuadArbitrary } from '../../../../testing/geometryArbitraries';
-import { fitPhoto, fromScreenPoint, panPhoto, toScreenPoint, zoomPhoto } from '../viewport';
+import {
+  PROPERTY_OPTIONS,
+  validQuadArbitrary,
+} from '../../../../testing/geometryArbitraries';
+import {
+  fitPhoto,
+  fromScreenPoint,
+  panPhoto,
+  toScreenPoint,
+  zoomPhoto,
+} from '../viewport';
 
 const AREA = { x: 0, y: 100, width: 400, height: 500 };
 const PHOTO_BOUNDS = { x: 0, y: 200, width: 400, height: 300 };
@@ -8,22 +17,48 @@ const PHOTO_BOUNDS = { x: 0, y: 200, width: 400, height: 300 };
 it('centres the whole photo when there are no handles', () => {
   const photoSize = { width: 2400, height: 1800 };
 
-  expect(fitPhoto({ photoSize, visibleArea: AREA, handlePoints: [], fillsWidth: false })).toEqual(PHOTO_BOUNDS);
+  expect(
+    fitPhoto({
+      photoSize,
+      visibleArea: AREA,
+      handlePoints: [],
+      fillsWidth: false,
+    }),
+  ).toEqual(PHOTO_BOUNDS);
 });
 
 it('keeps the touch target of every handle inside the visible area', async () => {
   const lengthArbitrary = fc.integer({ min: 160, max: 2400 });
-  const sizeArbitrary = fc.record({ width: lengthArbitrary, height: lengthArbitrary });
+  const sizeArbitrary = fc.record({
+    width: lengthArbitrary,
+    height: lengthArbitrary,
+  });
 
   await fc.assert(
-    fc.property(validQuadArbitrary, sizeArbitrary, sizeArbitrary, fc.boolean(), (handlePoints, photoSize, areaSize, fillsWidth) => {
-      const photoBounds = fitPhoto({ photoSize, visibleArea: { x: 0, y: 0, ...areaSize }, handlePoints, fillsWidth });
+    fc.property(
+      validQuadArbitrary,
+      sizeArbitrary,
+      sizeArbitrary,
+      fc.boolean(),
+      (handlePoints, photoSize, areaSize, fillsWidth) => {
+        const photoBounds = fitPhoto({
+          photoSize,
+          visibleArea: { x: 0, y: 0, ...areaSize },
+          handlePoints,
+          fillsWidth,
+        });
 
-      const edgeDistances = handlePoints
-        .map(point => toScreenPoint(point, photoBounds))
-        .flatMap(({ x, y }) => [x, y, areaSize.width - x, areaSize.height - y]);
-      expect(Math.min(...edgeDistances)).toBeGreaterThanOrEqual(22);
-    }),
+        const edgeDistances = handlePoints
+          .map(point => toScreenPoint(point, photoBounds))
+          .flatMap(({ x, y }) => [
+            x,
+            y,
+            areaSize.width - x,
+            areaSize.height - y,
+          ]);
+        expect(Math.min(...edgeDistances)).toBeGreaterThanOrEqual(22);
+      },
+    ),
     PROPERTY_OPTIONS,
   );
 });
@@ -34,7 +69,10 @@ it('zooms about the point between the fingers', () => {
   const zoomedBounds = zoomPhoto(PHOTO_BOUNDS, 2, focalPoint, AREA);
 
   expect(zoomedBounds.width).toBe(800);
-  expect(fromScreenPoint(focalPoint, zoomedBounds)).toEqual({ x: 0.25, y: 0.25 });
+  expect(fromScreenPoint(focalPoint, zoomedBounds)).toEqual({
+    x: 0.25,
+    y: 0.25,
+  });
 });
 
 it('limits the zoom to eight times the fitted size', () => {
@@ -42,5 +80,8 @@ it('limits the zoom to eight times the fitted size', () => {
 });
 
 it('does not pan the photo out of the visible area', () => {
-  expect(panPhoto(PHOTO_BOUNDS, { x: 5000, y: -5000 }, AREA)).toMatchObject({ x: 320, y: -120 });
+  expect(panPhoto(PHOTO_BOUNDS, { x: 5000, y: -5000 }, AREA)).toMatchObject({
+    x: 320,
+    y: -120,
+  });
 });

@@ -17,27 +17,45 @@ beforeEach(async () => {
 });
 
 function openSession() {
-  const session = openEditorSession(SCHEME_ID, { recordStore, draftStore, renderThumbnail });
+  const session = openEditorSession(SCHEME_ID, {
+    recordStore,
+    draftStore,
+    renderThumbnail,
+  });
   session.followStoredScheme();
   return session;
 }
 
 async function openStoredScheme() {
-  await recordStore.saveRecord('scheme', SCHEME_ID, buildSchemeData({ layers: [curtain] }));
+  await recordStore.saveRecord(
+    'scheme',
+    SCHEME_ID,
+    buildSchemeData({ layers: [curtain] }),
+  );
   return openSession();
 }
 
 async function openNewDesign(layers = []) {
-  await draftStore.saveDraft({ schemeId: SCHEME_ID, data: buildSchemeData({ layers }), loadedData: null });
+  await draftStore.saveDraft({
+    schemeId: SCHEME_ID,
+    data: buildSchemeData({ layers }),
+    loadedData: null,
+  });
   return openSession();
 }
 
 function renameLayer(session, name) {
-  session.dispatch({ type: 'updateLayer', layerId: curtain.id, update: layer => ({ ...layer, name }) });
+  session.dispatch({
+    type: 'updateLayer',
+    layerId: curtain.id,
+    update: layer => ({ ...layer, name }),
+  });
 }
 
 function renameStoredLayer(name) {
-  return recordStore.updateRecord('scheme', SCHEME_ID, { layers: [{ ...curtain, name }] });
+  return recordStore.updateRecord('scheme', SCHEME_ID, {
+    layers: [{ ...curtain, name }],
+  });
 }
 
 function getOpenLayerName(session) {
@@ -46,7 +64,11 @@ function getOpenLayerName(session) {
 
 /** Maps each stored scheme's name to its layer's name. */
 function getStoredLayerNames() {
-  return Object.fromEntries(recordStore.getRecords('scheme').map(({ data }) => [data.name, data.layers[0].name]));
+  return Object.fromEntries(
+    recordStore
+      .getRecords('scheme')
+      .map(({ data }) => [data.name, data.layers[0].name]),
+  );
 }
 
 describe('without an edit', () => {
@@ -106,7 +128,10 @@ describe('saving', () => {
 
     await session.save({ name: 'Study' });
 
-    expect(recordStore.getRecord('scheme', SCHEME_ID).data).toMatchObject({ name: 'Study', thumbKey: THUMB_KEY });
+    expect(recordStore.getRecord('scheme', SCHEME_ID).data).toMatchObject({
+      name: 'Study',
+      thumbKey: THUMB_KEY,
+    });
   });
 
   it('succeeds without a thumbnail', async () => {
@@ -120,7 +145,9 @@ describe('saving', () => {
 
   it('keeps an edit that is made while the thumbnail renders', async () => {
     const session = await openNewDesign([curtain]);
-    renderThumbnail.mockImplementationOnce(async () => renameLayer(session, 'Edited'));
+    renderThumbnail.mockImplementationOnce(async () =>
+      renameLayer(session, 'Edited'),
+    );
 
     await Promise.all([session.save(), session.save()]);
 
@@ -130,7 +157,9 @@ describe('saving', () => {
   it('keeps the changes after a failed write', async () => {
     const session = await openStoredScheme();
     renameLayer(session, 'Edited');
-    jest.spyOn(draftStore, 'commitDraft').mockRejectedValueOnce(new Error('Disk full'));
+    jest
+      .spyOn(draftStore, 'commitDraft')
+      .mockRejectedValueOnce(new Error('Disk full'));
 
     await expect(session.save()).rejects.toThrow('Disk full');
 
@@ -156,7 +185,10 @@ describe('saving as a new option', () => {
 
     await session.saveAsNewOption({ name: 'Option B' });
 
-    expect(getStoredLayerNames()).toEqual({ 'Living room': 'Original', 'Option B': 'Edited' });
+    expect(getStoredLayerNames()).toEqual({
+      'Living room': 'Original',
+      'Option B': 'Edited',
+    });
     expect(draftStore.getDrafts()).toEqual([]);
   });
 
@@ -167,7 +199,10 @@ describe('saving as a new option', () => {
 
     const savedScheme = await session.save();
 
-    expect(savedScheme.data).toMatchObject({ name: 'Option B', parentSchemeId: SCHEME_ID });
+    expect(savedScheme.data).toMatchObject({
+      name: 'Option B',
+      parentSchemeId: SCHEME_ID,
+    });
   });
 });
 
@@ -191,7 +226,10 @@ describe('when the stored scheme changes', () => {
     renameLayer(session, 'Local again');
     await session.save();
 
-    expect(getStoredLayerNames()).toEqual({ 'Living room': 'Remote', 'Living room (copy)': 'Local again' });
+    expect(getStoredLayerNames()).toEqual({
+      'Living room': 'Remote',
+      'Living room (copy)': 'Local again',
+    });
     expect(onConflict).toHaveBeenCalledTimes(1);
   });
 
@@ -210,7 +248,10 @@ describe('when the stored scheme changes', () => {
     renameLayer(session, 'Local');
     await recordStore.deleteRecord('scheme', SCHEME_ID);
 
-    expect(await session.save()).toMatchObject({ id: SCHEME_ID, deleted: false });
+    expect(await session.save()).toMatchObject({
+      id: SCHEME_ID,
+      deleted: false,
+    });
   });
 
   it('follows its version to the id that a sync conflict gave it', async () => {
@@ -218,7 +259,10 @@ describe('when the stored scheme changes', () => {
     const session = await openStoredScheme();
     const [reportMove] = subscribeToMoves.mock.lastCall;
     renameLayer(session, 'Local');
-    const copy = await recordStore.createRecord('scheme', buildSchemeData({ name: 'Living room (copy)', layers: [curtain] }));
+    const copy = await recordStore.createRecord(
+      'scheme',
+      buildSchemeData({ name: 'Living room (copy)', layers: [curtain] }),
+    );
     await renameStoredLayer('Remote');
 
     reportMove({ fromId: SCHEME_ID, toId: copy.id });

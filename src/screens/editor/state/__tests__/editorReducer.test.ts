@@ -2,11 +2,17 @@ import { sortLayers } from '../../../../domain/layers';
 import { buildCurtainLayer } from '../../../../testing/factories/curtainLayer';
 import { buildSchemeData } from '../../../../testing/factories/scheme';
 import { buildWallLayer } from '../../../../testing/factories/surfaceLayers';
-import { createEditorState, getSelectedLayer, reduceEditorState } from '../editorReducer';
+import {
+  createEditorState,
+  getSelectedLayer,
+  reduceEditorState,
+} from '../editorReducer';
 
 const wall = buildWallLayer({ z: 0 });
 const curtain = buildCurtainLayer({ z: 1 });
-const initialState = createEditorState(buildSchemeData({ layers: [wall, curtain] }));
+const initialState = createEditorState(
+  buildSchemeData({ layers: [wall, curtain] }),
+);
 const UNDO = { type: 'undo' };
 const REDO = { type: 'redo' };
 
@@ -15,7 +21,11 @@ function applyActions(...actions) {
 }
 
 function buildUpdate(changes, type = 'updateLayer') {
-  return { type, layerId: curtain.id, update: layer => ({ ...layer, ...changes }) };
+  return {
+    type,
+    layerId: curtain.id,
+    update: layer => ({ ...layer, ...changes }),
+  };
 }
 
 function getLayerNames(state) {
@@ -32,23 +42,39 @@ describe('layers', () => {
   it('selects an added layer', () => {
     const layer = buildCurtainLayer();
 
-    expect(getSelectedLayer(applyActions({ type: 'addLayer', layer })).id).toBe(layer.id);
+    expect(getSelectedLayer(applyActions({ type: 'addLayer', layer })).id).toBe(
+      layer.id,
+    );
   });
 
   it('puts a duplicate directly in front of its original', () => {
-    const state = applyActions({ type: 'duplicateLayer', layerId: wall.id, newLayerId: 'new' });
+    const state = applyActions({
+      type: 'duplicateLayer',
+      layerId: wall.id,
+      newLayerId: 'new',
+    });
 
-    expect(sortLayers(state.scheme.layers).map(layer => layer.id)).toEqual([wall.id, 'new', curtain.id]);
+    expect(sortLayers(state.scheme.layers).map(layer => layer.id)).toEqual([
+      wall.id,
+      'new',
+      curtain.id,
+    ]);
   });
 
   it('brings a layer forward', () => {
-    const state = applyActions({ type: 'reorderLayer', layerId: wall.id, stepCount: 1 });
+    const state = applyActions({
+      type: 'reorderLayer',
+      layerId: wall.id,
+      stepCount: 1,
+    });
 
     expect(getLayerNames(state)).toEqual(['Curtain', 'Wall']);
   });
 
   it('estimates the width again when the height is typed', () => {
-    const state = applyActions(buildUpdate({ heightM: '1.4', isWidthMeasured: false }));
+    const state = applyActions(
+      buildUpdate({ heightM: '1.4', isWidthMeasured: false }),
+    );
 
     expect(state.scheme.layers[1].widthM).toBe('1.80');
   });
@@ -70,13 +96,22 @@ describe('history', () => {
   });
 
   it('redoes every undone step', () => {
-    const state = applyActions(...EDITS, ...EDITS.map(() => UNDO), ...EDITS.map(() => REDO));
+    const state = applyActions(
+      ...EDITS,
+      ...EDITS.map(() => UNDO),
+      ...EDITS.map(() => REDO),
+    );
 
     expect(state.scheme).toEqual(applyActions(...EDITS).scheme);
   });
 
   it('drops the undone steps after a new edit', () => {
-    const state = applyActions(buildUpdate({ name: 'Bay' }), UNDO, buildUpdate({ name: 'Door' }), REDO);
+    const state = applyActions(
+      buildUpdate({ name: 'Bay' }),
+      UNDO,
+      buildUpdate({ name: 'Door' }),
+      REDO,
+    );
 
     expect(getLayerNames(state)).toEqual(['Wall', 'Door']);
   });
@@ -86,24 +121,40 @@ describe('history', () => {
   });
 
   it('undoes an amendment together with the step before it', () => {
-    const state = applyActions(buildUpdate({ widthM: '2' }), buildUpdate({ widthM: '2.4' }, 'amendLayer'), UNDO);
+    const state = applyActions(
+      buildUpdate({ widthM: '2' }),
+      buildUpdate({ widthM: '2.4' }, 'amendLayer'),
+      UNDO,
+    );
 
     expect(state.scheme).toEqual(initialState.scheme);
   });
 
   it('closes the sheet when undo removes the selected layer', () => {
-    expect(applyActions({ type: 'addLayer', layer: buildCurtainLayer() }, UNDO).mode).toEqual({ type: 'browse' });
+    expect(
+      applyActions({ type: 'addLayer', layer: buildCurtainLayer() }, UNDO).mode,
+    ).toEqual({ type: 'browse' });
   });
 
   it('keeps the latest 100 steps', () => {
-    const renames = Array.from({ length: 105 }, (_item, index) => buildUpdate({ name: `Name ${index}` }));
+    const renames = Array.from({ length: 105 }, (_item, index) =>
+      buildUpdate({ name: `Name ${index}` }),
+    );
 
-    expect(getLayerNames(applyActions(...renames, ...renames.map(() => UNDO)))).toEqual(['Wall', 'Name 4']);
+    expect(
+      getLayerNames(applyActions(...renames, ...renames.map(() => UNDO))),
+    ).toEqual(['Wall', 'Name 4']);
   });
 
   it('cannot undo past a reload', () => {
     const scheme = buildSchemeData({ layers: [wall] });
 
-    expect(applyActions(buildUpdate({ name: 'Bay' }), { type: 'reload', scheme }, UNDO).scheme).toEqual(scheme);
+    expect(
+      applyActions(
+        buildUpdate({ name: 'Bay' }),
+        { type: 'reload', scheme },
+        UNDO,
+      ).scheme,
+    ).toEqual(scheme);
   });
 });
