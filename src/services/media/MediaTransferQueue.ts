@@ -39,6 +39,7 @@ export class MediaTransferQueue {
   private readonly changeEmitter = new Emitter();
   private readonly activeTransfers = new Map<MediaKey, Promise<void>>();
   private readonly rejectedUploads = new Set<MediaKey>();
+  private readonly failedKeys = new Set<MediaKey>();
   private readonly resumeTimer = new Timer(() => this.resume());
   private readonly downloadQueue = new DownloadQueue(() =>
     this.startTransfers(),
@@ -141,18 +142,29 @@ export class MediaTransferQueue {
     if (!this.isPaused && this.activeTransfers.size === 0) {
       this.transferredCount = 0;
       this.failure = null;
+      this.failedKeys.clear();
     }
     this.changeEmitter.emit();
   }
 
+  /** Keys that have failed go last, so that they cannot block the others. */
   private selectNextKey(): MediaKey | undefined {
     const isInactive = (key: MediaKey) => !this.activeTransfers.has(key);
     return (
-      this.downloadQueue.findVisibleKey(isInactive) ??
+      this.findQueuedKey(key => isInactive(key) && !this.failedKeys.has(key)) ??
+      this.findQueuedKey(isInactive)
+    );
+  }
+
+  private findQueuedKey(
+    predicate: (key: MediaKey) => boolean,
+  ): MediaKey | undefined {
+    return (
+      this.downloadQueue.findVisibleKey(predicate) ??
       this.getUploadQueue().find(
-        key => isInactive(key) && this.isUploadable(key),
+        key => predicate(key) && this.isUploadable(key),
       ) ??
-      this.downloadQueue.findPrefetchKey(isInactive)
+      this.downloadQueue.findPrefetchKey(predicate)
     );
   }
 
@@ -170,6 +182,7 @@ export class MediaTransferQueue {
       this.failure = null;
       this.failureCount = 0;
     } catch (error) {
+      this.failedKeys.add(key);
       this.handleFailure(error);
     }
     this.activeTransfers.delete(key);

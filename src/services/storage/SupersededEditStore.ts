@@ -1,4 +1,3 @@
-import type { RecordType } from '../../domain/records';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { AccountDatabase } from './AccountDatabase';
 import { buildSaveChanges } from './localSave';
@@ -49,15 +48,28 @@ export class SupersededEditStore {
     return this.sortedEdits;
   }
 
-  /** Saves the edit again, as the record's latest change. */
+  /** Saves the edit again. The data that it replaces becomes restorable in turn. */
   async restoreEdit(edit: SupersededEdit): Promise<void> {
-    const { type, id, data, deleted } = edit.record;
-    await this.database.runTransaction(() => ({
-      ...buildSaveChanges(this.database, [
-        { type: type as RecordType, id, data, deleted },
-      ]),
-      localValues: buildRemoval([edit]),
-    }));
+    const { database } = this;
+    await database.runTransaction(() => {
+      const changes = buildSaveChanges(database, [edit.record]);
+      const savedRecord = changes.entries?.[0]?.record;
+      const record = database.getEntry(
+        edit.record.type,
+        edit.record.id,
+      )?.record;
+      const replacedEditValue =
+        savedRecord && record && !record.deleted
+          ? buildSupersededEditValue({
+              record,
+              supersededAt: savedRecord.updatedAt,
+            })
+          : undefined;
+      return {
+        ...changes,
+        localValues: { ...buildRemoval([edit]), ...replacedEditValue },
+      };
+    });
   }
 
   async removeEdits(edits: SupersededEdit[]): Promise<void> {

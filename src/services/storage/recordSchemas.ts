@@ -130,7 +130,7 @@ function mergeUnknownFields(
   for (const [name, storedField] of Object.entries(storedValue)) {
     mergedValue[name] = properties[name]
       ? mergeUnknownFields(properties[name], storedField, value[name])
-      : storedField;
+      : value[name] ?? storedField;
   }
   return mergedValue;
 }

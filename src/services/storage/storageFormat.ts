@@ -68,7 +68,8 @@ export async function loadContents(
       }
     }
     if (removedKeys.length > 0) {
-      await storage.removeMany(removedKeys);
+      // A full disk must not stop the app from opening; the next start repeats the removal.
+      await storage.removeMany(removedKeys).catch(() => {});
     }
   }
   return { entries, metadata, localValues };
