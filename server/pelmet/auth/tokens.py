@@ -37,17 +37,21 @@ def compute_hmac(settings: Settings, message: str) -> str:
     return hmac.new(key, message.encode(), "sha256").hexdigest()
 
 
+def load_jwt_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.signing_key.get_secret_value().encode(), JWT_ALGORITHM)
+
+
 def encode_access_token(settings: Settings, user_id: UUID, family_id: UUID) -> str:
     expires_at = datetime.now(UTC) + timedelta(seconds=settings.access_token_lifetime_seconds)
     payload = {"sub": str(user_id), "sid": str(family_id), "exp": expires_at}
-    return jwt.encode(payload, settings.signing_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(payload, load_jwt_key(settings), JWT_ALGORITHM)
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessTokenClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.signing_key.get_secret_value(),
+            load_jwt_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "sub", "sid"]},
             leeway=CLOCK_SKEW_LEEWAY,

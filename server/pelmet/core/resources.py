@@ -14,6 +14,7 @@ from starlette.requests import HTTPConnection
 
 from pelmet.core.database import create_database_engine
 from pelmet.core.settings import Settings
+from pelmet.jobs.queue import create_task_queue
 
 REDIS_TIMEOUT_SECONDS = 0.5
 
@@ -45,7 +46,7 @@ def create_resources(settings: Settings) -> Resources:
         "socket_timeout": REDIS_TIMEOUT_SECONDS,
         "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     }
-    task_queue = Celery("pelmet", broker=redis_url, set_as_current=False)
+    task_queue = create_task_queue(settings)
     task_queue.conf.broker_transport_options = {**redis_timeouts, "max_retries": 0}
     return Resources(
         settings=settings,

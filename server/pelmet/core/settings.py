@@ -20,6 +20,7 @@ class StorageSettings(DatabaseSettings):
 
 class Settings(StorageSettings):
     redis_url: SecretStr
+    task_queue_name: str = "pelmet"
     signing_key: SecretStr = Field(min_length=32)
     access_token_lifetime_seconds: int = Field(default=900, ge=1)
     password_hash_rounds: int = Field(default=12, ge=4, le=31)

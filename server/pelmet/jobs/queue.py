@@ -6,6 +6,8 @@ from typing import TypedDict
 from celery import Celery
 from kombu.exceptions import OperationalError
 
+from pelmet.core.settings import Settings
+
 logger = logging.getLogger(__name__)
 
 SEND_MAIL_TASK = "send_mail"
@@ -16,6 +18,12 @@ class MailMessage(TypedDict):
     recipient: str
     subject: str
     body: str
+
+
+def create_task_queue(settings: Settings) -> Celery:
+    task_queue = Celery("pelmet", broker=settings.redis_url.get_secret_value())
+    task_queue.conf.task_default_queue = settings.task_queue_name
+    return task_queue
 
 
 def enqueue_task(task_queue: Celery, task_name: str, *arguments: object) -> None:

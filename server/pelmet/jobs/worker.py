@@ -1,6 +1,5 @@
 """The Celery application: `celery -A pelmet.jobs.worker worker --beat`."""
 
-from celery import Celery
 from celery.schedules import crontab
 from sqlalchemy.orm import sessionmaker
 
@@ -8,7 +7,12 @@ from pelmet.auth.rate_limit import delete_expired_counters
 from pelmet.core.database import create_database_engine
 from pelmet.core.settings import Settings
 from pelmet.jobs.mail import MailDeliveryError, deliver_mail
-from pelmet.jobs.queue import DELETE_ACCOUNT_MEDIA_TASK, SEND_MAIL_TASK, MailMessage
+from pelmet.jobs.queue import (
+    DELETE_ACCOUNT_MEDIA_TASK,
+    SEND_MAIL_TASK,
+    MailMessage,
+    create_task_queue,
+)
 from pelmet.media.cleanup import clean_up_media, delete_media_of_deleted_accounts
 
 DAILY_CLEANUP_TASK = "run_daily_cleanup"
@@ -16,7 +20,7 @@ DAILY_CLEANUP_TASK = "run_daily_cleanup"
 settings = Settings()
 session_factory = sessionmaker(create_database_engine(settings))
 
-app = Celery("pelmet", broker=settings.redis_url.get_secret_value())
+app = create_task_queue(settings)
 app.conf.update(
     broker_connection_max_retries=None,
     task_acks_late=True,
