@@ -94,6 +94,7 @@ export const sizes = {
   iconStroke: 1.6,
   tabBarHeight: 64,
   tabBarMaxWidth: 480,
+  listPaneWidth: 372,
   formMaxWidth: 560,
   contentMaxWidth: 720,
 } as const;

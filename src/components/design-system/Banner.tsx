@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing, tones, type Tone } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -13,6 +13,7 @@ interface BannerProps {
   icon?: IconComponent;
   actions?: readonly LabeledAction[];
   children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
@@ -23,6 +24,7 @@ export function Banner({
   icon,
   actions = [],
   children,
+  style,
   testID,
 }: BannerProps): ReactElement {
   const { foreground, background } = tones[tone];
@@ -30,7 +32,7 @@ export function Banner({
     <View
       testID={testID}
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon icon={icon} color={foreground} />}
       <View style={styles.content}>

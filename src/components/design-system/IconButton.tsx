@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { colors, radii, shadows, sizes } from '../../theme/theme';
 import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
 import { Icon, type IconComponent } from './Icon';
@@ -13,6 +18,7 @@ interface IconButtonProps {
   testID: string;
   variant?: ButtonVariant;
   isDisabled?: boolean;
+  isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +29,7 @@ export function IconButton({
   testID,
   variant = 'surface',
   isDisabled = false,
+  isLoading = false,
   style,
 }: IconButtonProps): ReactElement {
   const { background, foreground } = BUTTON_VARIANTS[variant];
@@ -30,7 +37,8 @@ export function IconButton({
     <Touchable
       testID={testID}
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={onPress}
       style={[
         styles.button,
@@ -39,7 +47,11 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon icon={icon} color={foreground} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        <Icon icon={icon} color={foreground} />
+      )}
     </Touchable>
   );
 }

@@ -1,4 +1,5 @@
 import { addDays } from '../dates';
+import { groupByKey } from '../grouping';
 import type { CalendarDate, Customer, FollowUp } from '../records';
 import { sortByKey } from '../sorting';
 
@@ -43,18 +44,22 @@ export function findNextContact(
 /** Returns overdue contacts and those of the coming week, earliest first. */
 export function selectDueContacts({
   customers,
-  getFollowUps,
+  followUps,
   today,
 }: {
   customers: readonly Customer[];
-  getFollowUps: (customerId: string) => readonly FollowUp[];
+  followUps: readonly FollowUp[];
   today: CalendarDate;
 }): DueContact[] {
+  const followUpsByCustomerId = groupByKey(
+    followUps,
+    followUp => followUp.data.customerId,
+  );
   const lastDate = addDays(today, UPCOMING_DAY_COUNT);
   const contacts = customers.flatMap(customer => {
     const contact = customer.data.archived
       ? undefined
-      : findNextContact(getFollowUps(customer.id));
+      : findNextContact(followUpsByCustomerId.get(customer.id) ?? []);
     return contact && contact.date <= lastDate
       ? [{ ...contact, customer }]
       : [];

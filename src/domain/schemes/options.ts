@@ -77,3 +77,15 @@ export function selectRoomOptions(
 export function getOptionLabel(index: number): string {
   return 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'[index] ?? String(index + 1);
 }
+
+/** A client never sees an option that belongs to another customer. */
+export function selectPresentedOptions(
+  options: readonly Scheme[],
+  presentedScheme: Scheme,
+): Scheme[] {
+  const { customerId } = presentedScheme.data;
+  return options.filter(
+    ({ data, isReadOnly }) =>
+      !isReadOnly && (!data.customerId || data.customerId === customerId),
+  );
+}

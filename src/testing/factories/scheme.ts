@@ -1,4 +1,5 @@
-import type { SchemeData } from '../../domain/records';
+import type { Scheme, SchemeData } from '../../domain/records';
+import { buildLocalRecord } from './localRecord';
 
 export function buildSchemeData(
   overrides: Partial<SchemeData> = {},
@@ -12,4 +13,11 @@ export function buildSchemeData(
     layers: [],
     ...overrides,
   };
+}
+
+export function buildScheme(
+  data: Partial<SchemeData> = {},
+  overrides: Partial<Scheme> = {},
+): Scheme {
+  return buildLocalRecord('scheme', buildSchemeData(data), overrides);
 }
