@@ -1,0 +1,129 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Presentation from 'lucide-react-native/icons/presentation';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  ButtonRow,
+  Header,
+  Screen,
+  ScreenScrollView,
+  Text,
+} from '../../../components/design-system';
+import { ConflictNotice } from '../../../components/schemes/ConflictNotice';
+import { SchemePicture } from '../../../components/schemes/SchemePicture';
+import { useSchemeCaption } from '../../../components/schemes/useSchemeCaption';
+import type { Scheme } from '../../../domain/records';
+import { useFocusedValue } from '../../../hooks/useFocusedValue';
+import { useLayout } from '../../../hooks/useLayout';
+import { useRecord } from '../../../hooks/useRecord';
+import { radii, spacing } from '../../../theme/theme';
+import { MissingSchemeScreen } from '../MissingSchemeScreen';
+import { ShareSchemeButton } from '../share/ShareSchemeButton';
+import { ProductChangesNotice } from './ProductChangesNotice';
+import { RelatedSchemes } from './RelatedSchemes';
+import { SchemeEstimateCard } from './SchemeEstimateCard';
+import { SchemeMenu } from './SchemeMenu';
+import { SchemeOrders } from './SchemeOrders';
+
+/** The fraction of the window's height that the picture takes at most. */
+const MAX_PICTURE_HEIGHT_SHARE = 0.6;
+
+export function SchemeDetailScreen({
+  route,
+}: StaticScreenProps<{ schemeId: string }>): ReactElement {
+  const scheme = useFocusedValue(useRecord('scheme', route.params.schemeId));
+  if (!scheme || scheme.deleted || scheme.isReadOnly) {
+    return <MissingSchemeScreen isReadOnly={scheme?.isReadOnly} />;
+  }
+  return <SchemeDetail key={scheme.id} scheme={scheme} />;
+}
+
+function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isWide, isLandscape, height } = useLayout();
+  const caption = useSchemeCaption(scheme);
+  const { id: schemeId, data } = scheme;
+  const hasTwoColumns = isWide && isLandscape;
+  const aspectRatio = data.photoWidthPx / data.photoHeightPx;
+
+  return (
+    <Screen testID="scheme-detail">
+      <Header
+        onBack={navigation.goBack}
+        actions={
+          <>
+            <ShareSchemeButton scheme={scheme} />
+            <SchemeMenu scheme={scheme} />
+          </>
+        }
+      />
+      <ScreenScrollView>
+        <View style={[styles.columns, hasTwoColumns && styles.row]}>
+          <View style={[styles.column, hasTwoColumns && styles.pictureColumn]}>
+            <SchemePicture
+              testID="scheme-picture"
+              scheme={scheme}
+              size="full"
+              isRendered
+              style={[
+                styles.picture,
+                {
+                  aspectRatio,
+                  maxWidth: aspectRatio * height * MAX_PICTURE_HEIGHT_SHARE,
+                },
+              ]}
+            />
+            <View>
+              <Text testID="scheme-name" role="heading" variant="title">
+                {data.name}
+              </Text>
+              <Text testID="scheme-caption" color="textSecondary">
+                {caption}
+              </Text>
+            </View>
+            <ButtonRow>
+              <Button
+                testID="scheme-open"
+                icon={PencilRuler}
+                label={t('schemes.actions.open')}
+                onPress={() => navigation.navigate('Editor', { schemeId })}
+              />
+              <Button
+                testID="scheme-present"
+                variant="secondary"
+                icon={Presentation}
+                label={t('schemes.actions.present')}
+                onPress={() =>
+                  navigation.navigate('Presentation', { schemeId })
+                }
+              />
+            </ButtonRow>
+          </View>
+          <View style={[styles.column, hasTwoColumns && styles.sideColumn]}>
+            <ConflictNotice schemeId={schemeId} />
+            <ProductChangesNotice scheme={scheme} />
+            <SchemeEstimateCard scheme={scheme} />
+            <SchemeOrders schemeId={schemeId} />
+            <RelatedSchemes scheme={scheme} />
+          </View>
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { gap: spacing.xl },
+  row: { flexDirection: 'row' },
+  column: { gap: spacing.lg },
+  pictureColumn: { flex: 7 },
+  sideColumn: { flex: 5 },
+  picture: { width: '100%', alignSelf: 'center', borderRadius: radii.card },
+});
