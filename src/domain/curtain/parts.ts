@@ -1,9 +1,10 @@
 import { DEFAULT_VALANCE_DEPTH_M } from '../pricing/curtainRows';
-import type { CurtainLayer, CurtainPart, ProductSnapshot } from '../records';
+import type { CurtainLayer, ProductSnapshot } from '../records';
 import type { CurtainParams } from './defaults';
 import { setCurtainParams } from './style';
 
-export type PartRole = CurtainPart['role'];
+export const PART_ROLES = ['main', 'sheer', 'valance', 'lining'] as const;
+export type PartRole = (typeof PART_ROLES)[number];
 export type CurtainFabric = CurtainParams['main'];
 export type FabricFinish = CurtainFabric['finish'];
 export type CurtainValance = NonNullable<CurtainParams['valance']>;

@@ -33,7 +33,7 @@ import {
 import { CLOTH_SHADER } from './shader/clothShader';
 import { RAIL_SHADER } from './shader/railShader';
 
-const NEUTRAL_CLOTH_COLOR = '#D3C8B6';
+const NEUTRAL_CLOTH_COLOR = '#CFC8BD';
 const NEUTRAL_SHEER_COLOR = '#F5F3EE';
 const NEUTRAL_CONTRAST_COLOR = '#6B655E';
 /** In pixels of the small photo. */

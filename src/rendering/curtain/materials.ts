@@ -24,7 +24,7 @@ export interface ClothMaterial extends Reflectance {
 const REFLECTANCES: Record<FabricFinish, Reflectance> = {
   matte: { diffuseGain: 1, rimGain: 0.07, satinGain: 0, pileGain: 0 },
   satin: { diffuseGain: 0.72, rimGain: 0, satinGain: 0.26, pileGain: 0 },
-  velvet: { diffuseGain: 0.5, rimGain: 0, satinGain: 0, pileGain: 0.5 },
+  velvet: { diffuseGain: 0.46, rimGain: 0, satinGain: 0, pileGain: 0.66 },
 };
 
 const UNLINED_TRANSLUCENCIES: Record<FabricFinish, number> = {
@@ -43,7 +43,7 @@ const POLE_COLORS: Record<CurtainParams['poleFinish'], number[]> = {
   brass: [0.74, 0.61, 0.38],
   steel: [0.7, 0.7, 0.71],
 };
-const TRACK_COLOR = [0.95, 0.95, 0.94];
+const TRACK_COLOR = [0.96, 0.95, 0.92];
 
 export function getHardwareColor({ params }: CurtainLayer): number[] {
   return params.hardware === 'pole'

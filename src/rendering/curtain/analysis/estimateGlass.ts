@@ -27,7 +27,7 @@ export interface Glass {
   daylight: number;
 }
 
-function isGlass(color: Color, leftWall: Color, rightWall: Color): boolean {
+export function isGlass(color: Color, leftWall: Color, rightWall: Color): boolean {
   const differsFromWall = color.some((value, channel) => {
     const walls = [leftWall[channel], rightWall[channel]];
     return (

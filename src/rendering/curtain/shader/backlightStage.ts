@@ -10,7 +10,7 @@ uniform float translucency;
 // 1 for a sheer, otherwise 0.
 uniform float sheerness;
 
-const float GLASS_EDGE_RADIUS_M = 0.09;
+const float GLASS_EDGE_RADIUS_M = 0.12;
 const float GLASS_GLOW_RADIUS_M = 0.33;
 const float CLOTH_TRANSMISSION_GAIN = 2.4;
 const float SHEER_TRANSMISSION_GAIN = 1.05;

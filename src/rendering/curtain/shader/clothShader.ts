@@ -17,7 +17,7 @@ const float SIDE_HEM_WIDTH_M = 0.03;
 const float HEADING_TAPE_DEPTH_M = 0.05;
 const float STITCH_WIDTH_M = 0.0032;
 // Veiling glare from the window, as a share of the backlight.
-const float WINDOW_GLARE = 0.012;
+const float WINDOW_GLARE = 0.005;
 // The share of the view through a sheer that its threads blur.
 const float SHEER_HAZE = 0.5;
 

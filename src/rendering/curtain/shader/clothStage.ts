@@ -18,6 +18,8 @@ const float DOWN_CODE_ZERO = 256;
 const float MAX_TEXEL_STEP_M = 0.03;
 const float FOOTPRINT_RADIUS_PX = 0.75;
 const float2 CREASE_TEXELS_PER_METRE = float2(470, 330);
+// Threads fade out when a pixel is larger than this, because they would alias.
+const float THREAD_WIDTH_M = 0.0025;
 
 struct Cloth {
   // Metres from the leading edge and down the fabric, at both ends of the pixel's footprint.
@@ -98,7 +100,7 @@ Cloth sampleCloth(Placement placement, float2 encodedIrradiance) {
 
   float3 noise = creaseMap.eval(cloth.start * CREASE_TEXELS_PER_METRE).rgb - 0.5;
   cloth.crease = noise.r;
-  cloth.thread = noise.b;
+  cloth.thread = noise.b * saturate(THREAD_WIDTH_M / placement.pixelSizeM.y);
   return cloth;
 }
 

@@ -50,7 +50,7 @@ float getReflection(float3 normal) {
   float ceilingLight = 0.9 * (1 - smoothstep(-0.7, 0.1, normal.y));
   float floorLight = 0.4 * smoothstep(0.55, 0.95, normal.y);
   float highlight = 1.1 * pow(max(dot(normal, HIGHLIGHT_DIRECTION), 0.001), 26);
-  float painted = 0.5 - 0.2 * normal.y + 0.12 * normal.z;
+  float painted = 0.6 - 0.25 * normal.y + 0.15 * normal.z;
   return mix(painted, 0.16 + ceilingLight + floorLight + highlight, poleWeight);
 }
 

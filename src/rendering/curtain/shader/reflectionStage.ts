@@ -23,7 +23,7 @@ const float CUT_EDGE_WIDTH_M = 0.025;
 const float WINDOW_LIGHT_FADE_M = 0.6;
 const float SURFACE_REFLECTANCE = 0.008;
 const float SHEEN_WHITENESS = 0.14;
-const float PILE_WHITENESS = 0.05;
+const float PILE_WHITENESS = 0.07;
 const float2 PILE_PATCH_TEXELS_PER_METRE = float2(95, 150);
 const float2 PILE_MARK_TEXELS_PER_METRE = float2(330, 820);
 
@@ -70,9 +70,9 @@ float getExposure(float2 wall) {
 float getPileSheen(Cloth cloth) {
   float patches = creaseMap.eval((cloth.start * PILE_PATCH_TEXELS_PER_METRE).yx).g - 0.5;
   float marks = creaseMap.eval((cloth.start * PILE_MARK_TEXELS_PER_METRE).yx).g - 0.5;
-  float lean = 0.42 * patches + 0.16 * marks + 0.12 * cloth.crease;
-  float sideView = smoothstep(0.02, 0.8, cloth.rim + lean * (0.45 + cloth.rim));
-  return 0.03 + sideView * (1 + lean);
+  float lean = 0.55 * patches + 0.25 * marks + 0.25 * cloth.crease;
+  float sideView = smoothstep(0.04, 0.72, cloth.rim + lean * (0.3 + cloth.rim));
+  return 0.015 + sideView * (1 + 1.2 * lean);
 }
 
 float getPeak(float3 albedo) {
@@ -89,7 +89,9 @@ float3 getSheen(Cloth cloth, float3 albedo, float directLight) {
   float gloss = satinGain * pow(clamp(directLight * (1 + 0.3 * cloth.crease), 0.001, 1.05), 4);
   float3 sheen = (fuzz + gloss) * mix(chroma, float3(1), SHEEN_WHITENESS);
   if (pileGain > 0) {
-    sheen += pileGain * getPileSheen(cloth) * mix(chroma, float3(1), PILE_WHITENESS);
+    // Fibres deep in a fold shade each other, so the sheen falls faster than the light.
+    float pile = pileGain * getPileSheen(cloth) * min(directLight + 0.2, 1);
+    sheen += pile * mix(chroma, float3(1), PILE_WHITENESS);
   }
   return directLight * sqrt(getPeak(albedo)) * sheen;
 }
