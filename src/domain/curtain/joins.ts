@@ -97,6 +97,19 @@ export function moveJoin(
   return setCurtainParams(layer, { verticalBands: bands });
 }
 
+/** A band trades width with the next band, and the last band with the previous one. */
+export function resizeVerticalBand(
+  layer: CurtainLayer,
+  bandIndex: number,
+  widthShare: number,
+): CurtainLayer {
+  'worklet';
+  const joinShares = getJoinShares(layer.params);
+  return bandIndex < joinShares.length
+    ? moveJoin(layer, bandIndex, (joinShares[bandIndex - 1] ?? 0) + widthShare)
+    : moveJoin(layer, bandIndex - 1, 1 - widthShare);
+}
+
 function toBandHeight(layer: CurtainLayer, heightM: number): string {
   'worklet';
   const maxHeightM = MAX_BAND_HEIGHT_SHARE * Number(layer.heightM);

@@ -14,7 +14,7 @@ import {
 } from '../geometry';
 import type { CurtainLayer, PhotoPoint } from '../records';
 import { MAX_OUTLINE_POINT_COUNT } from './profile';
-import { setCurtainParams } from './style';
+import { setCurtainParams, setRail } from './style';
 
 export const WINDOW_SHAPES = [
   'rectangle',
@@ -78,17 +78,16 @@ export function setWindowShape(
   shape: WindowShape,
 ): CurtainLayer {
   const isIrregular = shape !== 'rectangle';
-  const needsTrack = isIrregular && layer.templateId !== 'eyelet';
+  const railedLayer = isIrregular ? setRail(layer, 'track') : layer;
   const semicircleRiseShare = Math.min(
     Number(layer.widthM) / 2 / Number(layer.heightM),
     MAX_ARCH_RISE_SHARE,
   );
   return setCurtainParams(
-    { ...layer, points: createShapeOutline(layer, shape) },
+    { ...railedLayer, points: createShapeOutline(layer, shape) },
     {
       isIrregular,
       archRiseShare: shape === 'arch' ? semicircleRiseShare : 0,
-      hardware: needsTrack ? 'track' : layer.params.hardware,
     },
   );
 }

@@ -4,6 +4,9 @@ import type { CurtainParams } from './defaults';
 import { setCurtainParams } from './style';
 
 export const PART_ROLES = ['main', 'sheer', 'valance', 'lining'] as const;
+export const VALANCE_OPTIONS = ['none', 'gathered', 'swag'] as const;
+export const FABRIC_FINISHES = ['matte', 'satin', 'velvet'] as const;
+
 export type PartRole = (typeof PART_ROLES)[number];
 export type CurtainFabric = CurtainParams['main'];
 export type FabricFinish = CurtainFabric['finish'];
@@ -58,4 +61,13 @@ export function setPartFabric(
     productId: product.productId,
     finish: inferFinish(product),
   });
+}
+
+export function setValanceOption(
+  layer: CurtainLayer,
+  option: (typeof VALANCE_OPTIONS)[number],
+): CurtainLayer {
+  return option === 'none'
+    ? removePart(layer, 'valance')
+    : updatePart(layer, 'valance', { style: option });
 }

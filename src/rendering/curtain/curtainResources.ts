@@ -13,6 +13,7 @@ import {
   getJoinedProductIds,
   MAX_JOINED_FABRIC_COUNT,
 } from '../../domain/curtain/joins';
+import { getRailOption } from '../../domain/curtain/style';
 import type { Size } from '../../domain/geometry';
 import type { CurtainLayer } from '../../domain/records';
 import {
@@ -26,7 +27,7 @@ import { loadFabricTexture, type FabricTexture } from './fabricTextures';
 import { listCandidateTemplates } from './layout/layOutCurtain';
 import {
   createClothMaterial,
-  getHardwareColor,
+  RAIL_COLORS,
   type ClothMaterial,
   type VisibleRole,
 } from './materials';
@@ -148,7 +149,7 @@ export async function loadCurtainResources(
     creaseMap,
     blurredPhoto,
     room,
-    hardwareColor: getHardwareColor(layer),
+    hardwareColor: RAIL_COLORS[getRailOption(layer)],
     parts: { sheer, main, valance },
   };
 }

@@ -1,5 +1,5 @@
-import type { CurtainParams } from '../../domain/curtain/defaults';
 import type { FabricFinish } from '../../domain/curtain/parts';
+import type { RailOption } from '../../domain/curtain/style';
 import { findSnapshot } from '../../domain/layers';
 import type { CurtainLayer } from '../../domain/records';
 
@@ -38,18 +38,12 @@ const BLIND_TRANSLUCENCY_SHARE = 0.4;
 const SHEER_FACE_OPACITY = 0.68;
 
 /** In sRGB. */
-const POLE_COLORS: Record<CurtainParams['poleFinish'], number[]> = {
+export const RAIL_COLORS: Record<RailOption, number[]> = {
   iron: [0.2, 0.18, 0.16],
   brass: [0.74, 0.61, 0.38],
-  steel: [0.7, 0.7, 0.71],
+  steel: [0.66, 0.66, 0.67],
+  track: [0.96, 0.95, 0.92],
 };
-const TRACK_COLOR = [0.96, 0.95, 0.92];
-
-export function getHardwareColor({ params }: CurtainLayer): number[] {
-  return params.hardware === 'pole'
-    ? POLE_COLORS[params.poleFinish]
-    : TRACK_COLOR;
-}
 
 export function createClothMaterial(
   layer: CurtainLayer,

@@ -36,6 +36,12 @@ export interface ClothPiece {
   isPanel: boolean;
 }
 
+/** A piece in the main fabric. Its vertical bands run from `leadingXM` to `outerXM`. */
+export interface MainPiece extends ClothPiece {
+  leadingXM: number;
+  outerXM: number;
+}
+
 export interface PanelPosition {
   /** The x of the edge that stays fixed when the panel opens. */
   outerXM: number;

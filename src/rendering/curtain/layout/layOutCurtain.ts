@@ -5,7 +5,7 @@ import {
   type CurtainProfile,
 } from '../../../domain/curtain/profile';
 import type { CurtainLayer } from '../../../domain/records';
-import type { ClothPiece, PanelPosition } from './clothPiece';
+import type { ClothPiece, MainPiece, PanelPosition } from './clothPiece';
 import { layOutHangingPanel, layOutTiedPanel } from './panels';
 import { layOutRail, type Rail } from './rail';
 import { layOutRomanBlind } from './romanBlind';
@@ -30,7 +30,7 @@ export interface CurtainLayout {
   profile: CurtainProfile;
   sheer: ClothPiece[];
   rail: Rail | null;
-  main: ClothPiece[];
+  main: MainPiece[];
   valance: ClothPiece[];
 }
 
@@ -93,7 +93,7 @@ function layOutMain(
   layer: CurtainLayer,
   profile: CurtainProfile,
   cameraXM: number,
-): ClothPiece[] {
+): MainPiece[] {
   'worklet';
   const { templateId } = layer;
   const { opening, fullness } = layer.params;

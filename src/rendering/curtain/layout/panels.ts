@@ -11,7 +11,7 @@ import {
   findNearestByRatio,
   placeTemplate,
   sortEdges,
-  type ClothPiece,
+  type MainPiece,
   type PanelPosition,
 } from './clothPiece';
 
@@ -86,7 +86,7 @@ export function layOutHangingPanel(
   strips: readonly StripTemplate[],
   panel: PanelInput,
   cameraXM: number,
-): ClothPiece {
+): MainPiece {
   'worklet';
   const { outerXM, direction, widthM, opening, headingOffsetM } = panel;
   const idealFoldCount = widthM / strips[0].closedPitchM;
@@ -112,6 +112,8 @@ export function layOutHangingPanel(
 
   return {
     template,
+    outerXM,
+    leadingXM: outerXM + direction * spanM,
     isPanel: true,
     windowExposure: direction * Math.min(1, opening / FULL_EXPOSURE_OPENING),
     geometry: {
@@ -136,7 +138,7 @@ export function layOutHangingPanel(
 export function layOutTiedPanel(
   templates: readonly TieBackTemplate[],
   panel: PanelInput,
-): ClothPiece {
+): MainPiece {
   'worklet';
   const { outerXM, direction, fullness, profile } = panel;
   const spanM = panel.widthM * (1 - TIE_BACK_TRAVEL_SHARE * panel.opening);
@@ -160,6 +162,8 @@ export function layOutTiedPanel(
 
   return {
     template,
+    outerXM,
+    leadingXM: outerXM + direction * spanM,
     isPanel: true,
     windowExposure: direction,
     geometry: {

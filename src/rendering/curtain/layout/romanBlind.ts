@@ -1,6 +1,6 @@
 import type { SizedTemplate } from '../../../assets/curtain-templates/types';
 import type { CurtainProfile } from '../../../domain/curtain/profile';
-import { placeTemplate, type ClothPiece } from './clothPiece';
+import { placeTemplate, type MainPiece } from './clothPiece';
 
 /** The y of the lowest point of the template's bottom fold. */
 const TEMPLATE_LENGTH_M = 4.12;
@@ -13,7 +13,7 @@ export function layOutRomanBlind(
   template: SizedTemplate,
   { widthM, heightM }: CurtainProfile,
   opening: number,
-): ClothPiece {
+): MainPiece {
   'worklet';
   const travelM = Math.max(heightM - RAISED_LENGTH_M, 0);
   const lengthM = heightM - opening * travelM;
@@ -25,6 +25,8 @@ export function layOutRomanBlind(
 
   return {
     template,
+    leadingXM: 0,
+    outerXM: widthM,
     isPanel: false,
     windowExposure: 0,
     geometry: {
