@@ -43,7 +43,11 @@ function drawWindow(layer: CurtainLayer): string {
     <path d="M${glass}Z M${mullion}" fill="none" stroke="#FBFAF7" stroke-width="0.024" />`;
 }
 
-/** Draws a square of plain wall with a window behind each layer, as a PNG. */
+function isWhollyVisible({ corners }: CurtainLayer): boolean {
+  return corners.every(({ y }) => y <= 1);
+}
+
+/** Draws a square of wall as a PNG, with a window behind each layer that is not a close-up. */
 export function drawBackdrop(
   layers: CurtainLayer[],
   sizePx: number,
@@ -58,7 +62,7 @@ export function drawBackdrop(
         <stop offset="0.8" stop-color="#E9F8DA" /><stop offset="1" stop-color="#C5D9B0" />
       </linearGradient>
       <rect width="1" height="1" fill="url(#wall)" />
-      ${layers.map(drawWindow).join('')}
+      ${layers.filter(isWhollyVisible).map(drawWindow).join('')}
     </svg>`;
   return sharp(Buffer.from(svg.trim())).png().toBuffer();
 }

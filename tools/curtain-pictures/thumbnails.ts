@@ -1,10 +1,23 @@
-import { BAY_SIDES, createBaySide, type BaySide } from '../../src/domain/curtain/bay';
+import {
+  BAY_SIDES,
+  createBaySide,
+  type BaySide,
+} from '../../src/domain/curtain/bay';
 import { createCurtainLayer } from '../../src/domain/curtain/createCurtainLayer';
 import type { CurtainParams } from '../../src/domain/curtain/defaults';
-import { applyJoinPreset, JOIN_PRESETS } from '../../src/domain/curtain/joins';
+import {
+  applyJoinPreset,
+  JOIN_PRESETS,
+} from '../../src/domain/curtain/joinPresets';
 import { applyLook, LOOK_IDS } from '../../src/domain/curtain/looks';
-import { setWindowShape, WINDOW_SHAPES } from '../../src/domain/curtain/outline';
-import { setValanceOption, VALANCE_OPTIONS } from '../../src/domain/curtain/parts';
+import {
+  setWindowShape,
+  WINDOW_SHAPES,
+} from '../../src/domain/curtain/outline';
+import {
+  setValanceOption,
+  VALANCE_OPTIONS,
+} from '../../src/domain/curtain/parts';
 import {
   CURTAIN_STYLES,
   HANGING_OPTIONS,
@@ -50,7 +63,12 @@ const NEARLY_CLOSED_CURTAIN = createLayer(WINDOW_BOUNDS, 1.9, { opening: 0.2 });
 const HEADING_CLOSE_UP = createLayer(
   { x: -0.06, y: 0.2, width: 1.14, height: 1.6 },
   0.6,
-  { arrangement: 'left', opening: 0, lining: { finish: 'matte' } },
+  {
+    arrangement: 'left',
+    opening: 0.15,
+    brightness: 0.9,
+    lining: { finish: 'matte' },
+  },
 );
 const BLIND_CLOSE_UP = createLayer(WINDOW_BOUNDS, 0.95, { opening: 0.4 });
 const RAIL_CLOSE_UP = createLayer(
@@ -67,7 +85,10 @@ function createBay(side: BaySide): CurtainLayer[] {
     opening: 1,
   });
   const baySide = createBaySide(center, side, 'Bay');
-  return [center, setCurtainParams({ ...baySide, widthM: '0.7' }, { opening: 0 })];
+  return [
+    center,
+    setCurtainParams({ ...baySide, widthM: '0.7' }, { opening: 0 }),
+  ];
 }
 
 function toSnakeCase(name: string): string {
@@ -97,17 +118,26 @@ export function createThumbnails(): Promise<Picture[]> {
       applyLook(WHOLE_CURTAIN, lookId, PRODUCTS_BY_SLUG),
     ),
     ...createGroup('style', CURTAIN_STYLES, style =>
-      setCurtainStyle(style === 'roman' ? BLIND_CLOSE_UP : HEADING_CLOSE_UP, style),
+      setCurtainStyle(
+        style === 'roman' ? BLIND_CLOSE_UP : HEADING_CLOSE_UP,
+        style,
+      ),
     ),
     ...createGroup('hanging', listHangingOptions(WHOLE_CURTAIN), option =>
       setCurtainParams(WHOLE_CURTAIN, HANGING_OPTIONS[option]),
     ),
-    ...createGroup('rail', RAIL_OPTIONS, option => setRail(RAIL_CLOSE_UP, option)),
+    ...createGroup('rail', RAIL_OPTIONS, option =>
+      setRail(RAIL_CLOSE_UP, option),
+    ),
     ...createGroup('valance', VALANCE_OPTIONS, option =>
       setValanceOption(WHOLE_CURTAIN, option),
     ),
     ...createGroup('join', JOIN_PRESETS, preset =>
-      applyJoinPreset(NEARLY_CLOSED_CURTAIN, preset, PRODUCTS_BY_SLUG['charcoal-linen'].productId),
+      applyJoinPreset(
+        NEARLY_CLOSED_CURTAIN,
+        preset,
+        PRODUCTS_BY_SLUG['charcoal-linen'].productId,
+      ),
     ),
     ...createGroup('shape', WINDOW_SHAPES, shape =>
       setWindowShape(NEARLY_CLOSED_CURTAIN, shape),

@@ -1,5 +1,10 @@
 import { v4 as createUuid } from 'uuid';
-import { calculateDistance, interpolatePoints, isValidQuad, type Quad } from '../geometry';
+import {
+  calculateDistance,
+  interpolatePoints,
+  isValidQuad,
+  type Quad,
+} from '../geometry';
 import type { CurtainLayer, Layer, PhotoPoint } from '../records';
 import { setCurtainParams, setRail } from './style';
 

@@ -6,44 +6,24 @@ import { setCurtainParams } from './style';
 export const MAX_JOINED_FABRIC_COUNT = 3;
 export const MAX_VERTICAL_BAND_COUNT = 5;
 
-export const JOIN_PRESETS = [
-  'plain',
-  'border',
-  'hemBand',
-  'borderAndHem',
-  'topBand',
-  'bothEdges',
-  'stripes',
-] as const;
-export type JoinPreset = (typeof JOIN_PRESETS)[number];
-
 /** The index of a vertical band, or the horizontal band. */
 export type BandId = number | 'horizontal';
 
 type VerticalBand = CurtainParams['verticalBands'][number];
-type BandEdge = NonNullable<CurtainParams['horizontalBand']>['edge'];
+export type BandEdge = NonNullable<CurtainParams['horizontalBand']>['edge'];
 /** Null for the main fabric. */
-type BandProductId = string | null;
+export type BandProductId = string | null;
+
+interface Range {
+  minimum: number;
+  maximum: number;
+}
 
 // Shares are whole percentages, so that they always sum to exactly 1.
 const MIN_BAND_PERCENT = 3;
 const MIN_BAND_HEIGHT_M = 0.02;
 const MAX_BAND_HEIGHT_SHARE = 0.8;
 const DEFAULT_BAND_HEIGHT_SHARE = 0.18;
-
-/** Bands at even indexes, counted from the leading edge, take the contrast fabric. */
-const PRESET_LAYOUTS: Record<
-  JoinPreset,
-  { bandPercents: number[]; edge?: BandEdge }
-> = {
-  plain: { bandPercents: [] },
-  border: { bandPercents: [12, 88] },
-  hemBand: { bandPercents: [], edge: 'bottom' },
-  borderAndHem: { bandPercents: [12, 88], edge: 'bottom' },
-  topBand: { bandPercents: [], edge: 'top' },
-  bothEdges: { bandPercents: [12, 76, 12] },
-  stripes: { bandPercents: [20, 20, 20, 20, 20] },
-};
 
 function toPercent(band: VerticalBand): number {
   'worklet';
@@ -53,6 +33,23 @@ function toPercent(band: VerticalBand): number {
 function toShare(percent: number): string {
   'worklet';
   return (percent / 100).toFixed(2);
+}
+
+export function listBandIds(params: CurtainParams): BandId[] {
+  const indexes = params.verticalBands.map((_band, index) => index);
+  return params.horizontalBand ? [...indexes, 'horizontal'] : indexes;
+}
+
+/** Returns the fabric that a band shows, which may be the main fabric. */
+export function getBandProductId(
+  params: CurtainParams,
+  bandId: BandId,
+): string | null | undefined {
+  const band =
+    bandId === 'horizontal'
+      ? params.horizontalBand
+      : params.verticalBands[bandId];
+  return band?.productId ?? params.main.productId;
 }
 
 /** Returns the fabrics that are joined to the main fabric, without repeats. */
@@ -110,10 +107,31 @@ export function resizeVerticalBand(
     : moveJoin(layer, bandIndex - 1, 1 - widthShare);
 }
 
+/** Returns the width shares that `resizeVerticalBand` can give a band. */
+export function getBandWidthRange(
+  { verticalBands }: CurtainParams,
+  bandIndex: number,
+): Range {
+  const neighbor = verticalBands[bandIndex + 1] ?? verticalBands[bandIndex - 1];
+  const pairPercent = toPercent(verticalBands[bandIndex]) + toPercent(neighbor);
+  return {
+    minimum: MIN_BAND_PERCENT / 100,
+    maximum: (pairPercent - MIN_BAND_PERCENT) / 100,
+  };
+}
+
+export function getBandHeightRange(layer: CurtainLayer): Range {
+  'worklet';
+  return {
+    minimum: MIN_BAND_HEIGHT_M,
+    maximum: MAX_BAND_HEIGHT_SHARE * Number(layer.heightM),
+  };
+}
+
 function toBandHeight(layer: CurtainLayer, heightM: number): string {
   'worklet';
-  const maxHeightM = MAX_BAND_HEIGHT_SHARE * Number(layer.heightM);
-  return clamp(heightM, MIN_BAND_HEIGHT_M, maxHeightM).toFixed(2);
+  const { minimum, maximum } = getBandHeightRange(layer);
+  return clamp(heightM, minimum, maximum).toFixed(2);
 }
 
 export function resizeHorizontalBand(
@@ -127,7 +145,6 @@ export function resizeHorizontalBand(
   });
 }
 
-/** Adds the horizontal band in `productId`, or moves the existing one to `edge`. */
 export function setHorizontalBand(
   layer: CurtainLayer,
   edge: BandEdge,
@@ -137,36 +154,8 @@ export function setHorizontalBand(
     layer,
     DEFAULT_BAND_HEIGHT_SHARE * Number(layer.heightM),
   );
-  const band = layer.params.horizontalBand ?? { productId, heightM };
-  return setCurtainParams(layer, { horizontalBand: { ...band, edge } });
-}
-
-export function applyJoinPreset(
-  layer: CurtainLayer,
-  preset: JoinPreset,
-  contrastProductId: BandProductId,
-): CurtainLayer {
-  const { bandPercents, edge } = PRESET_LAYOUTS[preset];
-  const bandedLayer = setCurtainParams(layer, {
-    horizontalBand: null,
-    verticalBands: bandPercents.map((percent, index) => ({
-      productId: index % 2 === 0 ? contrastProductId : null,
-      widthShare: toShare(percent),
-    })),
-  });
-  return edge
-    ? setHorizontalBand(bandedLayer, edge, contrastProductId)
-    : bandedLayer;
-}
-
-/** Returns the preset with the same bands, whatever their sizes and fabrics. */
-export function findJoinPreset(params: CurtainParams): JoinPreset | undefined {
-  return JOIN_PRESETS.find(preset => {
-    const { bandPercents, edge } = PRESET_LAYOUTS[preset];
-    return (
-      bandPercents.length === params.verticalBands.length &&
-      edge === params.horizontalBand?.edge
-    );
+  return setCurtainParams(layer, {
+    horizontalBand: { productId, edge, heightM },
   });
 }
 

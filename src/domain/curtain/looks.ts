@@ -1,6 +1,12 @@
-import type { CurtainLayer, CurtainStyle, ProductSnapshot } from '../records';
+import { findSnapshot } from '../layers';
+import type {
+  CurtainLayer,
+  CurtainStyle,
+  LibraryItem,
+  ProductSnapshot,
+} from '../records';
 import type { CurtainParams } from './defaults';
-import { applyJoinPreset, type JoinPreset } from './joins';
+import { applyJoinPreset, type JoinPreset } from './joinPresets';
 import {
   PART_ROLES,
   setPartFabric,
@@ -13,9 +19,7 @@ import { setCurtainParams, setCurtainStyle } from './style';
 /** A style with fabrics from the public library, which it names by slug. */
 interface CurtainLook {
   style: CurtainStyle;
-  params: Partial<
-    Pick<CurtainParams, 'isTiedBack' | 'poleFinish' | 'opening'>
-  >;
+  params: Partial<Pick<CurtainParams, 'isTiedBack' | 'poleFinish' | 'opening'>>;
   slugs: { main: string } & Partial<Record<PartRole | 'contrast', string>>;
   valanceStyle?: CurtainValance['style'];
   join?: JoinPreset;
@@ -139,4 +143,17 @@ export function applyLook(
   }
   const contrast = slugs.contrast ? productsBySlug[slugs.contrast] : undefined;
   return applyJoinPreset(result, join ?? 'plain', contrast?.productId ?? null);
+}
+
+/** Returns the look that has the layer's style and main fabric. */
+export function findLook(
+  layer: CurtainLayer,
+  libraryItems: readonly LibraryItem[],
+): LookId | undefined {
+  const mainFabric = findSnapshot(layer, layer.params.main.productId);
+  const item = libraryItems.find(({ id }) => id === mainFabric?.libraryItemId);
+  return LOOK_IDS.find(lookId => {
+    const { style, slugs } = CURTAIN_LOOKS[lookId];
+    return style === layer.templateId && slugs.main === item?.slug;
+  });
 }

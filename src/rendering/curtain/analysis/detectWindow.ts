@@ -82,7 +82,11 @@ function scoreCell(cell: Cell, highlightLevel: number): number {
 }
 
 /** Whether most of the row at `y` between the sides of `bounds` differs from the wall beside it. */
-function isGlassRow(pixels: PixelBuffer, bounds: Rectangle, y: number): boolean {
+function isGlassRow(
+  pixels: PixelBuffer,
+  bounds: Rectangle,
+  y: number,
+): boolean {
   const [leftWall, rightWall] = [
     bounds.x - WALL_DISTANCE,
     bounds.x + bounds.width + WALL_DISTANCE,

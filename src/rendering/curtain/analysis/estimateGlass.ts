@@ -27,7 +27,11 @@ export interface Glass {
   daylight: number;
 }
 
-export function isGlass(color: Color, leftWall: Color, rightWall: Color): boolean {
+export function isGlass(
+  color: Color,
+  leftWall: Color,
+  rightWall: Color,
+): boolean {
   const differsFromWall = color.some((value, channel) => {
     const walls = [leftWall[channel], rightWall[channel]];
     return (

@@ -1,28 +1,24 @@
 import Blinds from 'lucide-react-native/icons/blinds';
-import { DEFAULT_CURTAIN_PARAMS } from '../../../../domain/curtain/defaults';
-import { createRectangleQuad } from '../../../../domain/geometry';
-import { createBaseLayer } from '../../../../domain/layers';
+import { createCurtainLayer } from '../../../../domain/curtain/createCurtainLayer';
+import { detectWindow } from '../../../../rendering/curtain/analysis/detectWindow';
 import type { EditorTool } from '../EditorTool';
-import { PlaceholderControls } from '../PlaceholderControls';
+import { CurtainControls } from './CurtainControls';
 
 export const curtainTool: EditorTool = {
   id: 'curtain',
   icon: Blinds,
   layerKinds: ['curtain'],
   productCategories: ['curtainFabric', 'sheer'],
-  createLayer: ({ name }) => ({
-    ...createBaseLayer({
+  createLayer: ({ scheme, settings, name, product, photoPixels }) => {
+    const coveredAreas = scheme.layers
+      .filter(layer => layer.kind === 'curtain')
+      .map(layer => layer.corners);
+    return createCurtainLayer({
       name,
-      corners: createRectangleQuad({
-        x: 0.25,
-        y: 0.15,
-        width: 0.5,
-        height: 0.7,
-      }),
-    }),
-    kind: 'curtain',
-    templateId: 'pinchPleat',
-    params: DEFAULT_CURTAIN_PARAMS,
-  }),
-  Controls: PlaceholderControls,
+      product,
+      fullness: settings.defaultFullness,
+      corners: photoPixels && detectWindow(photoPixels, coveredAreas),
+    });
+  },
+  Controls: CurtainControls,
 };

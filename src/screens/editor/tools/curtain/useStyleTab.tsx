@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CurtainLayer } from '../../../../domain/records';
+import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ScrollRow } from '../surface/ScrollRow';
+import { OpeningSlider, ValanceDepthSlider } from './CurtainSliders';
+import type { CurtainTab } from './CurtainTab';
+import { LookTiles } from './LookTiles';
+import { SectionChips } from './SectionChips';
+import {
+  HangingTiles,
+  HeadingTiles,
+  RailTiles,
+  ValanceTiles,
+} from './StyleTiles';
+
+const TILES_BY_SECTION = {
+  look: LookTiles,
+  heading: HeadingTiles,
+  hanging: HangingTiles,
+  rail: RailTiles,
+  valance: ValanceTiles,
+};
+type StyleSection = keyof typeof TILES_BY_SECTION;
+
+const CURTAIN_SECTIONS = Object.keys(TILES_BY_SECTION) as StyleSection[];
+const BLIND_SECTIONS: StyleSection[] = ['look', 'heading', 'valance'];
+
+export function useStyleTab(): CurtainTab {
+  const { t } = useTranslation();
+  const { layer } = useLayerEditor<CurtainLayer>();
+  const [selectedSection, setSelectedSection] = useState<StyleSection>('look');
+  const sections =
+    layer.templateId === 'roman' ? BLIND_SECTIONS : CURTAIN_SECTIONS;
+  // Undo can restore a blind, which lacks some sections.
+  const section = sections.includes(selectedSection)
+    ? selectedSection
+    : 'heading';
+  const Tiles = TILES_BY_SECTION[section];
+  const isEditingValance = section === 'valance' && layer.params.valance;
+
+  return {
+    chips: (
+      <SectionChips
+        sections={sections}
+        selectedSection={section}
+        getLabel={name => t(`curtain.styleSection.${name}`)}
+        onSelect={setSelectedSection}
+      />
+    ),
+    content: (
+      <ScrollRow key={section}>
+        <Tiles />
+      </ScrollRow>
+    ),
+    slider: isEditingValance ? <ValanceDepthSlider /> : <OpeningSlider />,
+  };
+}
