@@ -27,7 +27,7 @@ const MIN_WARMTH = -0.4;
 const MAX_WARMTH = 1.8;
 const MIN_LEVEL = 0.005;
 
-const WHITE_PAINT_ALBEDO: LinearColor = [0.82, 0.8, 0.75];
+const WHITE_PAINT_ALBEDO: LinearColor = [0.87, 0.86, 0.82];
 const MAX_ALBEDO = 0.85;
 
 /** The lightest surfaces of a room receive more light than its median. */
@@ -39,7 +39,7 @@ const LIGHT_SHARE_OF_WARMTH = 0.7;
 
 /** The share of its light that a surface at a corner receives from the adjacent surface. */
 const CORNER_VIEW_FACTOR = 0.4;
-const MAX_EDGE_WEIGHT = 0.85;
+const MAX_EDGE_WEIGHT = 0.9;
 /** An edge level this far below the room's shows that the adjacent surface is not white. */
 const EDGE_REJECTION_RATIO = 0.5;
 const EDGE_ACCEPTANCE_RATIO = 0.7;
@@ -49,7 +49,7 @@ const MAX_EDGE_LEVEL = 1.2;
 const MAX_EDGE_WARMTH_CHANGE = 0.35;
 
 /** The share of the light on a surface that has already been reflected by that surface once. */
-const BOUNCE_SHARE = 0.25;
+const BOUNCE_SHARE = 0.15;
 
 /** Assumes that the lightest surfaces in the photo are white. */
 function estimateFromRoom(
