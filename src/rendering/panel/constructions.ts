@@ -4,7 +4,7 @@ const UPHOLSTERED = `
 // 0 for a panel without buttons.
 uniform float buttonRadiusM;
 
-const float GLOSS = 0.3;
+const float GLOSS = 0.5;
 const float SEAM_WIDTH_M = 0.0015;
 // The padding rolls off over this distance from the edge of its field.
 const float EDGE_ROLL_M = 0.03;
@@ -41,7 +41,7 @@ const HARD = `
 // 1 for boards with a rounded face, 0 for flat boards with a bevel.
 uniform float roundness;
 
-const float GLOSS = 0.6;
+const float GLOSS = 0.4;
 const float SEAM_WIDTH_M = 0.003;
 const float BEVEL_WIDTH_M = 0.012;
 const float TONE_VARIATION = 0.18;

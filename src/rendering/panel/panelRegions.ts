@@ -27,12 +27,12 @@ const EDGE_TOLERANCE_M = 0.000001;
 
 /** The depth of the padding, as a share of the cell's width. */
 const DEPTH_SHARES: Record<PanelShape, number> = {
-  diamond: 0.12,
-  square: 0.12,
-  round: 0.12,
-  herringbone: 0.06,
+  diamond: 0.14,
+  square: 0.14,
+  round: 0.14,
+  herringbone: 0.08,
   fluted: 0.2,
-  hexagon: 0.1,
+  hexagon: 0.12,
 };
 
 /** Relies on fields being drawn from the top left. Outer fields extend beyond the plane's corners. */

@@ -20,7 +20,7 @@ uniform float lightSide;
 // 0 for a panel without metal trim.
 uniform float trimWidthM;
 
-const float AMBIENT_SHARE = 0.45;
+const float AMBIENT_SHARE = 0.35;
 const float SPECULAR_STRENGTH = 0.09;
 const float SPECULAR_EXPONENT = 36;
 const float SEAM_SHADOW = 0.7;
