@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { buildCustomerData } from '../../src/testing/factories/customer';
+import { captureScreenshot, expect, test } from '../support';
+import { holdHandleAt, openSchemeInEditor, waitForEditorFrame } from '../support/editor';
+import { getSwatchPath, seedEditorRoom, seedFabric } from '../support/seedEditorRoom';
+
+async function pressAndCapture(page: Page, testID: string, name: string): Promise<void> {
+  await page.getByTestId(testID).click();
+  await waitForEditorFrame(page);
+  await captureScreenshot(page, `editor-${name}`);
+}
+
+test('editing a scheme', async ({ page, device, account }) => {
+  const customerId = await account.saveRecord('customer', buildCustomerData());
+  const { schemeId, scheme, curtain } = await seedEditorRoom(account, { customerId });
+  await seedFabric(account, getSwatchPath('check'), { name: 'Sage check', price: '54' });
+  await seedFabric(account, getSwatchPath('botanical'), { name: 'Garden', price: '96' });
+  await device.launchApp(account);
+  await openSchemeInEditor(page, scheme.name);
+  await account.saveRecord('scheme', { ...scheme, name: 'Second option', parentSchemeId: schemeId });
+  await captureScreenshot(page, 'editor-overview');
+
+  await pressAndCapture(page, 'editor-before-after', 'before');
+  await pressAndCapture(page, 'tool-curtain', 'sheet');
+  await holdHandleAt(page, 'corner-handle-2', { x: 0.78, y: 0.84 });
+  await captureScreenshot(page, 'editor-magnifier');
+  await page.mouse.up();
+  await page.getByTestId('tool-sheet-collapse').click({ position: { x: 100, y: 8 } });
+  await captureScreenshot(page, 'editor-sheet-collapsed');
+
+  await page.getByTestId('size-label-width').click();
+  await page.getByTestId('size-width').fill('3.3');
+  await page.getByTestId('size-height').fill('242');
+  await pressAndCapture(page, 'size-width', 'sizes');
+  await page.getByTestId('tool-sheet-done').click();
+
+  await pressAndCapture(page, 'tool-sheet-menu', 'layer-menu');
+  await pressAndCapture(page, 'layer-rename', 'layer-rename');
+  await page.getByTestId('layer-name').fill('Picture window by the garden door');
+  await page.getByTestId('layer-rename-sheet-submit').click();
+  await page.getByTestId('tool-sheet-done').click();
+  await page.getByTestId('tool-wall').click();
+  await page.getByTestId('tool-sheet-done').click();
+  if (!(await page.getByTestId('layers-panel').isVisible())) {
+    await page.getByTestId('editor-layers').click();
+  }
+  await pressAndCapture(page, `layer-visibility-${curtain.id}`, 'layers');
+  await page.getByTestId('editor-undo').click();
+
+  await pressAndCapture(page, 'editor-menu', 'menu');
+  await pressAndCapture(page, 'editor-menu-discard', 'discard');
+  await page.getByTestId('dialog-cancel').click();
+  await page.getByTestId('editor-menu').click();
+  await pressAndCapture(page, 'editor-menu-new-option', 'new-option');
+});
+
+test('the other orientation', async ({ page, device, account }) => {
+  const { scheme } = await seedEditorRoom(account);
+  await device.launchApp(account);
+  await openSchemeInEditor(page, scheme.name);
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width: height, height: width });
+
+  await pressAndCapture(page, 'tool-curtain', 'rotated-sheet');
+  await pressAndCapture(page, 'tool-sheet-done', 'rotated');
+  await expect(page.getByTestId('tool-wall')).toBeVisible();
+});
