@@ -99,6 +99,7 @@ export function findWindowShape(layer: CurtainLayer): WindowShape | undefined {
     const outline = createShapeOutline(layer, shape);
     return (
       isArched === (shape === 'arch') &&
+      layer.params.isIrregular === (shape !== 'rectangle') &&
       outline.length === layer.points.length &&
       outline.every(
         (point, index) =>
