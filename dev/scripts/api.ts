@@ -20,11 +20,8 @@ export interface ApiOptions {
 }
 
 function createSpawnOptions({ databaseUrl, smtpPort }: ApiOptions) {
-  const mediaDirectory = join(
-    BUILD_DIRECTORY,
-    'media',
-    new URL(databaseUrl).pathname,
-  );
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  const mediaDirectory = join(BUILD_DIRECTORY, 'media', databaseName);
   mkdirSync(mediaDirectory, { recursive: true });
   return {
     cwd: SERVER_DIRECTORY,
@@ -40,6 +37,7 @@ function createSpawnOptions({ databaseUrl, smtpPort }: ApiOptions) {
       SMTP_HOST: '127.0.0.1',
       SMTP_PORT: String(smtpPort),
       SMTP_SECURITY: 'none',
+      TASK_QUEUE_NAME: databaseName,
     },
   };
 }
@@ -70,7 +68,10 @@ export async function startApi(options: ApiOptions): Promise<void> {
   await waitForPort(options.port);
 }
 
-export async function startWorker(options: ApiOptions): Promise<void> {
+export async function startWorker(
+  options: ApiOptions,
+  extraArgs: string[] = [],
+): Promise<void> {
   const { hostname, port } = new URL(REDIS_URL);
   if (!(await isPortListening(Number(port || DEFAULT_REDIS_PORT), hostname))) {
     console.warn(
@@ -80,5 +81,9 @@ export async function startWorker(options: ApiOptions): Promise<void> {
   }
   const args =
     '-m celery --quiet --app pelmet.jobs.worker worker --pool solo --without-mingle --without-gossip';
-  startService(PYTHON_PATH, args.split(' '), createSpawnOptions(options));
+  startService(
+    PYTHON_PATH,
+    [...args.split(' '), ...extraArgs],
+    createSpawnOptions(options),
+  );
 }

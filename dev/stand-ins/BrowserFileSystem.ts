@@ -32,6 +32,13 @@ export class BrowserFileSystem implements FileSystem {
     return path;
   }
 
+  /** Lists the files under `directory`, at any depth. */
+  listPaths(directory: string): string[] {
+    return [...this.blobsByPath.keys()].filter(path =>
+      path.startsWith(`${directory}/`),
+    );
+  }
+
   async exists(path: string): Promise<boolean> {
     return this.blobsByPath.has(path);
   }
@@ -64,16 +71,13 @@ export class BrowserFileSystem implements FileSystem {
   }
 
   async remove(path: string): Promise<void> {
-    const removedPaths = [...this.blobsByPath.keys()].filter(
-      filePath => filePath === path || filePath.startsWith(`${path}/`),
-    );
+    const removedPaths = [path, ...this.listPaths(path)];
     await delMany(removedPaths, store);
     removedPaths.forEach(filePath => this.blobsByPath.delete(filePath));
   }
 
   async listFileNames(directory: string): Promise<string[]> {
-    return [...this.blobsByPath.keys()]
-      .filter(path => path.startsWith(`${directory}/`))
+    return this.listPaths(directory)
       .map(path => path.slice(directory.length + 1))
       .filter(name => !name.includes('/'));
   }

@@ -29,6 +29,7 @@ function createNetworkStatus(): NetworkStatus {
 
 export async function createBrowserPlatformServices(): Promise<PlatformServices> {
   const files = await BrowserFileSystem.open();
+  window.browserFileSystem = files;
 
   function describeFiles(paths: string[]): SystemAction['files'] {
     return paths.map(path => ({

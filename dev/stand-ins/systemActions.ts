@@ -5,15 +5,6 @@ export interface SystemAction {
   files: { name: string; uri: string }[];
 }
 
-declare global {
-  interface Window {
-    systemActions?: SystemAction[];
-  }
-  interface WindowEventMap {
-    systemaction: CustomEvent<SystemAction>;
-  }
-}
-
 export function recordSystemAction(
   kind: SystemAction['kind'],
   title: string,

@@ -78,6 +78,17 @@ export class Device {
     return { title: action.title, files };
   }
 
+  /** Returns every file under the app's document directory. */
+  async readDocumentFiles(): Promise<Buffer[]> {
+    const uris = await this.page.evaluate(() => {
+      const files = window.browserFileSystem;
+      return files
+        .listPaths(files.documentDirectory)
+        .map(path => files.getUri(path));
+    });
+    return Promise.all(uris.map(uri => this.readUri(uri)));
+  }
+
   private async readUri(uri: string): Promise<Buffer> {
     const dataUrl = await this.page.evaluate(async blobUri => {
       const reader = new FileReader();

@@ -84,7 +84,7 @@ function findLibraryCalls(
     );
 }
 
-/** A worklet copies its closure where it is defined, and unpacks it after evaluating default parameters. */
+/** A worklet copies its closure where it is defined, so a later declaration is undefined in it. */
 function findUncapturedVariables(
   checker: ts.TypeChecker,
   workletNodes: ts.Node[],
@@ -111,9 +111,7 @@ function findUncapturedVariables(
           'must be defined above the worklet that uses it',
         );
       }
-      return node.end <= worklet.body.pos
-        ? formatError(node, "is undefined in a worklet's default parameter")
-        : [];
+      return [];
     });
 }
 

@@ -1,0 +1,187 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Image } from 'react-native';
+import * as keychain from 'react-native-keychain';
+import { files } from '../files';
+import { keyValueStorage } from '../keyValueStorage';
+import { secureStorage } from '../secureStorage';
+import { disk, reactNativeFsMock, resetDisk } from './reactNativeFsMock';
+
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('./reactNativeFsMock').reactNativeFsMock,
+);
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: jest.fn(),
+}));
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly' },
+  getGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+}));
+
+const BYTES = new Uint8Array([1, 2, 3]);
+
+beforeEach(resetDisk);
+
+describe('files', () => {
+  it('reads the bytes that it wrote into a new directory', async () => {
+    await files.writeBytes('/documents/media/a.jpg', BYTES);
+
+    expect(await files.readBytes('/documents/media/a.jpg')).toEqual(BYTES);
+  });
+
+  it.each(['moveFile', 'copyFile'])(
+    '%s replaces an existing file',
+    async method => {
+      await files.writeBytes('/cache/new.jpg', BYTES);
+      await files.writeBytes('/documents/a.jpg', new Uint8Array([9]));
+
+      await files[method]('/cache/new.jpg', '/documents/a.jpg');
+
+      expect(await files.readBytes('/documents/a.jpg')).toEqual(BYTES);
+    },
+  );
+
+  it('keeps the destination when the source of a move is missing', async () => {
+    await files.writeBytes('/documents/a.jpg', BYTES);
+
+    await files
+      .moveFile('/cache/missing.jpg', '/documents/a.jpg')
+      .catch(() => {});
+
+    expect(await files.exists('/documents/a.jpg')).toBe(true);
+  });
+
+  it.each(['readBytes', 'computeSha256'])(
+    '%s rejects a missing file with fileNotFound',
+    async method => {
+      await expect(
+        files[method]('/documents/missing.jpg'),
+      ).rejects.toMatchObject({ code: 'fileNotFound' });
+    },
+  );
+
+  it('rejects a write to a full disk with diskFull', async () => {
+    disk.freeSpace = 0;
+
+    await expect(
+      files.writeBytes('/documents/a.jpg', BYTES),
+    ).rejects.toMatchObject({ code: 'diskFull' });
+  });
+
+  it('ignores the removal of a missing file', async () => {
+    await expect(
+      files.remove('/documents/missing.jpg'),
+    ).resolves.toBeUndefined();
+  });
+
+  it('lists files without subdirectories', async () => {
+    await files.writeBytes('/documents/a.jpg', BYTES);
+    await files.writeBytes('/documents/thumbnails/a.jpg', BYTES);
+
+    expect(await files.listFileNames('/documents')).toEqual(['a.jpg']);
+  });
+
+  it('percent-encodes a file URI', () => {
+    expect(files.getUri('/cache/Quote #1 王.png')).toBe(
+      'file:///cache/Quote%20%231%20%E7%8E%8B.png',
+    );
+  });
+
+  it('reads an asset of a debug build from Metro', async () => {
+    jest
+      .spyOn(Image, 'resolveAssetSource')
+      .mockReturnValueOnce({ uri: 'http://localhost:8081/assets/a.webp' });
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockResolvedValueOnce({ arrayBuffer: async () => BYTES.buffer });
+
+    expect(await files.readAssetBytes(1)).toEqual(BYTES);
+  });
+
+  it('reads an asset of an iOS release from the app bundle', async () => {
+    await files.writeBytes('/My Apps/Pelmet.app/a.webp', BYTES);
+    jest
+      .spyOn(Image, 'resolveAssetSource')
+      .mockReturnValueOnce({ uri: 'file:///My%20Apps/Pelmet.app/a.webp' });
+
+    expect(await files.readAssetBytes(1)).toEqual(BYTES);
+  });
+
+  it.each([
+    [
+      'an image as a drawable',
+      { uri: 'src_assets_cloth', width: 512 },
+      'src_assets_cloth.png',
+    ],
+    [
+      'a font as a raw resource',
+      { uri: 'src_assets_inter' },
+      'src_assets_inter.ttf',
+    ],
+  ])(
+    'reads %s in an Android release',
+    async (_description, source, expectedName) => {
+      jest.spyOn(Image, 'resolveAssetSource').mockReturnValueOnce(source);
+
+      await files.readAssetBytes(1);
+
+      expect(reactNativeFsMock.readFileRes).toHaveBeenLastCalledWith(
+        expectedName,
+        'base64',
+      );
+    },
+  );
+});
+
+describe('keyValueStorage', () => {
+  const writeError = new Error('SQLite error');
+
+  beforeEach(() =>
+    createAsyncStorage.mockReturnValue({
+      setMany: () => Promise.reject(writeError),
+    }),
+  );
+
+  it('rejects a write to a full disk with diskFull', async () => {
+    disk.freeSpace = 0;
+
+    await expect(
+      keyValueStorage.openDatabase('user-1').setMany({ a: '1' }),
+    ).rejects.toMatchObject({ code: 'diskFull' });
+  });
+
+  it('passes on a write error when the disk has space', async () => {
+    await expect(
+      keyValueStorage.openDatabase('user-1').setMany({ a: '1' }),
+    ).rejects.toBe(writeError);
+  });
+});
+
+describe('secureStorage', () => {
+  it('resolves null for an empty keychain', async () => {
+    keychain.getGenericPassword.mockResolvedValue(false);
+
+    expect(await secureStorage.getItem('session')).toBeNull();
+  });
+
+  it('stores an item for this device only', async () => {
+    keychain.setGenericPassword.mockResolvedValue({ service: 'session' });
+
+    await secureStorage.setItem('session', 'token');
+
+    expect(keychain.setGenericPassword).toHaveBeenLastCalledWith(
+      'session',
+      'token',
+      { service: 'session', accessible: 'thisDeviceOnly' },
+    );
+  });
+
+  it('rejects when the keychain stores nothing', async () => {
+    keychain.setGenericPassword.mockResolvedValue(false);
+
+    await expect(secureStorage.setItem('session', 'token')).rejects.toThrow(
+      'did not store key session',
+    );
+  });
+});
