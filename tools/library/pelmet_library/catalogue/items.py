@@ -1,7 +1,9 @@
 """The types that describe a library item."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 
+from pelmet_library.cutouts.framing import View
 from pelmet_library.materials.noise import TileFactory
 from pelmet_library.pictures.shading import PictureFactory
 
@@ -39,3 +41,11 @@ class MaterialItem:
     listing: Listing
     material_range: MaterialRange
     create_tile: TileFactory
+
+
+@dataclass(frozen=True)
+class CutoutItem:
+    listing: Listing
+    terms: SaleTerms
+    view: View
+    add_model: Callable[[], None]
