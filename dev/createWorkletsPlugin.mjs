@@ -38,10 +38,7 @@ export function createWorkletsPlugin(cacheDirectory) {
     enforce: 'pre',
     transform: {
       filter: {
-        id: [
-          /^(?!.*\/node_modules\/).*\.tsx?$/,
-          /\/node_modules\/@gorhom\/bottom-sheet\/.*\.js$/,
-        ],
+        id: /^(?!.*\/node_modules\/).*\.tsx?$/,
         code: /worklet|react-native-reanimated|react-native-gesture-handler/,
       },
       async handler(source, filename) {

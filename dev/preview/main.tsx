@@ -2,7 +2,6 @@ import notoSansSc from '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_40
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { createBrowserPlatformServices } from '../stand-ins/createBrowserPlatformServices';
 import { DEVICE_PROFILES, type DeviceName } from './devices';
 import { storeSession } from './storeSession';
@@ -40,10 +39,6 @@ async function signInFromQuery(): Promise<void> {
 }
 
 async function startPreview(): Promise<void> {
-  // BottomSheetTextInput calls currentlyFocusedInput; react-native-web has only the older name.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
-  });
   applySafeAreaInsets();
   const [platform] = await Promise.all([
     createBrowserPlatformServices(),
