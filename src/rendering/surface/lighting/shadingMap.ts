@@ -8,7 +8,6 @@ import { getSamplePoints, isCovered } from './coverage';
 import { getMedian } from './percentile';
 import {
   ENCODE_SHADING,
-  NORMALIZE_ALPHA,
   SMOOTH_WITHIN_EDGES,
 } from './shadingShaders';
 
@@ -43,6 +42,8 @@ const MAX_TEXTURED_ENERGY = 0.1;
 /** Extends the shading behind furniture and beyond the outline, where a drag exposes it. */
 const FILL_SIGMAS_PX = [40, 8];
 const NEUTRAL_SHADING = '#808080';
+/** Keeps the unpremultiplied colour, and maps an alpha above 15/255 to 1 and the rest to 0. */
+const ALPHA_THRESHOLD_MATRIX = [[1, 0, 0, 0, 0], [0, 1, 0, 0, 0], [0, 0, 1, 0, 0], [0, 0, 0, 255, -15]].flat();
 
 export function selectSmoothing(
   patternEnergy: number,
@@ -60,19 +61,17 @@ export function selectSmoothing(
     : PLAIN;
 }
 
+/** Averages only the opaque pixels. The result is opaque wherever enough of them contributed. */
 function blurWithinCoverage(shading: SkImage, sigmaPx: number): SkImage {
-  const size = getImageSize(shading);
-  const blurred = renderOffscreen(size, canvas => {
-    const filter = Skia.ImageFilter.MakeBlur(sigmaPx, sigmaPx, TileMode.Decal);
+  return renderOffscreen(getImageSize(shading), canvas => {
+    const blur = Skia.ImageFilter.MakeBlur(sigmaPx, sigmaPx, TileMode.Decal);
+    const threshold = Skia.ColorFilter.MakeMatrix(ALPHA_THRESHOLD_MATRIX);
+    const filter = Skia.ImageFilter.MakeColorFilter(threshold, blur);
     const paint = Skia.Paint();
     paint.setImageFilter(filter);
     canvas.drawImage(shading, 0, 0, paint);
-    paint.dispose();
-    filter.dispose();
+    [paint, filter, threshold, blur].forEach(resource => resource.dispose());
   });
-  return replaceImage(blurred, image =>
-    renderShaderPass({ source: NORMALIZE_ALPHA, size, inputs: [image] }),
-  );
 }
 
 function smoothWithinEdges(

@@ -71,15 +71,3 @@ half4 main(float2 point) {
   return sum.a > 0.0001 ? half4(sum / sum.a) : half4(0);
 }
 `;
-
-/** Makes a blurred, partly transparent map opaque wherever enough of the surface contributed. */
-export const NORMALIZE_ALPHA = `
-uniform shader shading;
-
-const float MIN_ALPHA = 0.06;
-
-half4 main(float2 point) {
-  half4 color = shading.eval(point);
-  return color.a > MIN_ALPHA ? color / color.a : half4(0);
-}
-`;

@@ -11,9 +11,9 @@ export function useUsageSummary(): string {
   const { layer } = useLayerEditor();
   const { formatQuantity } = useRowText();
   const { rows } = estimateLayer({ layer, settings: useSettings() });
-  return joinTextParts(
-    rows
-      .filter(row => row.product)
-      .flatMap(row => [row.name, formatQuantity(row)]),
-  );
+  const productRows = rows.filter(row => row.product);
+  const names = productRows.map(row => row.name);
+  const quantities = productRows.map(formatQuantity).filter(Boolean).join(' + ');
+  // Several names would push the quantities off the line.
+  return joinTextParts(names.length > 1 ? [quantities, ...names] : [...names, quantities]);
 }

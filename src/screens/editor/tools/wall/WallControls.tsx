@@ -44,8 +44,8 @@ export function WallControls(): ReactElement {
     ),
     overlay: (
       <>
-        <CornersOverlay isMovable={false} />
         <JoinHandles />
+        <CornersOverlay isMovable={false} />
       </>
     ),
   };
