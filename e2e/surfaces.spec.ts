@@ -1,8 +1,17 @@
 import type { Page } from '@playwright/test';
 import type { PhotoPoint } from '../src/domain/records';
 import { expect, expectAccessible, test } from './support';
-import { capturePhotoPixels, dragHandle, openSchemeInEditor } from './support/editor';
-import { pressControls, SCHEME_NAME, seedRoom, seedSurfaceProduct } from './support/surfaces';
+import {
+  capturePhotoPixels,
+  dragHandle,
+  openSchemeInEditor,
+} from './support/editor';
+import {
+  pressControls,
+  SCHEME_NAME,
+  seedRoom,
+  seedSurfaceProduct,
+} from './support/surfaces';
 
 const MIN_TINT = 25;
 
@@ -18,7 +27,11 @@ async function readTints(page: Page, points: PhotoPoint[]): Promise<string[]> {
   });
 }
 
-async function enterSize(page: Page, widthM: string, heightM: string): Promise<void> {
+async function enterSize(
+  page: Page,
+  widthM: string,
+  heightM: string,
+): Promise<void> {
   await page.getByTestId('tool-tab-area').click();
   await page.getByTestId('size-width').fill(widthM);
   await page.getByTestId('size-height').fill(heightM);
@@ -26,24 +39,42 @@ async function enterSize(page: Page, widthM: string, heightM: string): Promise<v
 
 test.beforeEach(({ account }) => seedRoom(account));
 
-test('a wall has a draggable join and a cut-out, and counts its rolls', async ({ page, device, account }) => {
+test('a wall has a draggable join and a cut-out, and counts its rolls', async ({
+  page,
+  device,
+  account,
+}) => {
   const weaveId = await seedSurfaceProduct(account, 'indigo-grasscloth');
   await device.launchApp(account);
   await openSchemeInEditor(page, SCHEME_NAME);
   const insideCutout = { x: 0.46, y: 0.42 };
   const besideCutout = { x: 0.62, y: 0.28 };
 
-  await pressControls(page, 'tool-wall', `product-option-${weaveId}`, 'wall-add-band');
+  await pressControls(
+    page,
+    'tool-wall',
+    `product-option-${weaveId}`,
+    'wall-add-band',
+  );
   await dragHandle(page, 'wall-join-handle-0', { x: 0.65, y: 0.4 });
   await enterSize(page, '4', '2.6');
   await pressControls(page, 'area-add-cutout');
 
-  expect(await readTints(page, [insideCutout, besideCutout])).toEqual(['neutral', 'cool']);
-  await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText('Indigo weave · 2 rolls');
+  expect(await readTints(page, [insideCutout, besideCutout])).toEqual([
+    'neutral',
+    'cool',
+  ]);
+  await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText(
+    'Indigo weave · 2 rolls',
+  );
   await expectAccessible(page);
 });
 
-test('a combined panel has a finish for each region', async ({ page, device, account }) => {
+test('a combined panel has a finish for each region', async ({
+  page,
+  device,
+  account,
+}) => {
   const hideId = await seedSurfaceProduct(account, 'cognac-leather');
   const plushId = await seedSurfaceProduct(account, 'teal-panel-velvet');
   await device.launchApp(account);
@@ -51,28 +82,59 @@ test('a combined panel has a finish for each region', async ({ page, device, acc
 
   await page.getByTestId('tool-panel').click();
   await enterSize(page, '3.4', '2');
-  await pressControls(page, 'tool-tab-finish', `product-option-${hideId}`, 'panel-add-sides', `product-option-${plushId}`);
+  await pressControls(
+    page,
+    'tool-tab-finish',
+    `product-option-${hideId}`,
+    'panel-add-sides',
+    `product-option-${plushId}`,
+  );
 
   const points = [0.34, 0.5, 0.66].map(x => ({ x, y: 0.32 }));
   expect(await readTints(page, points)).toEqual(['cool', 'warm', 'cool']);
-  await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText('Combined · 4.0 m² + 2.8 m² · Tan hide · Teal plush');
+  await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText(
+    'Combined · 4.0 m² + 2.8 m² · Tan hide · Teal plush',
+  );
 });
 
-test('a tiled floor keeps its layout, size and grout, and counts its waste', async ({ page, device, account }) => {
+test('a tiled floor keeps its layout, size and grout, and counts its waste', async ({
+  page,
+  device,
+  account,
+}) => {
   const stoneId = await seedSurfaceProduct(account, 'nero-marble');
   await device.launchApp(account);
   await openSchemeInEditor(page, SCHEME_NAME);
 
-  await pressControls(page, 'tool-hardFinish', 'hard-finish-kind-tile', `product-option-${stoneId}`, 'tool-tab-layout', 'hard-finish-layout-diagonal', 'tool-tab-pieces');
+  await pressControls(
+    page,
+    'tool-hardFinish',
+    'hard-finish-kind-tile',
+    `product-option-${stoneId}`,
+    'tool-tab-layout',
+    'hard-finish-layout-diagonal',
+    'tool-tab-pieces',
+  );
   await page.getByTestId('hard-finish-pieceWidthM').fill('22,5');
   await page.getByTestId('grout-color-white').click();
   await expectAccessible(page);
   await enterSize(page, '5', '2');
-  await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText('Diagonal · Black stone · 11.0 m²');
+  await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText(
+    'Diagonal · Black stone · 11.0 m²',
+  );
   await page.getByTestId('tool-sheet-done').click();
   await page.getByTestId('editor-back').click();
 
   await expect
     .poll(async () => (await account.fetchRecords('scheme'))[0].data.layers)
-    .toMatchObject([{ kind: 'tile', params: { layout: 'diagonal', pieceWidthM: 0.225, groutColor: '#F2F0EB' } }]);
+    .toMatchObject([
+      {
+        kind: 'tile',
+        params: {
+          layout: 'diagonal',
+          pieceWidthM: 0.225,
+          groutColor: '#F2F0EB',
+        },
+      },
+    ]);
 });

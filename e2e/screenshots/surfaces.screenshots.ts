@@ -1,6 +1,11 @@
 import { captureScreenshot, test } from '../support';
 import { openSchemeInEditor } from '../support/editor';
-import { pressControls, SCHEME_NAME, seedRoom, seedSurfaceProduct } from '../support/surfaces';
+import {
+  pressControls,
+  SCHEME_NAME,
+  seedRoom,
+  seedSurfaceProduct,
+} from '../support/surfaces';
 
 test.beforeEach(({ account }) => seedRoom(account));
 
@@ -14,7 +19,13 @@ test('wall tool', async ({ page, device, account }) => {
   await captureScreenshot(page, 'wall-paper');
   await pressControls(page, `product-option-${leafId}`, 'tool-tab-pattern');
   await captureScreenshot(page, 'wall-pattern');
-  await pressControls(page, 'tool-tab-join', 'wall-join-horizontal', `product-option-${weaveId}`, 'tool-tab-join');
+  await pressControls(
+    page,
+    'tool-tab-join',
+    'wall-join-horizontal',
+    `product-option-${weaveId}`,
+    'tool-tab-join',
+  );
   await captureScreenshot(page, 'wall-join');
   await pressControls(page, 'tool-tab-blend');
   await captureScreenshot(page, 'wall-blend');
@@ -34,7 +45,13 @@ test('panel tool', async ({ page, device, account }) => {
 
   await pressControls(page, 'tool-panel');
   await captureScreenshot(page, 'panel-shape');
-  await pressControls(page, 'tool-tab-finish', `product-option-${hideId}`, 'panel-add-sides', `product-option-${plushId}`);
+  await pressControls(
+    page,
+    'tool-tab-finish',
+    `product-option-${hideId}`,
+    'panel-add-sides',
+    `product-option-${plushId}`,
+  );
   await captureScreenshot(page, 'panel-finish');
   await pressControls(page, 'tool-tab-style');
   await captureScreenshot(page, 'panel-style');
@@ -49,11 +66,23 @@ test('hard finish tool', async ({ page, device, account }) => {
 
   await pressControls(page, 'tool-hardFinish');
   await captureScreenshot(page, 'hard-finish-kinds');
-  await pressControls(page, 'hard-finish-kind-floor', 'tool-tab-layout', 'hard-finish-layout-herringbone');
+  await pressControls(
+    page,
+    'hard-finish-kind-floor',
+    'tool-tab-layout',
+    'hard-finish-layout-herringbone',
+  );
   await captureScreenshot(page, 'hard-finish-floor-layout');
   await pressControls(page, 'tool-tab-pieces');
   await captureScreenshot(page, 'hard-finish-boards');
-  await pressControls(page, 'editor-undo', 'editor-undo', 'tool-hardFinish', 'hard-finish-kind-tile', `product-option-${stoneId}`);
+  await pressControls(
+    page,
+    'editor-undo',
+    'editor-undo',
+    'tool-hardFinish',
+    'hard-finish-kind-tile',
+    `product-option-${stoneId}`,
+  );
   await captureScreenshot(page, 'hard-finish-finish');
   await pressControls(page, 'tool-tab-layout', 'hard-finish-layout-diagonal');
   await captureScreenshot(page, 'hard-finish-tile-layout');

@@ -1,5 +1,10 @@
 import { Skia } from '@shopify/react-native-skia';
-import { createRectangleQuad, type Point, type Rectangle, type Size } from '../domain/geometry';
+import {
+  createRectangleQuad,
+  type Point,
+  type Rectangle,
+  type Size,
+} from '../domain/geometry';
 import type { ProductSnapshot, SurfaceLayer } from '../domain/records';
 import { renderOffscreen } from '../rendering/scene';
 import { buildProductSnapshot } from './factories/product';
@@ -36,16 +41,27 @@ export function encodeRectangles(
 /** `marked` is blue with a red top left quarter. */
 type TextureName = 'red' | 'lime' | 'blue' | 'gray' | 'black' | 'marked';
 
-export function buildTexturedProduct(textureName: TextureName, sizeM = '1'): ProductSnapshot {
-  return buildProductSnapshot({ textureKey: textureName, textureWidthM: sizeM, textureHeightM: sizeM });
+export function buildTexturedProduct(
+  textureName: TextureName,
+  sizeM = '1',
+): ProductSnapshot {
+  return buildProductSnapshot({
+    textureKey: textureName,
+    textureWidthM: sizeM,
+    textureHeightM: sizeM,
+  });
 }
 
 /** Returns a plain pale photo and every texture, by media key. */
 export function createSurfaceMedia(): Record<string, Uint8Array> {
   const plainColors = ['red', 'lime', 'blue', 'gray', 'black'];
   return {
-    ...Object.fromEntries(plainColors.map(color => [color, encodeRectangles(TEXTURE_SIZE, color)])),
-    marked: encodeRectangles(TEXTURE_SIZE, 'blue', [{ color: 'red', x: 0, y: 0, width: 8, height: 8 }]),
+    ...Object.fromEntries(
+      plainColors.map(color => [color, encodeRectangles(TEXTURE_SIZE, color)]),
+    ),
+    marked: encodeRectangles(TEXTURE_SIZE, 'blue', [
+      { color: 'red', x: 0, y: 0, width: 8, height: 8 },
+    ]),
     photo: encodeRectangles(PHOTO_SIZE, '#E6E6E6'),
   };
 }
@@ -73,13 +89,21 @@ export async function renderSurface(
 
   function describePixel(point: Point): string {
     const color = getColor(point);
-    const [largest, secondLargest] = [...color].sort((first, second) => second - first);
+    const [largest, secondLargest] = [...color].sort(
+      (first, second) => second - first,
+    );
     return largest > 1.3 * secondLargest ? 'RGB'[color.indexOf(largest)] : '.';
   }
 
   return {
     getColor,
-    describeRow: y => Array.from({ length: width }, (_value, x) => describePixel({ x, y })).join(''),
-    describeColumn: x => Array.from({ length: height }, (_value, y) => describePixel({ x, y })).join(''),
+    describeRow: y =>
+      Array.from({ length: width }, (_value, x) =>
+        describePixel({ x, y }),
+      ).join(''),
+    describeColumn: x =>
+      Array.from({ length: height }, (_value, y) =>
+        describePixel({ x, y }),
+      ).join(''),
   };
 }

@@ -1,19 +1,36 @@
 import Big from 'big.js';
 import * as fc from 'fast-check';
 import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
-import { photoPointArbitrary, PROPERTY_OPTIONS, validQuadArbitrary } from '../../../testing/geometryArbitraries';
+import {
+  photoPointArbitrary,
+  PROPERTY_OPTIONS,
+  validQuadArbitrary,
+} from '../../../testing/geometryArbitraries';
 import { projectPlaneFraction } from '../plane';
-import { addBand, getJoinPoint, MAX_BAND_COUNT, moveJoin, removeBand } from '../wallBands';
+import {
+  addBand,
+  getJoinPoint,
+  MAX_BAND_COUNT,
+  moveJoin,
+  removeBand,
+} from '../wallBands';
 
 const buildBands = (...shares) => shares.map(share => ({ share }));
 const getShares = bands => bands.map(band => band.share);
 
 it('makes all bands equal when one is added', () => {
-  expect(getShares(addBand(buildBands('0.9', '0.1')))).toEqual(['0.333', '0.334', '0.333']);
+  expect(getShares(addBand(buildBands('0.9', '0.1')))).toEqual([
+    '0.333',
+    '0.334',
+    '0.333',
+  ]);
 });
 
 it('gives a third band the product of the first', () => {
-  const bands = [{ productId: 'first', share: '0.5' }, { productId: 'second', share: '0.5' }];
+  const bands = [
+    { productId: 'first', share: '0.5' },
+    { productId: 'second', share: '0.5' },
+  ];
 
   expect(addBand(bands)[2].productId).toBe('first');
 });
@@ -21,17 +38,28 @@ it('gives a third band the product of the first', () => {
 it.each([
   [0, ['0.5', '0.5']],
   [2, ['0.2', '0.8']],
-])('gives the share of removed band %i to its neighbour', (bandIndex, expected) => {
-  expect(getShares(removeBand(buildBands('0.2', '0.3', '0.5'), bandIndex))).toEqual(expected);
-});
+])(
+  'gives the share of removed band %i to its neighbour',
+  (bandIndex, expected) => {
+    expect(
+      getShares(removeBand(buildBands('0.2', '0.3', '0.5'), bandIndex)),
+    ).toEqual(expected);
+  },
+);
 
 it.each([
   ['vertical', ['0.2', '0.5', '0.3']],
   ['horizontal', ['0.2', '0.2', '0.6']],
 ])('moves a %s join between its two bands only', (bandDirection, expected) => {
-  const layer = buildWallLayer({ params: { bandDirection, bands: buildBands('0.2', '0.3', '0.5') } });
+  const layer = buildWallLayer({
+    params: { bandDirection, bands: buildBands('0.2', '0.3', '0.5') },
+  });
 
-  const moved = moveJoin(layer, 1, projectPlaneFraction(layer, { x: 0.7, y: 0.4 }));
+  const moved = moveJoin(
+    layer,
+    1,
+    projectPlaneFraction(layer, { x: 0.7, y: 0.4 }),
+  );
 
   expect(getShares(moved.params.bands)).toEqual(expected);
 });
@@ -39,7 +67,10 @@ it.each([
 it('does not move a join that is dragged to its own position, in any perspective', async () => {
   await fc.assert(
     fc.property(validQuadArbitrary, corners => {
-      const layer = buildWallLayer({ corners, params: { bands: buildBands('0.35', '0.65') } });
+      const layer = buildWallLayer({
+        corners,
+        params: { bands: buildBands('0.35', '0.65') },
+      });
 
       expect(moveJoin(layer, 0, getJoinPoint(layer, 0, 0.4))).toEqual(layer);
     }),
@@ -54,15 +85,25 @@ it('keeps visible shares that sum to exactly 1 through any edits', async () => {
     }
     return type === 'remove'
       ? removeBand(bands, index % bands.length)
-      : moveJoin(buildWallLayer({ params: { bands } }), index % (bands.length - 1), point).params.bands;
+      : moveJoin(
+          buildWallLayer({ params: { bands } }),
+          index % (bands.length - 1),
+          point,
+        ).params.bands;
   }
-  const editArbitrary = fc.record({ type: fc.constantFrom('add', 'remove', 'move'), index: fc.nat(20), point: photoPointArbitrary });
+  const editArbitrary = fc.record({
+    type: fc.constantFrom('add', 'remove', 'move'),
+    index: fc.nat(20),
+    point: photoPointArbitrary,
+  });
 
   await fc.assert(
     fc.property(fc.array(editArbitrary), edits => {
       const shares = getShares(edits.reduce(applyEdit, buildBands('1')));
 
-      expect(shares.reduce((sum, share) => sum.plus(share), Big(0)).toString()).toBe('1');
+      expect(
+        shares.reduce((sum, share) => sum.plus(share), Big(0)).toString(),
+      ).toBe('1');
       expect(Math.min(...shares.map(Number))).toBeGreaterThanOrEqual(0.04);
     }),
     PROPERTY_OPTIONS,

@@ -1,20 +1,31 @@
 import { createRectangleQuad } from '../../../domain/geometry';
 import { buildPanelLayer } from '../../../testing/factories/surfaceLayers';
-import { buildTexturedProduct, FULL_PHOTO_FIELDS, renderSurface } from '../../../testing/surfacePixels';
+import {
+  buildTexturedProduct,
+  FULL_PHOTO_FIELDS,
+  renderSurface,
+} from '../../../testing/surfacePixels';
 
 const GRAY = buildTexturedProduct('gray');
 const RED = buildTexturedProduct('red');
 const BLUE = buildTexturedProduct('blue');
 
 /** A 40 × 20 cm panel with a 20 cm grid, at 1 pixel a centimetre. */
-function renderPanel({ shape = 'square', gridSizeM = 0.2, product = GRAY, ...params }, overrides = {}) {
+function renderPanel(
+  { shape = 'square', gridSizeM = 0.2, product = GRAY, ...params },
+  overrides = {},
+) {
   return renderSurface(
     buildPanelLayer({
       ...FULL_PHOTO_FIELDS,
       widthM: '0.4',
       heightM: '0.2',
       productSnapshots: [GRAY, RED, BLUE],
-      params: { trim: 'none', center: { shape, gridSizeM, productId: product.productId }, ...params },
+      params: {
+        trim: 'none',
+        center: { shape, gridSizeM, productId: product.productId },
+        ...params,
+      },
       ...overrides,
     }),
   );
@@ -50,7 +61,9 @@ it('sinks the padding around a button', async () => {
   const plain = await renderPanel({ shape: 'round' });
   const buttoned = await renderPanel({ shape: 'round', trim: 'buttons' });
 
-  expect(getTone(buttoned, [10, 8])).toBeLessThan(0.85 * getTone(plain, [10, 8]));
+  expect(getTone(buttoned, [10, 8])).toBeLessThan(
+    0.85 * getTone(plain, [10, 8]),
+  );
 });
 
 it('lays metal trim along the seams only', async () => {
@@ -61,7 +74,13 @@ it('lays metal trim along the seams only', async () => {
 });
 
 it('puts side panels of their own finish at the left and the right', async () => {
-  const surround = { layout: 'sides', shape: 'square', gridSizeM: 0.2, widthM: 0.1, productId: RED.productId };
+  const surround = {
+    layout: 'sides',
+    shape: 'square',
+    gridSizeM: 0.2,
+    widthM: 0.1,
+    productId: RED.productId,
+  };
 
   const panel = await renderPanel({ product: BLUE, surround });
 
@@ -70,7 +89,13 @@ it('puts side panels of their own finish at the left and the right', async () =>
 });
 
 it('runs a border around all four sides', async () => {
-  const surround = { layout: 'border', shape: 'square', gridSizeM: 0.2, widthM: 0.05, productId: RED.productId };
+  const surround = {
+    layout: 'border',
+    shape: 'square',
+    gridSizeM: 0.2,
+    widthM: 0.05,
+    productId: RED.productId,
+  };
 
   const panel = await renderPanel({ product: BLUE, surround });
 

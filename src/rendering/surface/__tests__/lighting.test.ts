@@ -18,11 +18,17 @@ const LEFT = { x: 4, y: 10 };
 const RIGHT = { x: 30, y: 10 };
 
 function buildWall(textureName, overrides = {}) {
-  return buildWallLayer({ ...FULL_PHOTO_FIELDS, productSnapshots: [buildTexturedProduct(textureName)], ...overrides });
+  return buildWallLayer({
+    ...FULL_PHOTO_FIELDS,
+    productSnapshots: [buildTexturedProduct(textureName)],
+    ...overrides,
+  });
 }
 
 function encodeSplitImage(leftColor, color) {
-  return encodeRectangles(PHOTO_SIZE, color, [{ ...LEFT_QUARTER, color: leftColor }]);
+  return encodeRectangles(PHOTO_SIZE, color, [
+    { ...LEFT_QUARTER, color: leftColor },
+  ]);
 }
 
 async function measureShadowDepth(params) {
@@ -36,11 +42,15 @@ it('keeps a shadow that lies on the old wall', async () => {
 });
 
 it('draws no shadow at a blend of 0', async () => {
-  expect(Math.abs(await measureShadowDepth({ blendPercent: 0 }))).toBeLessThanOrEqual(2);
+  expect(
+    Math.abs(await measureShadowDepth({ blendPercent: 0 })),
+  ).toBeLessThanOrEqual(2);
 });
 
 it('smooths away broad marks on an old surface that is declared patterned', async () => {
-  expect(await measureShadowDepth({ oldSurface: 'patterned' })).toBeLessThan(12);
+  expect(await measureShadowDepth({ oldSurface: 'patterned' })).toBeLessThan(
+    12,
+  );
 });
 
 it('does not print the colour of the old paint', async () => {
@@ -54,41 +64,70 @@ it('does not print the colour of the old paint', async () => {
 
 it('multiplies the linear light by the brightness', async () => {
   const normal = await renderSurface(buildWall('gray'));
-  const doubled = await renderSurface(buildWall('gray', { params: { brightness: 2 } }));
+  const doubled = await renderSurface(
+    buildWall('gray', { params: { brightness: 2 } }),
+  );
 
-  expect((doubled.getColor(RIGHT)[1] / normal.getColor(RIGHT)[1]) ** 2.2).toBeCloseTo(2, 1);
+  expect(
+    (doubled.getColor(RIGHT)[1] / normal.getColor(RIGHT)[1]) ** 2.2,
+  ).toBeCloseTo(2, 1);
 });
 
 it('leaves the masked foreground unchanged', async () => {
-  const media = { photo: encodeSplitImage('#102030', 'white'), mask: encodeSplitImage('black', 'transparent') };
+  const media = {
+    photo: encodeSplitImage('#102030', 'white'),
+    mask: encodeSplitImage('black', 'transparent'),
+  };
 
-  const wall = await renderSurface(buildWall('red', { maskKey: 'mask' }), media);
+  const wall = await renderSurface(
+    buildWall('red', { maskKey: 'mask' }),
+    media,
+  );
 
   expect(wall.getColor(LEFT)).toEqual([0x10, 0x20, 0x30]);
 });
 
 it('draws no halo beside a dark masked object', async () => {
-  const media = { photo: encodeSplitImage('black', '#E6E6E6'), mask: encodeSplitImage('black', 'transparent') };
+  const media = {
+    photo: encodeSplitImage('black', '#E6E6E6'),
+    mask: encodeSplitImage('black', 'transparent'),
+  };
 
-  const wall = await renderSurface(buildWall('gray', { maskKey: 'mask' }), media);
+  const wall = await renderSurface(
+    buildWall('gray', { maskKey: 'mask' }),
+    media,
+  );
 
-  expect(wall.getColor(RIGHT)[1] - wall.getColor({ x: 10, y: 10 })[1]).toBeLessThanOrEqual(2);
+  expect(
+    wall.getColor(RIGHT)[1] - wall.getColor({ x: 10, y: 10 })[1],
+  ).toBeLessThanOrEqual(2);
 });
 
 it('removes the old white from a pixel that is half wall and half dark object', async () => {
-  const media = { photo: encodeSplitImage('#A8A8A8', '#E6E6E6'), mask: encodeSplitImage('rgba(0, 0, 0, 0.5)', 'transparent') };
+  const media = {
+    photo: encodeSplitImage('#A8A8A8', '#E6E6E6'),
+    mask: encodeSplitImage('rgba(0, 0, 0, 0.5)', 'transparent'),
+  };
   const plainAlphaBlend = 0xa8 / 2;
 
-  const wall = await renderSurface(buildWall('black', { maskKey: 'mask' }), media);
+  const wall = await renderSurface(
+    buildWall('black', { maskKey: 'mask' }),
+    media,
+  );
 
   expect(wall.getColor(LEFT)[1]).toBeLessThan(plainAlphaBlend - 10);
 });
 
-it.each(['black', 'white'])('draws a finite colour on an all-%s photo', async color => {
-  const wall = await renderSurface(buildWall('red'), { photo: encodeRectangles(PHOTO_SIZE, color) });
+it.each(['black', 'white'])(
+  'draws a finite colour on an all-%s photo',
+  async color => {
+    const wall = await renderSurface(buildWall('red'), {
+      photo: encodeRectangles(PHOTO_SIZE, color),
+    });
 
-  expect(wall.describeRow(10)).toMatch(/^R{40}$/);
-});
+    expect(wall.describeRow(10)).toMatch(/^R{40}$/);
+  },
+);
 
 it('leaves the photo unchanged when the wall lies outside it', async () => {
   const corners = createRectangleQuad({ x: 1.5, y: 0, width: 1, height: 1 });
@@ -101,7 +140,11 @@ it('leaves the photo unchanged when the wall lies outside it', async () => {
 it('prepares only the new texture when the product changes', async () => {
   const files = createInMemoryImageFiles(createSurfaceMedia());
   const lease = new CacheLease();
-  const prepareWall = textureName => prepareScene({ scene: { photoKey: 'photo', layers: [buildWall(textureName)] }, files }, lease);
+  const prepareWall = textureName =>
+    prepareScene(
+      { scene: { photoKey: 'photo', layers: [buildWall(textureName)] }, files },
+      lease,
+    );
   await prepareWall('red');
   const before = { ...sceneCounters };
 

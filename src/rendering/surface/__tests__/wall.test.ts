@@ -1,15 +1,26 @@
 import { createRectangleQuad } from '../../../domain/geometry';
 import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
-import { buildTexturedProduct, FULL_PHOTO_FIELDS, renderSurface } from '../../../testing/surfacePixels';
+import {
+  buildTexturedProduct,
+  FULL_PHOTO_FIELDS,
+  renderSurface,
+} from '../../../testing/surfacePixels';
 
 function renderWall(overrides = {}) {
   const productSnapshots = [buildTexturedProduct('marked')];
-  return renderSurface(buildWallLayer({ ...FULL_PHOTO_FIELDS, productSnapshots, ...overrides }));
+  return renderSurface(
+    buildWallLayer({ ...FULL_PHOTO_FIELDS, productSnapshots, ...overrides }),
+  );
 }
 
 function renderBands(bandDirection) {
-  const productSnapshots = ['red', 'lime', 'blue'].map(name => buildTexturedProduct(name));
-  const bands = ['0.2', '0.5', '0.3'].map((share, index) => ({ share, productId: productSnapshots[index].productId }));
+  const productSnapshots = ['red', 'lime', 'blue'].map(name =>
+    buildTexturedProduct(name),
+  );
+  const bands = ['0.2', '0.5', '0.3'].map((share, index) => ({
+    share,
+    productId: productSnapshots[index].productId,
+  }));
   return renderWall({ productSnapshots, params: { bands, bandDirection } });
 }
 
@@ -53,15 +64,25 @@ it('joins horizontal bands at their shares of the height', async () => {
 
 it('foreshortens the far half of an oblique wall', async () => {
   // The right edge is three times as distant, so the middle of the wall is at 3/4 of the photo.
-  const corners = [{ x: 0, y: -1 }, { x: 1, y: 0 }, { x: 1, y: 1 }, { x: 0, y: 2 }];
+  const corners = [
+    { x: 0, y: -1 },
+    { x: 1, y: 0 },
+    { x: 1, y: 1 },
+    { x: 0, y: 2 },
+  ];
 
-  const wall = await renderWall({ corners, productSnapshots: [buildTexturedProduct('marked', '4')] });
+  const wall = await renderWall({
+    corners,
+    productSnapshots: [buildTexturedProduct('marked', '4')],
+  });
 
   expect(wall.describeRow(10)).toMatch(/^.{2}R{27}.{2}B{8}.$/);
 });
 
 it('averages a pattern that is finer than a pixel', async () => {
-  const wall = await renderWall({ productSnapshots: [buildTexturedProduct('marked', '0.03')] });
+  const wall = await renderWall({
+    productSnapshots: [buildTexturedProduct('marked', '0.03')],
+  });
 
   const reds = [3, 4, 5, 6, 7].map(x => wall.getColor({ x, y: 5 })[0]);
   expect(Math.max(...reds) - Math.min(...reds)).toBeLessThan(5);
@@ -76,7 +97,9 @@ it('covers only the outline, with the pattern still aligned to the corners', asy
 });
 
 it('leaves overlapping cut-outs uncovered', async () => {
-  const cutouts = [0.25, 0.4].map(x => createRectangleQuad({ x, y: 0.25, width: 0.25, height: 0.5 }));
+  const cutouts = [0.25, 0.4].map(x =>
+    createRectangleQuad({ x, y: 0.25, width: 0.25, height: 0.5 }),
+  );
 
   const wall = await renderWall({ params: { cutouts } });
 

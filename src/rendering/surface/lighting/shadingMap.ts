@@ -6,10 +6,7 @@ import { createColor, type LinearColor } from '../linearColor';
 import { renderShaderPass, replaceImage } from '../shaderPass';
 import { getSamplePoints, isCovered } from './coverage';
 import { getMedian } from './percentile';
-import {
-  ENCODE_SHADING,
-  SMOOTH_WITHIN_EDGES,
-} from './shadingShaders';
+import { ENCODE_SHADING, SMOOTH_WITHIN_EDGES } from './shadingShaders';
 
 /** How to remove the old surface's own detail while keeping its shadows. */
 export interface Smoothing {
@@ -43,7 +40,12 @@ const MAX_TEXTURED_ENERGY = 0.1;
 const FILL_SIGMAS_PX = [40, 8];
 const NEUTRAL_SHADING = '#808080';
 /** Keeps the unpremultiplied colour, and maps an alpha above 15/255 to 1 and the rest to 0. */
-const ALPHA_THRESHOLD_MATRIX = [[1, 0, 0, 0, 0], [0, 1, 0, 0, 0], [0, 0, 1, 0, 0], [0, 0, 0, 255, -15]].flat();
+const ALPHA_THRESHOLD_MATRIX = [
+  [1, 0, 0, 0, 0],
+  [0, 1, 0, 0, 0],
+  [0, 0, 1, 0, 0],
+  [0, 0, 0, 255, -15],
+].flat();
 
 export function selectSmoothing(
   patternEnergy: number,

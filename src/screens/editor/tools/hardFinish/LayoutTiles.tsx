@@ -24,7 +24,7 @@ export function LayoutTiles(): ReactElement {
     layer.kind === 'tile' ? SAMPLE_TILE : SAMPLE_BOARD,
   );
   return (
-    <ScrollRow>
+    <ScrollRow hasTiles>
       {HARD_FINISH_LAYOUTS[layer.kind].map(layout => (
         <PatternTile
           key={layout}

@@ -60,7 +60,7 @@ export function NewHardFinishSheet(): ReactElement {
       title={t('editor.tools.hardFinish')}
       subtitle={t('surface.hardFinish.chooseKind')}
     >
-      <ScrollRow>
+      <ScrollRow hasTiles>
         {HARD_FINISH_KINDS.map(kind => (
           <PatternTile
             key={kind}

@@ -34,7 +34,7 @@ export function ShapeTiles({
   const { layer, updateLayer } = useLayerEditor<PanelLayer>();
   const region = getPanelRegion(layer, regionName);
   return (
-    <ScrollRow>
+    <ScrollRow hasTiles>
       {SHAPES.map(shape => (
         <PatternTile
           key={shape}

@@ -36,7 +36,7 @@ export function TrimTiles(): ReactElement {
   );
   const visibleTrim = trims.includes(params.trim) ? params.trim : 'none';
   return (
-    <ScrollRow>
+    <ScrollRow hasTiles>
       {trims.map(trim => (
         <PatternTile
           key={trim}

@@ -3,8 +3,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../../../hooks/useLayout';
 import { spacing } from '../../../../theme/theme';
 
+interface ScrollRowProps extends PropsWithChildren {
+  /** Tiles need no gap, because each has a margin for its selection ring. */
+  hasTiles?: boolean;
+}
+
 /** A row of chips or tiles. On a phone it scrolls under the sheet's margins. */
-export function ScrollRow({ children }: PropsWithChildren): ReactElement {
+export function ScrollRow({
+  hasTiles,
+  children,
+}: ScrollRowProps): ReactElement {
   const { isTablet, margin } = useLayout();
   const inset = isTablet ? 0 : margin;
   return (
@@ -13,7 +21,10 @@ export function ScrollRow({ children }: PropsWithChildren): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scrollView, { marginHorizontal: -inset }]}
-      contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
+      contentContainerStyle={[
+        !hasTiles && styles.chips,
+        { paddingHorizontal: inset },
+      ]}
     >
       {children}
     </ScrollView>
@@ -22,5 +33,5 @@ export function ScrollRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { alignItems: 'center', gap: spacing.sm },
+  chips: { alignItems: 'center', gap: spacing.sm },
 });

@@ -13,7 +13,12 @@ export function useUsageSummary(): string {
   const { rows } = estimateLayer({ layer, settings: useSettings() });
   const productRows = rows.filter(row => row.product);
   const names = productRows.map(row => row.name);
-  const quantities = productRows.map(formatQuantity).filter(Boolean).join(' + ');
+  const quantities = productRows
+    .map(formatQuantity)
+    .filter(Boolean)
+    .join(' + ');
   // Several names would push the quantities off the line.
-  return joinTextParts(names.length > 1 ? [quantities, ...names] : [...names, quantities]);
+  return joinTextParts(
+    names.length > 1 ? [quantities, ...names] : [...names, quantities],
+  );
 }

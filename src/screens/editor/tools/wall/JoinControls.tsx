@@ -43,7 +43,7 @@ export function JoinControls({
     : addBand(bands);
   return (
     <>
-      <ScrollRow>
+      <ScrollRow hasTiles>
         <PatternTile
           testID="wall-join-none"
           label={t('surface.wall.join.none')}

@@ -23,7 +23,7 @@ export function MatchTiles({
   const sampleSizeM =
     2 * Number(findSnapshot(layer, productId)?.textureWidthM ?? 0.25);
   return (
-    <ScrollRow>
+    <ScrollRow hasTiles>
       {MATCHES.map(({ patternMatch, guides }) => (
         <PatternTile
           key={patternMatch}
