@@ -71,7 +71,10 @@ function blurWithinCoverage(shading: SkImage, sigmaPx: number): SkImage {
     const filter = Skia.ImageFilter.MakeColorFilter(threshold, blur);
     const paint = Skia.Paint();
     paint.setImageFilter(filter);
-    canvas.drawImage(shading, 0, 0, paint);
+    // A layer is always premultiplied. The CPU backend would blur an unpremultiplied image as it is.
+    canvas.saveLayer(paint);
+    canvas.drawImage(shading, 0, 0);
+    canvas.restore();
     [paint, filter, threshold, blur].forEach(resource => resource.dispose());
   });
 }
