@@ -1,12 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { spacing } from '../../theme/theme';
 import { Banner, ProgressBar } from '../design-system';
 
+interface SyncBannerProps {
+  children?: ReactNode;
+  testID: string;
+}
+
 /** The sync state, what it means for the user's work, and the progress of image transfers. */
-export function SyncBanner({ testID }: { testID: string }): ReactElement {
+export function SyncBanner({
+  children,
+  testID,
+}: SyncBannerProps): ReactElement {
   const { t } = useTranslation();
   const { tone, icon, title, message, progress } = useSyncSummary();
   return (
@@ -22,6 +30,7 @@ export function SyncBanner({ testID }: { testID: string }): ReactElement {
           <ProgressBar progress={progress} label={t('sync.transferProgress')} />
         </View>
       )}
+      {children}
     </Banner>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/design-system';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import type { RecordEntry } from '../../../services/storage/types';
+import { formatRejectionReason } from './formatRejectionReason';
 import { PagedListGroup } from './PagedListGroup';
 import { useRecordDescription } from './useRecordDescription';
 
@@ -54,7 +55,7 @@ function PendingRecordRow({
   const reason =
     error.code === 'recordTooLarge'
       ? t('sync.rejectedTooLarge')
-      : t('sync.rejectedInvalid', { reason: error.message });
+      : formatRejectionReason(error.message);
   return (
     <ListRow
       testID="rejected-record"
