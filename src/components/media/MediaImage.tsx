@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import type { MediaKey } from '../../domain/records';
 import { useIsUploadPending } from '../../hooks/useIsUploadPending';
-import { useMediaFile, type MediaSource } from '../../hooks/useMediaUri';
+import { useMediaFile, type MediaSource } from '../../hooks/useMediaFile';
 import type { ImageSize } from '../../services/media/ImageDirectory';
 import { colors, spacing } from '../../theme/theme';
 import { Icon } from '../design-system';

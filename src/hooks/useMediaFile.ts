@@ -39,11 +39,3 @@ export function useMediaFile(
 
   return { uri, isStored };
 }
-
-export function useMediaUri(
-  mediaKey: MediaKey | null | undefined,
-  size: ImageSize,
-  source: MediaSource = 'account',
-): string | null {
-  return useMediaFile(mediaKey, size, source).uri;
-}
