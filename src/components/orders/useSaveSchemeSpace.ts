@@ -13,6 +13,9 @@ import { useSchemeRenderer } from '../scene/useSchemeRenderer';
 import { useCreateOrder } from './useCreateOrder';
 import { useSaveOrderEdit } from './useSaveOrderEdit';
 
+/** About 220 dots per inch across a printed quote. */
+const PICTURE_LONG_EDGE_PX = 1600;
+
 export interface SchemeOrderRequest {
   scheme: Pick<Scheme, 'id' | 'data'>;
   customerId: string;
@@ -59,7 +62,7 @@ export function useSaveSchemeSpace(): SchemeSpaceWriter {
   }: SchemeOrderRequest): Promise<Space> {
     // A scheme's name can exceed the limit by its " (copy)" suffix.
     const name = [...scheme.data.name].slice(0, TEXT_LIMITS.name).join('');
-    const imageKey = await renderThumbnail(scheme.data);
+    const imageKey = await renderThumbnail(scheme.data, PICTURE_LONG_EDGE_PX);
     return {
       ...createSpace(name),
       ...lines,

@@ -1,6 +1,7 @@
 import { createRectangleQuad, type Point } from '../geometry';
 import { toPlanePoint } from '../layers';
 import type { HardFinishLayer, PanelLayer, PhotoPoint } from '../records';
+import { getCenterRectangle } from '../surface/panelLayout';
 import { measureCoveredArea } from './coveredArea';
 
 interface SurfaceRegion {
@@ -25,13 +26,7 @@ export function measureSurfaceRegions(
   if (!surround) {
     return [{ productId: center.productId, areaM2 }];
   }
-  const insetYM = surround.layout === 'border' ? surround.widthM : 0;
-  const centerField = createRectangleQuad({
-    x: surround.widthM,
-    y: insetYM,
-    width: Math.max(Number(layer.widthM) - 2 * surround.widthM, 0),
-    height: Math.max(Number(layer.heightM) - 2 * insetYM, 0),
-  });
+  const centerField = createRectangleQuad(getCenterRectangle(layer));
   return [
     {
       productId: center.productId,

@@ -75,6 +75,9 @@ function calculateChargeUsage(
           isPartCounted(line.parts[index], charge),
         ),
       );
+    default:
+      // A basis that a newer version of the app saved.
+      return { blocker: 'missingQuantity' };
   }
 }
 

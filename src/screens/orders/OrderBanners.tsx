@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/design-system';
+import { Banner, ReadOnlyBanner } from '../../components/design-system';
 import { isFinalStatus } from '../../domain/orders/orderStatus';
 import {
   hasOutdatedPrices,
@@ -15,7 +15,8 @@ import { useOrderEditor } from './OrderEditorContext';
 
 export function OrderBanners(): ReactElement | null {
   const { t } = useTranslation();
-  const { status } = useOrderEditor().summary;
+  const { summary, isReadOnly } = useOrderEditor();
+  const { status } = summary;
   if (isFinalStatus(status)) {
     return (
       <Banner
@@ -25,6 +26,9 @@ export function OrderBanners(): ReactElement | null {
         message={t(`orders.final.${status}.notice`)}
       />
     );
+  }
+  if (isReadOnly) {
+    return <ReadOnlyBanner />;
   }
   return status === 'draft' ? <OutdatedPricesBanner /> : null;
 }

@@ -7,6 +7,7 @@ import { useOrderSummary } from '../../components/orders/useOrderSummary';
 import { isFinalStatus } from '../../domain/orders/orderStatus';
 import type { DecimalString, Order } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useRecord';
 import { OrderEditorContext, type OrderEditor } from './OrderEditorContext';
 import type { OrderSheet } from './orderSheet';
 import { ActiveSheet } from './sheets/ActiveSheet';
@@ -24,6 +25,8 @@ export function OrderEditorProvider({
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const scroll = useOrderScroll();
+  const isStatusUnknown =
+    useRecord('orderStatus', order.id)?.isReadOnly ?? false;
   // A closed sheet stays rendered, so that it can animate out.
   const [sheet, setSheet] = useState<OrderSheet | null>(null);
   const [closedSheet, setClosedSheet] = useState<OrderSheet | null>(null);
@@ -56,7 +59,8 @@ export function OrderEditorProvider({
   const editor: OrderEditor = {
     ...edits,
     summary,
-    isReadOnly: isFinalStatus(summary.status),
+    isReadOnly:
+      isFinalStatus(summary.status) || order.isReadOnly || isStatusUnknown,
     scroll,
     formatAmount,
     openSheet: setSheet,

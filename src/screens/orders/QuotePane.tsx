@@ -37,6 +37,7 @@ export function QuotePane(): ReactElement {
           icon={Printer}
           label={t('quote.print')}
           isDisabled={isDisabled}
+          isLoading={activeTarget === 'print'}
           onPress={() => exportQuote('print')}
         />
         <Button

@@ -52,10 +52,11 @@ export function StatusStepper(): ReactElement | null {
 export function NextStatusButton(): ReactElement | null {
   const { t } = useTranslation();
   const moveStatus = useStatusMove();
-  const [nextStatus] = NEXT_STATUSES[useOrderEditor().summary.status];
-  if (!nextStatus) {
+  const { summary, isReadOnly } = useOrderEditor();
+  if (isReadOnly) {
     return null;
   }
+  const [nextStatus] = NEXT_STATUSES[summary.status];
   return (
     <Button
       testID="order-next-status"

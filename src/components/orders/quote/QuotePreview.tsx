@@ -67,7 +67,11 @@ export function QuotePreview({
         />
       )}
       {hasMissingImages && (
-        <Banner icon={CloudDownload} message={t('quote.missingImages')} />
+        <Banner
+          testID="quote-missing-images"
+          icon={CloudDownload}
+          message={t('quote.missingImages')}
+        />
       )}
     </View>
   );

@@ -12,15 +12,10 @@ import { NOTE_SCHEMA } from '../../../domain/orders/orderValidation';
 import { NAME_SCHEMA, trimToNull } from '../../../domain/validation';
 import { useOrderEditor } from '../OrderEditorContext';
 import type { OrderSheetProps } from '../orderSheet';
+import { StyleField } from './StyleField';
 
 const DETAILS_SCHEMA = object({ name: NAME_SCHEMA, note: NOTE_SCHEMA });
-const STYLES = [
-  'pinchPleat',
-  'pencilPleat',
-  'eyelet',
-  'wave',
-  'roman',
-] as const;
+
 const HARDWARE = ['pole', 'track'] as const;
 
 export function LineDetailsSheet({
@@ -58,15 +53,7 @@ export function LineDetailsSheet({
       <FormTextField testID="line-name" name="name" label={t('common.name')} />
       {curtainValues && (
         <>
-          <FormChipField
-            testID="line-style"
-            name="style"
-            label={t('orders.line.style')}
-            options={STYLES.map(value => ({
-              value,
-              label: t(`pricing.style.${value}`),
-            }))}
-          />
+          <StyleField />
           <FormChipField
             testID="line-hardware"
             name="hardware"

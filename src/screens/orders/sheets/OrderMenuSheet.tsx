@@ -45,15 +45,14 @@ export function OrderMenuSheet({
     }
   }
 
-  const [forwardMove, cancelMove] = NEXT_STATUSES[summary.status].map(
-    status => ({
-      testID: `order-move-${status}`,
-      icon: status === 'cancelled' ? Ban : ArrowRight,
-      label: t(`orders.move.${status}`),
-      isDestructive: status === 'cancelled',
-      onPress: () => moveStatus(status),
-    }),
-  );
+  const nextStatuses = isReadOnly ? [] : NEXT_STATUSES[summary.status];
+  const [forwardMove, cancelMove] = nextStatuses.map(status => ({
+    testID: `order-move-${status}`,
+    icon: status === 'cancelled' ? Ban : ArrowRight,
+    label: t(`orders.move.${status}`),
+    isDestructive: status === 'cancelled',
+    onPress: () => moveStatus(status),
+  }));
   const viewCustomer = {
     testID: 'order-view-customer',
     icon: User,

@@ -1,0 +1,205 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { createTestAccountServices } from '../../../testing/createTestAccountServices';
+import {
+  buildCurtainLine,
+  buildCurtainPart,
+  buildItemLine,
+  buildOrderData,
+  buildPaymentData,
+  buildSpace,
+} from '../../../testing/factories/order';
+import { buildProductSnapshot } from '../../../testing/factories/product';
+import { buildSettings } from '../../../testing/factories/settings';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { OrderScreen } from '../OrderScreen';
+
+const CURTAIN = buildCurtainLine({
+  parts: [buildCurtainPart({ product: buildProductSnapshot() })],
+});
+
+async function renderOrder({ paidAmount, ...lines }) {
+  const services = await createTestAccountServices();
+  const { recordStore, user } = services;
+  await recordStore.saveRecord('settings', user.id, buildSettings());
+  const { id: orderId } = await recordStore.createRecord(
+    'order',
+    buildOrderData({ spaces: [buildSpace(lines)] }),
+  );
+  if (paidAmount) {
+    await recordStore.createRecord(
+      'payment',
+      buildPaymentData({ orderId, amount: paidAmount }),
+    );
+  }
+  await renderWithProviders(<OrderScreen route={{ params: { orderId } }} />, {
+    services,
+  });
+  return {
+    recordStore,
+    getStoredSpace: () =>
+      recordStore.getRecord('order', orderId).data.spaces[0],
+  };
+}
+
+const pressControl = async testID =>
+  fireEvent.press(await screen.findByTestId(testID));
+const typeText = async (testID, text) =>
+  fireEvent.changeText(await screen.findByTestId(testID), text);
+
+async function completeField(testID, text) {
+  await typeText(testID, text);
+  await fireEvent(screen.getByTestId(testID), 'blur');
+}
+
+async function submitDiscount(discount) {
+  await pressControl('order-discount');
+  await typeText('discount-amount', discount);
+  await pressControl('discount-sheet-submit');
+}
+
+beforeAll(() =>
+  Dimensions.set({
+    window: { width: 390, height: 844, scale: 1, fontScale: 1 },
+  }),
+);
+
+describe('OrderScreen', () => {
+  it('stores a width typed as 2,55 as 2.55', async () => {
+    const { getStoredSpace } = await renderOrder({ curtainLines: [CURTAIN] });
+
+    await completeField('line-width', '2,55');
+
+    await waitFor(() =>
+      expect(getStoredSpace().curtainLines[0].widthM).toBe('2.55'),
+    );
+  });
+
+  it('keeps the stored size when 270 is typed digit by digit', async () => {
+    await renderOrder({ curtainLines: [CURTAIN] });
+
+    await typeText('line-height', '2');
+    await completeField('line-height', '270');
+
+    expect(screen.getByTestId('order-total')).toHaveTextContent('US$720.00');
+  });
+
+  it('saves a size that is still being typed when the screen closes', async () => {
+    const { getStoredSpace } = await renderOrder({ curtainLines: [CURTAIN] });
+
+    await typeText('line-width', '3.4');
+    await screen.rerender(null);
+
+    await waitFor(() =>
+      expect(getStoredSpace().curtainLines[0].widthM).toBe('3.4'),
+    );
+  });
+
+  it('accepts a size whose first digit alone would fall below the amount paid', async () => {
+    const { getStoredSpace } = await renderOrder({
+      curtainLines: [CURTAIN],
+      paidAmount: '720',
+    });
+
+    await typeText('line-width', '1');
+    await completeField('line-width', '10');
+
+    await waitFor(() =>
+      expect(getStoredSpace().curtainLines[0].widthM).toBe('10'),
+    );
+  });
+
+  it('restores a size that would take the total below the amount paid', async () => {
+    await renderOrder({ curtainLines: [CURTAIN], paidAmount: '720' });
+
+    await completeField('line-width', '1');
+    await pressControl('dialog-cancel');
+
+    expect(await screen.findByTestId('line-width')).toHaveDisplayValue('3.00');
+  });
+
+  it('refuses a discount on a fully paid order and names the amount paid', async () => {
+    await renderOrder({
+      itemLines: [buildItemLine({ unitPrice: '5000' })],
+      paidAmount: '5000',
+    });
+
+    await submitDiscount('500');
+
+    expect(
+      await screen.findByText('US$5,000.00 is already paid', {
+        includeHiddenElements: true,
+      }),
+    ).toBeTruthy();
+  });
+
+  it('shows an order as paid in full after a discount of the remainder', async () => {
+    await renderOrder({ itemLines: [buildItemLine()], paidAmount: '95' });
+
+    await submitDiscount('5');
+
+    expect(await screen.findByText('Paid in full')).toBeTruthy();
+  });
+
+  it.each([
+    ['no line', {}, 'Add a line first'],
+    [
+      'an estimated size',
+      { curtainLines: [{ ...CURTAIN, isSizeEstimated: true }] },
+      '1 line needs checking',
+    ],
+  ])(
+    'refuses to confirm an order with %s',
+    async (_name, lines, expectedTitle) => {
+      const { recordStore } = await renderOrder(lines);
+
+      await pressControl('order-next-status');
+
+      await screen.findByText(expectedTitle);
+      expect(recordStore.getRecords('orderStatus')).toEqual([]);
+    },
+  );
+
+  it('treats an estimated line as measured once both sizes are typed', async () => {
+    const { getStoredSpace } = await renderOrder({
+      curtainLines: [{ ...CURTAIN, isSizeEstimated: true }],
+    });
+
+    await completeField('line-width', '3.1');
+    await completeField('line-height', '2.5');
+
+    await waitFor(() =>
+      expect(getStoredSpace().curtainLines[0]).toMatchObject({
+        widthM: '3.1',
+        dropM: '2.5',
+        isSizeEstimated: false,
+      }),
+    );
+  });
+
+  it('undoes the removal of a line', async () => {
+    await renderOrder({ curtainLines: [CURTAIN] });
+
+    await pressControl('line-menu-button');
+    await pressControl('line-remove');
+    await pressControl('toast-action');
+
+    expect(await screen.findByTestId('curtain-line')).toBeTruthy();
+  });
+
+  it('saves the first charge of an account in its settings', async () => {
+    const { recordStore } = await renderOrder({ curtainLines: [CURTAIN] });
+
+    await pressControl('line-add-charge');
+    await pressControl('charge-preset-making');
+    await typeText('charge-price', '38');
+    await pressControl('charge-sheet-submit');
+
+    await waitFor(() =>
+      expect(recordStore.getRecords('settings')[0].data.charges).toMatchObject([
+        { name: 'Making-up', price: '38', basis: 'perPanel' },
+      ]),
+    );
+  });
+});

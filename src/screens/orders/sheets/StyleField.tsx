@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useField } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+
+import { CURTAIN_THUMBNAILS } from '../../../assets/curtain-thumbnails';
+import { FieldFrame, OptionTile } from '../../../components/design-system';
+import { CURTAIN_STYLES } from '../../../domain/curtain/style';
+import type { CurtainStyle } from '../../../domain/records';
+
+/** The `style` field of a form, chosen from thumbnails. */
+export function StyleField(): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange } = useField<CurtainStyle>('style').input;
+
+  return (
+    <FieldFrame testID="line-style" label={t('orders.line.style')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View role="radiogroup" style={styles.tiles}>
+          {CURTAIN_STYLES.map(style => (
+            <OptionTile
+              key={style}
+              testID={`line-style-${style}`}
+              label={t(`pricing.style.${style}`)}
+              isSelected={style === value}
+              onPress={() => onChange(style)}
+            >
+              <Image
+                source={CURTAIN_THUMBNAILS.style[style]}
+                style={styles.thumbnail}
+              />
+            </OptionTile>
+          ))}
+        </View>
+      </ScrollView>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row' },
+  thumbnail: { width: '100%', height: '100%' },
+});
