@@ -221,14 +221,49 @@ test.describe('on a tablet', () => {
     await device.launchApp(account);
     await openOrder(page);
 
-    await page.getByTestId('line-width').clear();
-    await page.getByTestId('line-width').pressSequentially('2,1');
+    await page.getByTestId('line-width').fill('2,1');
     await expect(page.getByTestId('quote-page')).toHaveAccessibleName(
       /9.0 m, 48.00, 432.00/,
     );
     await page.getByTestId('quote-print').click();
 
     const { files } = await device.waitForSystemAction('print');
-    expect(files).toHaveLength(1);
+    expect(await sharp(files[0].bytes).metadata()).toMatchObject({
+      width: 2480,
+      height: 3505,
+    });
   });
+});
+
+test('bills a room once when it is sent to an order twice', async ({
+  page,
+  device,
+  account,
+}) => {
+  const linen = buildProductSnapshot({ price: null });
+  const layers = [
+    buildCurtainLayer({
+      productSnapshots: [{ ...linen, libraryItemId: linen.productId }],
+    }),
+  ];
+  const photoKey = await account.uploadImage(ROOM_PHOTO_PATH);
+  await account.saveRecord('scheme', buildSchemeData({ photoKey, layers }));
+  await device.launchApp(account);
+  await openSchemeInEditor(page, 'Living room');
+
+  await page.getByTestId('editor-to-order').click();
+  await page.getByTestId('customer-picker-search').fill('Mara Ellis');
+  await page.getByTestId('customer-picker-create').click();
+  await page.getByTestId('library-price-0').fill('10');
+  await page.getByTestId('library-prices-submit').click();
+  await page.getByTestId('line-width').fill('2.1');
+  await page.getByTestId('order-screen').getByTestId('header-back').click();
+  await page.getByTestId('editor-to-order').click();
+  await page.getByTestId('order-destination-replace-0').click();
+
+  await expect(page.getByTestId('order-total')).toHaveText('$90.00');
+  await expect
+    .poll(() => account.fetchRecords('order'))
+    .toMatchObject([{ data: { spaces: [{ imageKey: expect.any(String) }] } }]);
+  expect(await account.fetchRecords('product')).toHaveLength(1);
 });

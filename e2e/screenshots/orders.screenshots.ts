@@ -9,7 +9,12 @@ import {
 import { buildSchemeData } from '../../src/testing/factories/scheme';
 import { captureScreenshot, ROOM_PHOTO_PATH, test } from '../support';
 import { openSchemeInEditor } from '../support/editor';
-import { openOrder, openOrderList, seedOrder } from '../support/orders';
+import {
+  openOrder,
+  openOrderList,
+  openQuote,
+  seedOrder,
+} from '../support/orders';
 import { seedSettings, uploadSampleRoom } from './orderSamples';
 
 /** Opens a sheet with the first control of `controlId`, captures it and closes it. */

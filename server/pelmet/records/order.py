@@ -11,6 +11,7 @@ from pelmet.records.fields import (
     CurrencyCode,
     DecimalFraction,
     DecimalString,
+    Fraction,
     Fullness,
     MediaKey,
     Name,
@@ -92,6 +93,9 @@ class Space(CamelCaseModel):
     name: Name
     scheme_id: UUID | None = None
     image_key: MediaKey | None = None
+    image_crop_top: Fraction | None = Field(
+        default=None, description="Where the quote's crop starts, as a fraction of the height."
+    )
     curtain_lines: list[CurtainLine]
     wall_lines: list[WallLine]
     item_lines: list[ItemLine]

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createSpace } from '../../domain/orders/createOrder';
+import { createSchemeSpace } from '../../domain/orders/createSchemeSpace';
 import type { OrderDestination } from '../../domain/orders/orderDestinations';
 import { upsertById } from '../../domain/orders/orderEdits';
 import { replaceSpace } from '../../domain/orders/replaceSpace';
 import type { SpaceLines } from '../../domain/pricing/priceOrder';
 import type { OrderData, Scheme, Space } from '../../domain/records';
-import { TEXT_LIMITS } from '../../domain/validation';
 import { useSchemeRenderer } from '../scene/useSchemeRenderer';
 import { useCreateOrder } from './useCreateOrder';
 import { useSaveOrderEdit } from './useSaveOrderEdit';
@@ -56,21 +55,6 @@ export function useSaveSchemeSpace(): SchemeSpaceWriter {
   const saveOrderEdit = useSaveOrderEdit();
   const [isSaving, setIsSaving] = useState(false);
 
-  async function createSchemeSpace({
-    scheme,
-    lines,
-  }: SchemeOrderRequest): Promise<Space> {
-    // A scheme's name can exceed the limit by its " (copy)" suffix.
-    const name = [...scheme.data.name].slice(0, TEXT_LIMITS.name).join('');
-    const imageKey = await renderThumbnail(scheme.data, PICTURE_LONG_EDGE_PX);
-    return {
-      ...createSpace(name),
-      ...lines,
-      schemeId: scheme.id,
-      imageKey: imageKey ?? scheme.data.thumbKey,
-    };
-  }
-
   async function updateOrder(
     { order, replacedSpace }: OrderDestination,
     space: Space,
@@ -96,7 +80,11 @@ export function useSaveSchemeSpace(): SchemeSpaceWriter {
       return;
     }
     setIsSaving(true);
-    const space = await createSchemeSpace(request);
+    const imageKey = await renderThumbnail(
+      request.scheme.data,
+      PICTURE_LONG_EDGE_PX,
+    );
+    const space = createSchemeSpace({ ...request, imageKey });
     await (destination
       ? updateOrder(destination, space)
       : createOrder(request.customerId, space));

@@ -14,7 +14,13 @@ export type QuoteElement = Rectangle &
         sliceOffset?: number;
       }
     | { type: 'fill'; color: string; radius: number }
-    | { type: 'image'; image: SkImage; radius: number }
+    | {
+        type: 'image';
+        image: SkImage;
+        radius: number;
+        /** The fraction of the image's height to crop above the element. The default centres it. */
+        cropTop?: number | null;
+      }
   );
 
 /** Elements that a page break cannot separate, positioned from the block's top left. */

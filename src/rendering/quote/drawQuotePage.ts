@@ -48,18 +48,20 @@ function drawElement(
       canvas.drawColor(Skia.Color(element.color));
       break;
     case 'image': {
-      // The image covers the element and is centred in it.
-      const { image, x, y, width, height } = element;
+      // The image covers the element.
+      const { image, x, y, width, height, cropTop } = element;
       const scale = Math.max(width / image.width(), height / image.height());
       const size = {
         width: image.width() * scale,
         height: image.height() * scale,
       };
       clipToRectangle(canvas, element, element.radius);
-      canvas.translate(
-        x + (width - size.width) / 2,
-        y + (height - size.height) / 2,
-      );
+      const overflowY = size.height - height;
+      const offsetY =
+        typeof cropTop === 'number'
+          ? Math.min(cropTop * size.height, overflowY)
+          : overflowY / 2;
+      canvas.translate(x + (width - size.width) / 2, y - offsetY);
       drawScaledImage(canvas, image, size);
     }
   }

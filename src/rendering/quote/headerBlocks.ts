@@ -49,7 +49,7 @@ function createBusinessBlock(
     createTextBlock(fonts, {
       ...column,
       text: contact,
-      style: QUOTE_TEXT.label,
+      style: { ...QUOTE_TEXT.label, maxLines: 12 },
     }),
   ]);
   return logo ? joinColumns([logo, text]) : text;

@@ -11,7 +11,7 @@ import {
   QUOTE_COLORS,
 } from './quoteStyle';
 import { createTableBlocks, measureColumns } from './tableBlocks';
-import { createTermsBlocks, createTotalsBlock } from './totalsBlocks';
+import { createClosingBlocks } from './totalsBlocks';
 
 /** `height` includes the margins. Elements are positioned from the top left margin. */
 export type QuotePage = Block;
@@ -24,7 +24,11 @@ const PICTURE_HEIGHTS = [260, 220, 190, 160, 140, 120];
 /** A picture is narrowed instead of being cropped to less than this share of its height. */
 const MIN_VISIBLE_HEIGHT_SHARE = 0.45;
 
-function createPictureBlock(image: SkImage, height: number): Block {
+function createPictureBlock(
+  image: SkImage,
+  height: number,
+  cropTop?: number | null,
+): Block {
   const aspectRatio = image.width() / image.height();
   const width = Math.min(
     CONTENT_WIDTH,
@@ -46,6 +50,7 @@ function createPictureBlock(image: SkImage, height: number): Block {
       {
         type: 'image',
         image,
+        cropTop,
         radius: width === CONTENT_WIDTH ? radius : 0,
         x: (CONTENT_WIDTH - width) / 2,
         y: 0,
@@ -76,6 +81,7 @@ export function layOutQuote(
   const columns = measureColumns(content, fonts);
   const tables = content.spaces.map(space => ({
     image: space.imageKey ? images.get(space.imageKey) : undefined,
+    cropTop: space.imageCropTop,
     blocks: createTableBlocks({
       space,
       columnLabels: content.columnLabels,
@@ -83,16 +89,15 @@ export function layOutQuote(
       fonts,
     }),
   }));
-  const closingBlocks = [
-    createTotalsBlock(content, fonts),
-    ...(content.terms ? createTermsBlocks(content.terms, fonts) : []),
-  ];
+  const closingBlocks = createClosingBlocks(content, fonts);
 
   const candidates = PICTURE_HEIGHTS.map(pictureHeight => {
-    const spaceBlocks = tables.flatMap(({ image, blocks }) =>
+    const spaceBlocks = tables.flatMap(({ image, cropTop, blocks }) =>
       addPicture(
         blocks,
-        image ? createPictureBlock(image, pictureHeight) : createSpacer(0),
+        image
+          ? createPictureBlock(image, pictureHeight, cropTop)
+          : createSpacer(0),
       ),
     );
     return paginateBlocks(

@@ -24,6 +24,7 @@ export interface QuoteSpace {
   /** The title on each further page that the space reaches. */
   continuedName: string;
   imageKey?: MediaKey | null;
+  imageCropTop?: number | null;
   groups: QuoteRowGroup[];
 }
 

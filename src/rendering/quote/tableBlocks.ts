@@ -23,7 +23,7 @@ type Columns = Record<ColumnName, { x: number; width: number }>;
 
 const NUMBER_COLUMNS = ['quantity', 'price', 'amount'] as const;
 const COLUMN_GAP = 14;
-const MAX_COLUMN_WIDTH = 78;
+const MAX_COLUMN_WIDTHS = { model: 72, quantity: 64, price: 76, amount: 92 };
 const ROW_PADDING = 4.5;
 const RULE: Block = {
   height: 1,
@@ -46,13 +46,13 @@ export function measureColumns(content: QuoteContent, fonts: Fonts): Columns {
   const rows = [content.columnLabels, ...groups.flatMap(group => group.rows)];
 
   function measureColumn(
-    name: ColumnName,
+    name: keyof typeof MAX_COLUMN_WIDTHS,
     style: TextStyle,
     right: number,
   ): Columns[ColumnName] {
     const cells = [...new Set(rows.map(row => row[name]))];
     const cellWidths = cells.map(cell => measureLineWidth(fonts, cell, style));
-    const width = Math.min(Math.max(...cellWidths), MAX_COLUMN_WIDTH);
+    const width = Math.min(Math.max(...cellWidths), MAX_COLUMN_WIDTHS[name]);
     return { x: right - width, width };
   }
 

@@ -14,7 +14,7 @@ import { CONTENT_WIDTH, QUOTE_COLORS, QUOTE_TEXT } from './quoteStyle';
 
 const PANEL_HEIGHT = 66;
 const PANEL_PADDING = 16;
-const TERMS_LINES_PER_BLOCK = 4;
+const TERMS_LINES_PER_BLOCK = 20;
 
 function createAdjustmentBlock(
   fonts: Fonts,
@@ -88,25 +88,8 @@ function createBalanceBlock(
   return joinColumns([panel, ...figureBlocks]);
 }
 
-export function createTotalsBlock(
-  content: QuoteContent,
-  fonts: Fonts,
-): FlowBlock {
-  const adjustments = content.adjustments.map(figure =>
-    createAdjustmentBlock(fonts, figure),
-  );
-  return {
-    ...stackBlocks([
-      ...adjustments,
-      createSpacer(6),
-      createBalanceBlock(fonts, content),
-    ]),
-    marginTop: 10,
-  };
-}
-
 /** Slices the terms between lines, so that long terms can cross a page break. */
-export function createTermsBlocks(terms: string, fonts: Fonts): FlowBlock[] {
+function createTermsBlocks(terms: string, fonts: Fonts): Block[] {
   const box = { text: terms, style: QUOTE_TEXT.small, width: CONTENT_WIDTH };
   const textHeight = measureText(fonts, box).height;
   const sliceHeight = TERMS_LINES_PER_BLOCK * box.style.lineHeight;
@@ -118,9 +101,26 @@ export function createTermsBlocks(terms: string, fonts: Fonts): FlowBlock[] {
       const height = Math.min(sliceHeight, textHeight - sliceOffset);
       return {
         height,
-        marginTop: index === 0 ? 12 : 0,
+
         elements: [{ type: 'text', ...box, x: 0, y: 0, height, sliceOffset }],
       };
     },
   );
+}
+
+/** The totals and terms. The start of the terms shares the totals' block, and so their page. */
+export function createClosingBlocks(
+  content: QuoteContent,
+  fonts: Fonts,
+): FlowBlock[] {
+  const [firstTerms, ...otherTerms] = content.terms
+    ? createTermsBlocks(content.terms, fonts)
+    : [];
+  const totals = stackBlocks([
+    ...content.adjustments.map(figure => createAdjustmentBlock(fonts, figure)),
+    createSpacer(6),
+    createBalanceBlock(fonts, content),
+    ...(firstTerms ? [createSpacer(12), firstTerms] : []),
+  ]);
+  return [{ ...totals, marginTop: 10 }, ...otherTerms];
 }

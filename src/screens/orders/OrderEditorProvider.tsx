@@ -49,7 +49,7 @@ export function OrderEditorProvider({
     amount: DecimalString | null,
     isApproximate = false,
   ): string {
-    if (!amount) {
+    if (!amount || (isApproximate && Number(amount) === 0)) {
       return t('orders.noAmount');
     }
     const value = formatMoney(amount, data.currency);

@@ -1,10 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Icon, Text, Touchable } from '../../components/design-system';
+import {
+  Button,
+  Chip,
+  Icon,
+  Text,
+  Touchable,
+} from '../../components/design-system';
 import {
   createCurtainLine,
   createWallLine,
@@ -20,22 +26,10 @@ import { useOrderEditor } from './OrderEditorContext';
 export function SpaceList(): ReactElement {
   const { t } = useTranslation();
   const { summary, isReadOnly, openSheet } = useOrderEditor();
-  const { spaces } = summary.priced;
-  const addSpaceChip = (
-    <Chip
-      testID="order-add-space"
-      icon={Plus}
-      label={t('orders.space.add')}
-      onPress={() => openSheet({ name: 'spaceName' })}
-    />
-  );
 
-  if (spaces.length === 0 && !isReadOnly) {
-    return <View style={styles.chips}>{addSpaceChip}</View>;
-  }
   return (
     <>
-      {spaces.map((pricedSpace, index) => {
+      {summary.priced.spaces.map(pricedSpace => {
         const { space, lines } = pricedSpace;
         return (
           <View key={space.id} testID="order-space" style={styles.space}>
@@ -50,14 +44,20 @@ export function SpaceList(): ReactElement {
             {lines.length === 0 && !isReadOnly && (
               <Text color="textSecondary">{t('orders.space.empty')}</Text>
             )}
-            {!isReadOnly && (
-              <AddLineChips space={space}>
-                {index === spaces.length - 1 && addSpaceChip}
-              </AddLineChips>
-            )}
+            {!isReadOnly && <AddLineChips space={space} />}
           </View>
         );
       })}
+      {!isReadOnly && (
+        <Button
+          testID="order-add-space"
+          variant="secondary"
+          size="small"
+          icon={Plus}
+          label={t('orders.space.addTitle')}
+          onPress={() => openSheet({ name: 'spaceName' })}
+        />
+      )}
     </>
   );
 }
@@ -102,13 +102,7 @@ function SpaceHeader({ space, lines, amount }: PricedSpace): ReactElement {
   );
 }
 
-function AddLineChips({
-  space,
-  children,
-}: {
-  space: Space;
-  children: ReactNode;
-}): ReactElement {
+function AddLineChips({ space }: { space: Space }): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const { applyEdit, openSheet } = useOrderEditor();
@@ -151,7 +145,6 @@ function AddLineChips({
         label={t('orders.line.add.item')}
         onPress={() => openSheet({ name: 'item', space })}
       />
-      {children}
     </View>
   );
 }

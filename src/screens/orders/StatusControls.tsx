@@ -8,13 +8,18 @@ import {
   NEXT_STATUSES,
   STATUS_SEQUENCE,
 } from '../../domain/orders/orderStatus';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, sizes, spacing } from '../../theme/theme';
 import { useOrderEditor } from './OrderEditorContext';
 import { useStatusMove } from './useStatusMove';
 
+/** In a narrower window, equal steps would cut off their labels. */
+const MIN_EQUAL_STEPS_WIDTH_PT = 375;
+
 /** The order's progress. Pressing it opens the menu of status moves. */
 export function StatusStepper(): ReactElement | null {
   const { t } = useTranslation();
+  const isNarrow = useLayout().width < MIN_EQUAL_STEPS_WIDTH_PT;
   const { summary, openSheet } = useOrderEditor();
   if (summary.status === 'cancelled') {
     return null;
@@ -31,7 +36,7 @@ export function StatusStepper(): ReactElement | null {
       onPress={() => openSheet({ name: 'orderMenu' })}
     >
       {STATUS_SEQUENCE.map((status, index) => (
-        <View key={status} style={styles.step}>
+        <View key={status} style={[styles.step, !isNarrow && styles.equalStep]}>
           <View
             style={[styles.bar, index <= currentIndex && styles.reachedBar]}
           />
@@ -76,7 +81,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.lg,
   },
-  step: { flexGrow: 1, minWidth: 48, gap: spacing.xs },
+  step: { flexGrow: 1, gap: spacing.xs },
+  equalStep: { flexBasis: 0 },
   bar: { height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
   reachedBar: { backgroundColor: colors.primary },
 });

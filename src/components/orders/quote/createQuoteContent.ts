@@ -74,7 +74,7 @@ export function createQuoteContent({
   }
 
   function createSpace({
-    space: { name, imageKey },
+    space: { name, imageKey, imageCropTop },
     lines,
   }: PricedSpace): QuoteSpace {
     const groups = lines
@@ -93,6 +93,7 @@ export function createQuoteContent({
       name,
       continuedName: t('quote.continued', { name }),
       imageKey,
+      imageCropTop,
       groups,
     };
   }

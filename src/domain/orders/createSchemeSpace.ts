@@ -1,0 +1,41 @@
+import { clamp } from '../geometry';
+import { getVisibleLayers } from '../layers';
+import type { SpaceLines } from '../pricing/priceOrder';
+import type { Layer, MediaKey, Scheme, Space } from '../records';
+import { TEXT_LIMITS } from '../validation';
+import { createSpace } from './createOrder';
+
+/** Room for a pole above the curtain, as a fraction of the photo's height. */
+const CROP_MARGIN = 0.05;
+
+/** The quote shows a wide crop of the picture. It starts above the curtains, or else the highest layer. */
+function findCropTop(layers: readonly Layer[]): number | null {
+  const curtains = layers.filter(layer => layer.kind === 'curtain');
+  const points = (curtains.length > 0 ? curtains : layers).flatMap(
+    layer => layer.points,
+  );
+  return points.length > 0
+    ? clamp(Math.min(...points.map(({ y }) => y)) - CROP_MARGIN, 0, 1)
+    : null;
+}
+
+export function createSchemeSpace({
+  scheme,
+  lines,
+  imageKey,
+}: {
+  scheme: Pick<Scheme, 'id' | 'data'>;
+  lines: SpaceLines;
+  /** Null when the picture could not be drawn. */
+  imageKey: MediaKey | null;
+}): Space {
+  const { name, layers, thumbKey } = scheme.data;
+  return {
+    // A scheme's name can exceed the limit by its " (copy)" suffix.
+    ...createSpace([...name].slice(0, TEXT_LIMITS.name).join('')),
+    ...lines,
+    schemeId: scheme.id,
+    imageKey: imageKey ?? thumbKey,
+    imageCropTop: findCropTop(getVisibleLayers(layers)),
+  };
+}
