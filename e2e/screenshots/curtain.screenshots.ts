@@ -3,7 +3,11 @@ import { captureScreenshot, expect, test } from '../support';
 import { openSchemeInEditor, waitForEditorFrame } from '../support/editor';
 import { seedEditorRoom } from '../support/seedEditorRoom';
 
-async function captureAfter(page: Page, name: string, testIDs: string[]): Promise<void> {
+async function captureAfter(
+  page: Page,
+  name: string,
+  testIDs: string[],
+): Promise<void> {
   for (const testID of testIDs) {
     await page.getByTestId(testID).click();
   }
@@ -23,20 +27,44 @@ test('the Style and Fabric tabs', async ({ page }) => {
   await captureAfter(page, 'new', ['tool-tab-style']);
   await captureAfter(page, 'looks', ['curtain-look-linenAndVoile']);
   await captureAfter(page, 'heading', ['curtain-section-heading']);
-  await captureAfter(page, 'hanging', ['curtain-section-hanging', 'curtain-hanging-tiedPair']);
-  await captureAfter(page, 'pole', ['curtain-section-rail', 'curtain-rail-brass']);
+  await captureAfter(page, 'hanging', [
+    'curtain-section-hanging',
+    'curtain-hanging-tiedPair',
+  ]);
+  await captureAfter(page, 'pole', [
+    'curtain-section-rail',
+    'curtain-rail-brass',
+  ]);
   await captureAfter(page, 'fabric', ['tool-tab-fabric']);
-  await captureAfter(page, 'finish', ['curtain-part-sheer', 'curtain-part-sheer']);
-  await captureAfter(page, 'valance', ['tool-tab-style', 'curtain-section-valance', 'curtain-valance-swag']);
+  await captureAfter(page, 'finish', [
+    'curtain-part-sheer',
+    'curtain-part-sheer',
+  ]);
+  await captureAfter(page, 'valance', [
+    'tool-tab-style',
+    'curtain-section-valance',
+    'curtain-valance-swag',
+  ]);
 });
 
 test('the Join and Fit tabs', async ({ page }) => {
-  await captureAfter(page, 'join', ['tool-tab-join', 'curtain-join-borderAndHem', 'curtain-band-0', 'curtain-section-layout']);
+  await captureAfter(page, 'join', [
+    'tool-tab-join',
+    'curtain-join-borderAndHem',
+    'curtain-band-0',
+    'curtain-section-layout',
+  ]);
   await captureAfter(page, 'band', ['curtain-band-0']);
   await captureAfter(page, 'size', ['tool-tab-fit']);
   await captureAfter(page, 'adjust', ['curtain-section-adjust']);
   await captureAfter(page, 'more', ['curtain-section-more']);
-  await captureAfter(page, 'shape', ['curtain-section-shape', 'curtain-shape-gable']);
-  await captureAfter(page, 'bay', ['curtain-shape-rectangle', 'curtain-section-bay']);
+  await captureAfter(page, 'shape', [
+    'curtain-section-shape',
+    'curtain-shape-gable',
+  ]);
+  await captureAfter(page, 'bay', [
+    'curtain-shape-rectangle',
+    'curtain-section-bay',
+  ]);
   await captureAfter(page, 'bay-side', ['curtain-bay-left']);
 });

@@ -6,12 +6,14 @@ import { attachSnapshots } from '../../src/domain/layers';
 import { renderScene } from '../../src/rendering/scene/renderScene';
 import { PRODUCTS_BY_SLUG } from './libraryFabrics';
 import type { Picture } from './picture';
+import { createRoomPictures } from './rooms';
 import { createThumbnails } from './thumbnails';
 
 const JPEG_QUALITY = 88;
 
 const PICTURE_SETS: Record<string, () => Promise<Picture[]>> = {
   thumbnails: createThumbnails,
+  rooms: createRoomPictures,
 };
 
 async function savePicture(picture: Picture): Promise<void> {

@@ -12,7 +12,6 @@ import { setRail } from '../../../../domain/curtain/style';
 import type { CurtainLayer } from '../../../../domain/records';
 import { useEditor } from '../../context/EditorContext';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../surface/ScrollRow';
 import { ThumbnailTiles } from './ThumbnailTiles';
 
 export function BayControls(): ReactElement {
@@ -28,16 +27,14 @@ export function BayControls(): ReactElement {
 
   return (
     <>
-      <ScrollRow>
-        <ThumbnailTiles
-          testID="curtain-bay"
-          options={BAY_SIDES}
-          thumbnails={CURTAIN_THUMBNAILS.bay}
-          getLabel={side => t(`curtain.bay.${side}`)}
-          isDisabled={side => !canAddBaySide(layer, side, scheme.layers)}
-          onSelect={addSide}
-        />
-      </ScrollRow>
+      <ThumbnailTiles
+        testID="curtain-bay"
+        options={BAY_SIDES}
+        thumbnails={CURTAIN_THUMBNAILS.bay}
+        getLabel={side => t(`curtain.bay.${side}`)}
+        isDisabled={side => !canAddBaySide(layer, side, scheme.layers)}
+        onSelect={addSide}
+      />
       <Text variant="caption" color="textSecondary">
         {t('curtain.bayHint')}
       </Text>

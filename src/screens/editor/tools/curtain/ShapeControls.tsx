@@ -17,7 +17,6 @@ import { MAX_OUTLINE_POINT_COUNT } from '../../../../domain/curtain/profile';
 import type { CurtainLayer, PhotoPoint } from '../../../../domain/records';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import { OutlineHandles } from '../../overlay';
-import { ScrollRow } from '../surface/ScrollRow';
 import { ThumbnailTiles } from './ThumbnailTiles';
 
 const IRREGULAR_ICON_SIZE = 36;
@@ -34,7 +33,14 @@ export function ShapeTiles(): ReactElement {
   }
 
   return (
-    <ScrollRow>
+    <ThumbnailTiles
+      testID="curtain-shape"
+      options={WINDOW_SHAPES}
+      thumbnails={CURTAIN_THUMBNAILS.shape}
+      getLabel={shape => t(`curtain.shape.${shape}`)}
+      isSelected={shape => shape === selectedShape}
+      onSelect={shape => updateLayer(current => setWindowShape(current, shape))}
+    >
       <OptionTile
         testID="curtain-shape-irregular"
         label={t('curtain.shape.irregular')}
@@ -43,17 +49,7 @@ export function ShapeTiles(): ReactElement {
       >
         <Icon icon={Pentagon} size={IRREGULAR_ICON_SIZE} />
       </OptionTile>
-      <ThumbnailTiles
-        testID="curtain-shape"
-        options={WINDOW_SHAPES}
-        thumbnails={CURTAIN_THUMBNAILS.shape}
-        getLabel={shape => t(`curtain.shape.${shape}`)}
-        isSelected={shape => shape === selectedShape}
-        onSelect={shape =>
-          updateLayer(current => setWindowShape(current, shape))
-        }
-      />
-    </ScrollRow>
+    </ThumbnailTiles>
   );
 }
 

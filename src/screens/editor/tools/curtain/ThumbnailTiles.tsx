@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 import { OptionTile } from '../../../../components/design-system';
+import { ScrollRow } from '../surface/ScrollRow';
 
 interface ThumbnailTilesProps<Option extends string> {
   options: readonly Option[];
@@ -12,6 +13,8 @@ interface ThumbnailTilesProps<Option extends string> {
   onSelect: (option: Option) => void;
   /** A tile's test id is `<testID>-<option>`. */
   testID: string;
+  /** Tiles that come before the thumbnails. */
+  children?: ReactNode;
 }
 
 export function ThumbnailTiles<Option extends string>({
@@ -22,21 +25,30 @@ export function ThumbnailTiles<Option extends string>({
   isDisabled,
   onSelect,
   testID,
-}: ThumbnailTilesProps<Option>): ReactElement[] {
-  return options.map(option => (
-    <OptionTile
-      key={option}
-      testID={`${testID}-${option}`}
-      label={getLabel(option)}
-      isSelected={isSelected?.(option)}
-      isDisabled={isDisabled?.(option)}
-      onPress={() => onSelect(option)}
-    >
-      <Image source={thumbnails[option]} style={styles.thumbnail} />
-    </OptionTile>
-  ));
+  children,
+}: ThumbnailTilesProps<Option>): ReactElement {
+  return (
+    <ScrollRow>
+      <View role={isSelected && 'radiogroup'} style={styles.row}>
+        {children}
+        {options.map(option => (
+          <OptionTile
+            key={option}
+            testID={`${testID}-${option}`}
+            label={getLabel(option)}
+            isSelected={isSelected?.(option)}
+            isDisabled={isDisabled?.(option)}
+            onPress={() => onSelect(option)}
+          >
+            <Image source={thumbnails[option]} style={styles.thumbnail} />
+          </OptionTile>
+        ))}
+      </View>
+    </ScrollRow>
+  );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   thumbnail: { width: '100%', height: '100%' },
 });

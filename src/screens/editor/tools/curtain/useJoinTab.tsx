@@ -22,7 +22,6 @@ import type {
 } from '../../../../domain/records';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../surface/ScrollRow';
 import { BandChips } from './BandChips';
 import {
   BandHeightSlider,
@@ -93,20 +92,18 @@ export function useJoinTab(): CurtainTab {
   return {
     ...commonParts,
     content: (
-      <ScrollRow>
-        <ThumbnailTiles
-          testID="curtain-join"
-          options={JOIN_PRESETS}
-          thumbnails={CURTAIN_THUMBNAILS.join}
-          getLabel={preset => t(`curtain.joinPreset.${preset}`)}
-          isSelected={preset => preset === findJoinPreset(layer.params)}
-          onSelect={preset =>
-            applyContrastEdit((current, productId) =>
-              applyJoinPreset(current, preset, productId),
-            )
-          }
-        />
-      </ScrollRow>
+      <ThumbnailTiles
+        testID="curtain-join"
+        options={JOIN_PRESETS}
+        thumbnails={CURTAIN_THUMBNAILS.join}
+        getLabel={preset => t(`curtain.joinPreset.${preset}`)}
+        isSelected={preset => preset === findJoinPreset(layer.params)}
+        onSelect={preset =>
+          applyContrastEdit((current, productId) =>
+            applyJoinPreset(current, preset, productId),
+          )
+        }
+      />
     ),
     slider: renderBandSlider(bandIds[0]),
   };

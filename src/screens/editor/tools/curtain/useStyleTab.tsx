@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CurtainLayer } from '../../../../domain/records';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../surface/ScrollRow';
 import { OpeningSlider, ValanceDepthSlider } from './CurtainSliders';
 import type { CurtainTab } from './CurtainTab';
 import { LookTiles } from './LookTiles';
@@ -48,11 +47,7 @@ export function useStyleTab(): CurtainTab {
         onSelect={setSelectedSection}
       />
     ),
-    content: (
-      <ScrollRow key={section}>
-        <Tiles />
-      </ScrollRow>
-    ),
+    content: <Tiles />,
     slider: isEditingValance ? <ValanceDepthSlider /> : <OpeningSlider />,
   };
 }
