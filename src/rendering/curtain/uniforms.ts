@@ -72,6 +72,7 @@ export function createLayerUniforms(
     illuminant: room.light.illuminant.map(
       value => value * layer.params.brightness,
     ),
+    blackLevel: room.light.blackLevel,
     leftWallExposure: room.light.leftWallExposure,
     rightWallExposure: room.light.rightWallExposure,
     hardwareColor: resources.hardwareColor,

@@ -103,6 +103,21 @@ describe('joins', () => {
     { productId: 'green', widthShare: '0.3' },
   ];
 
+  it('lie at their shares from the left edge of a blind', async () => {
+    const { getHue } = await renderCurtain(
+      buildPanel('red', { templateId: 'roman', params: { verticalBands } }),
+    );
+
+    expectRuns(
+      findHueRuns(xM => getHue(xM, 0.5)),
+      [
+        ['blue', 0],
+        ['red', 0.4],
+        ['green', 1.4],
+      ],
+    );
+  });
+
   it.each([
     [
       'right',

@@ -1,6 +1,7 @@
 import { clamp, type Size } from '../../../domain/geometry';
 import type { PixelBuffer } from '../../scene';
 import {
+  getPercentile,
   sampleGrid,
   samplePhoto,
   type Color,
@@ -19,10 +20,14 @@ const STRIP_INSIDE_M = 0.05;
 const SECTION_GRID_SIZE = 8;
 const MIN_EXPOSURE = 0.25;
 const MAX_EXPOSURE = 1.25;
+/** A pale room has no black to measure, so the estimate is limited. */
+const MAX_BLACK_LEVEL = 0.011;
 
 export interface RoomLight {
   /** The linear colour of white cloth in this room. */
   illuminant: Color;
+  /** The linear level of the photo's deepest shadows. */
+  blackLevel: number;
   /** The wall's relative brightness at the top, middle and bottom of each side. */
   leftWallExposure: number[];
   rightWallExposure: number[];
@@ -64,11 +69,8 @@ function averageBetween(samples: Sample[], low: number, high: number): Sample {
 }
 
 /** Averages the photo's bright, nearly neutral pixels. A coloured wall would tint the cloth. */
-function estimateWhite(pixels: PixelBuffer): Sample {
-  const samples = sampleGrid(PHOTO_GRID_SIZE, PHOTO_GRID_SIZE, (x, y) =>
-    samplePhoto(pixels, { x, y }),
-  )
-    .flat()
+function estimateWhite(photoColors: Color[]): Sample {
+  const samples = photoColors
     .filter(color => Math.min(...color) < CLIPPED_LEVEL)
     .map(color => {
       const neutrality =
@@ -78,6 +80,11 @@ function estimateWhite(pixels: PixelBuffer): Sample {
   return samples.length > 0
     ? averageBetween(samples, 0.6, 0.95)
     : createSample([1, 1, 1]);
+}
+
+function estimateBlackLevel(photoColors: Color[]): number {
+  const luminances = photoColors.map(color => createSample(color).luminance);
+  return Math.min(getPercentile(luminances, 0.005), MAX_BLACK_LEVEL);
 }
 
 /** Returns the samples of the top, middle and bottom of the strip that starts at `leftM`. */
@@ -124,13 +131,17 @@ export function estimateRoomLight(
     sizeM.height,
   );
   const wall = averageWall([...left, ...right].flat());
+  const photoColors = sampleGrid(PHOTO_GRID_SIZE, PHOTO_GRID_SIZE, (x, y) =>
+    samplePhoto(pixels, { x, y }),
+  ).flat();
 
   function getRelativeExposure(section: Sample[]): number {
     const ratio = averageWall(section).luminance / wall.luminance;
     return clamp(ratio ** 0.7, 0.6, 1.25);
   }
   return {
-    illuminant: calculateIlluminant(estimateWhite(pixels), wall),
+    illuminant: calculateIlluminant(estimateWhite(photoColors), wall),
+    blackLevel: estimateBlackLevel(photoColors),
     leftWallExposure: left.map(getRelativeExposure),
     rightWallExposure: right.map(getRelativeExposure),
     isRightSideBrighter:

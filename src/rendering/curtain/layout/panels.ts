@@ -30,11 +30,13 @@ const MAX_FOLD_CONTRAST = 1.15;
 const TIE_BACK_FULLNESS = 2.3;
 /** The share of its width that a tied panel's heading can be drawn back. */
 const TIE_BACK_TRAVEL_SHARE = 0.7;
+/** The leading edge of a wider heading would not reach the tie. */
+const MAX_TIED_SPAN_PER_DROP = 1.3;
 const TIE_HEIGHT_SHARE = 0.62;
 /** Under a shaped top, the tie is at least this share of the way down the shortest drop. */
 const SHAPED_TIE_HEIGHT_SHARE = 0.45;
 const TIE_BACK_TEMPLATE_DROP_M = 2.5;
-/** Below this drop the heading and hem shrink too. */
+/** Below this drop the hem shrinks too. */
 const MIN_UNSCALED_DROP_M = 0.7;
 /** The template's own hem must stay inside the crop. */
 const TIE_BACK_HEM_MARGIN_M = 0.015;
@@ -141,7 +143,9 @@ export function layOutTiedPanel(
 ): MainPiece {
   'worklet';
   const { outerXM, direction, fullness, profile } = panel;
-  const spanM = panel.widthM * (1 - TIE_BACK_TRAVEL_SHARE * panel.opening);
+  const dropM = profile.heightM;
+  const maxSpanM = Math.min(panel.widthM, MAX_TIED_SPAN_PER_DROP * dropM);
+  const spanM = maxSpanM * (1 - TIE_BACK_TRAVEL_SHARE * panel.opening);
   const template = findNearestByRatio(
     templates,
     candidate => candidate.spanM,
@@ -149,7 +153,6 @@ export function layOutTiedPanel(
   );
   const stretch = spanM / template.spanM;
 
-  const dropM = profile.heightM;
   const lowestTopM = calculateLowestTop(profile);
   const tieYM = Math.max(
     TIE_HEIGHT_SHARE * dropM,
@@ -158,7 +161,7 @@ export function layOutTiedPanel(
   const [headingM, tieTopM, tieBottomM, hemTopM] = template.sliceHeightsM;
   const tieRadiusM =
     ((tieBottomM - tieTopM) / 2) * Math.sqrt(dropM / TIE_BACK_TEMPLATE_DROP_M);
-  const endScale = Math.min(1, dropM / MIN_UNSCALED_DROP_M);
+  const hemScale = Math.min(1, dropM / MIN_UNSCALED_DROP_M);
 
   return {
     template,
@@ -169,10 +172,10 @@ export function layOutTiedPanel(
     geometry: {
       ...placeTemplate(template, outerXM, direction * stretch),
       sliceHeightsM: [
-        panel.headingOffsetM + endScale * headingM,
+        panel.headingOffsetM + headingM,
         tieYM - tieRadiusM,
         tieYM + tieRadiusM,
-        dropM - endScale * (TIE_BACK_TEMPLATE_DROP_M - hemTopM),
+        dropM - hemScale * (TIE_BACK_TEMPLATE_DROP_M - hemTopM),
       ],
       sliceTopWeights: [1, 0, 0, 0],
       leadingEdgeAcrossM: template.flatWidthM,

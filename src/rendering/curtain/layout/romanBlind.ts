@@ -4,6 +4,8 @@ import { placeTemplate, type MainPiece } from './clothPiece';
 
 /** The y of the lowest point of the template's bottom fold. */
 const TEMPLATE_LENGTH_M = 4.12;
+/** The template's across coordinate at its left edge. */
+const TEMPLATE_LEFT_ACROSS_M = 0.3;
 const RAISED_LENGTH_M = 0.36;
 /** The template's own bottom edge must stay inside the crop. */
 const HEM_MARGIN_M = 0.03;
@@ -33,6 +35,7 @@ export function layOutRomanBlind(
       ...placeTemplate(template, 0, widthM / template.spanM),
       sliceHeightsM,
       sliceTopWeights: [0, 0, 0, 0],
+      leadingEdgeAcrossM: TEMPLATE_LEFT_ACROSS_M,
       flatWidthM: widthM,
       hemOffsetM: lengthM - heightM + HEM_MARGIN_M,
     },

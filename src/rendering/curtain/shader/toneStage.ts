@@ -2,13 +2,13 @@
 export const TONE_STAGE = `
 // The linear colour of white cloth in this room.
 uniform float3 illuminant;
+// The linear level of the photo's deepest shadows. Darker cloth would look pasted on.
+uniform float blackLevel;
 uniform float3 hardwareColor;
 
 const float GAMMA = 2.2;
 // Linear values above this roll off, as a camera's highlights do.
 const float HIGHLIGHT_KNEE = 0.7;
-// Stray light in the lens, as a share of the illuminant.
-const float BLACK_LEVEL = 0.004;
 // The colourless reflection of lacquer, which keeps dark metal from looking flat.
 const float LACQUER_REFLECTANCE = 0.16;
 
@@ -20,7 +20,7 @@ float3 applyToneCurve(float3 radiance) {
   float headroom = 1 - HIGHLIGHT_KNEE;
   float3 excess = max(radiance - HIGHLIGHT_KNEE, 0);
   float3 compressed = min(radiance, HIGHLIGHT_KNEE) + headroom * (1 - exp(-excess / headroom));
-  float3 lifted = max(compressed, 0) + BLACK_LEVEL * illuminant;
+  float3 lifted = max(compressed, 0) + blackLevel;
   return saturate(pow(lifted, float3(1 / GAMMA)));
 }
 
