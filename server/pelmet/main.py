@@ -1,6 +1,7 @@
 """The API application: `uvicorn pelmet.main:create_app --factory`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing, suppress
 
@@ -19,6 +20,9 @@ from pelmet.media.router import router as media_router
 from pelmet.sync.live import router as live_router
 from pelmet.sync.notifications import ChangeSubscriber
 from pelmet.sync.router import router as sync_router
+
+# At Python's default threshold, cycle collection takes about 15% of a full push's CPU time.
+GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 ROUTERS = (auth_router, sync_router, live_router, media_router, library_router, health_router)
 
@@ -52,6 +56,7 @@ def create_unconfigured_app() -> FastAPI:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     app = create_unconfigured_app()
     app.state.resources = create_resources(settings)
     app.state.change_subscriber = ChangeSubscriber(settings.redis_url.get_secret_value())

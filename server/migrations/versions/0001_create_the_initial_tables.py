@@ -73,9 +73,6 @@ def upgrade() -> None:
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["owner_id"], ["users.id"], name=op.f("fk_changes_owner_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint("owner_id", "change_id", "id", "type", name=op.f("pk_changes")),
         sa.UniqueConstraint("owner_id", "version", name=op.f("uq_changes_owner_id_version")),
     )
@@ -130,9 +127,6 @@ def upgrade() -> None:
             sa.BigInteger(),
             sa.Computed("octet_length(data::text)", persisted=True),
             nullable=False,
-        ),
-        sa.ForeignKeyConstraint(
-            ["owner_id"], ["users.id"], name=op.f("fk_records_owner_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("owner_id", "id", "type", name=op.f("pk_records")),
         sa.UniqueConstraint("owner_id", "version", name=op.f("uq_records_owner_id_version")),

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pelmet.auth.authentication import lock_user
@@ -13,6 +13,7 @@ from pelmet.auth.schemas import Session
 from pelmet.auth.sessions import start_session
 from pelmet.core.errors import ApiError
 from pelmet.core.resources import Resources
+from pelmet.sync.models import ChangeRow, RecordRow
 
 
 class InvalidCredentialsError(ApiError):
@@ -54,7 +55,7 @@ def sign_in(resources: Resources, email: str, password: str) -> Session:
 def delete_account(
     resources: Resources, rate_limiter: RateLimiter, user_id: UUID, password: str
 ) -> UserRow:
-    """Deletes the user and, by cascade, the account's rows. A job deletes its media files."""
+    """Deletes the account's rows. A job deletes its media files."""
     with resources.session_factory.begin() as session:
         user = lock_user(session, user_id)
     rate_limiter.count_attempt("verify_password", user.email)
@@ -64,5 +65,7 @@ def delete_account(
 
     with resources.session_factory.begin() as session:
         session.delete(lock_user(session, user_id))
+        session.execute(delete(RecordRow).where(RecordRow.owner_id == user_id))
+        session.execute(delete(ChangeRow).where(ChangeRow.owner_id == user_id))
         session.add(DeletedAccountRow(user_id=user_id))
     return user

@@ -3,6 +3,8 @@
 import re
 from collections import Counter
 from collections.abc import Iterator
+from itertools import repeat
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select, text
@@ -26,17 +28,15 @@ UPSERT_REFERENCES = text("""
 """)
 
 
-def iterate_media_keys(value: object, field_name: str = "") -> Iterator[str]:
-    """Yields the media keys in fields that end in `Key` or `Keys`, at any depth of `value`."""
-    if isinstance(value, str):
-        if field_name.endswith(("Key", "Keys")) and MEDIA_KEY_REGEX.fullmatch(value):
-            yield value
-    elif isinstance(value, dict):
-        for child_name, child in value.items():
-            yield from iterate_media_keys(child, child_name)
-    elif isinstance(value, list):
-        for child in value:
-            yield from iterate_media_keys(child, field_name)
+def iterate_media_keys(container: dict[str, Any] | list[Any], list_name: str = "") -> Iterator[str]:
+    """Yields the media keys in fields that end in `Key` or `Keys`, at any depth of `container`."""
+    fields = container.items() if isinstance(container, dict) else zip(repeat(list_name), container)
+    for field_name, value in fields:
+        if isinstance(value, str):
+            if field_name.endswith(("Key", "Keys")) and MEDIA_KEY_REGEX.fullmatch(value):
+                yield value
+        elif isinstance(value, (dict, list)):
+            yield from iterate_media_keys(value, field_name)
 
 
 def update_references(

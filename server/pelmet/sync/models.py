@@ -1,3 +1,8 @@
+"""Neither table has a foreign key to `users`, because PostgreSQL checks one row by row.
+
+A push and an account deletion both hold the user's row lock, which gives the same guarantee.
+"""
+
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -6,7 +11,6 @@ from sqlalchemy import Computed, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pelmet.auth.models import UserIdPrimaryKey
 from pelmet.core.database import Base
 from pelmet.sync.schemas import RecordType
 
@@ -15,7 +19,7 @@ class RecordRow(Base):
     __tablename__ = "records"
     __table_args__ = (UniqueConstraint("owner_id", "version"),)
 
-    owner_id: Mapped[UserIdPrimaryKey]
+    owner_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     type: Mapped[RecordType] = mapped_column(Text, primary_key=True)
     change_id: Mapped[UUID]
@@ -35,7 +39,7 @@ class ChangeRow(Base):
     __tablename__ = "changes"
     __table_args__ = (UniqueConstraint("owner_id", "version"),)
 
-    owner_id: Mapped[UserIdPrimaryKey]
+    owner_id: Mapped[UUID] = mapped_column(primary_key=True)
     change_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     type: Mapped[RecordType] = mapped_column(Text, primary_key=True)

@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import UTC, datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import ARRAY, Uuid, any_, func, literal, select, text
 from sqlalchemy.orm import Session
 
@@ -18,8 +18,6 @@ from pelmet.sync.preconditions import check_preconditions
 from pelmet.sync.push_rules import AcceptedChange, ChangeKey, PushPlan, calculate_next_version
 from pelmet.sync.schemas import PushRequest, PushResponse, RecordKey, SyncRecord
 from pelmet.sync.validation import validate_batch
-
-RECORD_LIST_ADAPTER = TypeAdapter(list[SyncRecord])
 
 WRITE_RECORDS = text("""
     WITH written AS (
@@ -101,7 +99,7 @@ def write_media_references(session: Session, owner_id: UUID, plan: PushPlan) -> 
 
 
 def execute_push_plan(session: Session, owner_id: UUID, plan: PushPlan) -> None:
-    records_json = RECORD_LIST_ADAPTER.dump_json(plan.records_to_write).decode()
+    records_json = to_json([vars(record) for record in plan.records_to_write]).decode()
     session.execute(WRITE_RECORDS, {"owner_id": owner_id, "records_json": records_json})
     write_media_references(session, owner_id, plan)
 

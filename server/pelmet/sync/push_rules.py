@@ -79,10 +79,11 @@ class PushPlan:
         return result
 
     def _add_write(self, pushed: SyncRecord, stored: SyncRecord | None) -> AcceptedResult:
-        version = self.next_version
-        updated_at = calculate_updated_at(pushed, stored, self.now)
+        """Gives `pushed` its server version and timestamp in place."""
+        pushed.version = self.next_version
+        pushed.updated_at = calculate_updated_at(pushed, stored, self.now)
         self.next_version += 1
-        self.records_to_write.append(
-            pushed.model_copy(update={"version": version, "updated_at": updated_at})
+        self.records_to_write.append(pushed)
+        return AcceptedResult(
+            status="accepted", version=pushed.version, updated_at=pushed.updated_at
         )
-        return AcceptedResult(status="accepted", version=version, updated_at=updated_at)

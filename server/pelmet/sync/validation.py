@@ -1,9 +1,9 @@
 """Validates each pushed record on its own. Rules that span records belong to the app."""
 
-import json
 from typing import Any
 
 from pydantic import ValidationError
+from pydantic_core import from_json, to_json
 
 from pelmet.core.errors import format_validation_error
 from pelmet.core.limits import MAX_RECORD_BYTES
@@ -26,12 +26,6 @@ DATA_MODELS_BY_TYPE: dict[RecordType, type[CamelCaseModel]] = {
     "settings": SettingsData,
 }
 
-JSON_ENCODER = json.JSONEncoder(ensure_ascii=False, allow_nan=False, separators=(",", ":"))
-
-
-class TombstoneData(CamelCaseModel):
-    """Has no field rules; validating it still applies the JSON parser's nesting limit."""
-
 
 def build_rejection(code: RejectionCode, message: str) -> RejectedResult:
     return RejectedResult(status="rejected", code=code, message=message)
@@ -44,10 +38,11 @@ def build_validation_rejection(error: ValidationError, root_name: str) -> Reject
 
 
 def encode_storable_json(data: dict[str, Any]) -> bytes | None:
-    """Returns `None` if `data` holds NaN, infinity, a lone surrogate or NUL: jsonb refuses them."""
+    """Returns `None` if `data` is nested too deeply or holds a value that jsonb refuses."""
     try:
-        data_json = JSON_ENCODER.encode(data).encode()
-    except (ValueError, RecursionError):
+        data_json = to_json(data)
+        from_json(data_json, allow_inf_nan=False)
+    except ValueError:
         return None
     # Escaped backslashes are removed first, so that a literal backslash before "u0000" passes.
     has_nul = rb"\u0000" in data_json.replace(rb"\\", b"")
@@ -62,16 +57,17 @@ def validate_record(raw_record: dict[str, Any]) -> SyncRecord | RejectedResult:
 
     data_json = encode_storable_json(record.data)
     if data_json is None:
-        message = "data: must not contain NUL, a lone surrogate, NaN or infinity"
+        message = "data: must not contain NUL, a lone surrogate, NaN, infinity or deep nesting"
         return build_rejection("recordInvalid", message)
     if len(data_json) > MAX_RECORD_BYTES:
         message = f"data: must be at most {MAX_RECORD_BYTES} bytes, received {len(data_json)}"
         return build_rejection("recordTooLarge", message)
 
-    data_model = TombstoneData if record.deleted else DATA_MODELS_BY_TYPE[record.type]
+    if record.deleted:
+        return record
     try:
         # Strict, because `data` is stored as sent: "true" must not pass for a boolean.
-        data_model.model_validate_json(data_json, strict=True)
+        DATA_MODELS_BY_TYPE[record.type].model_validate_json(data_json, strict=True)
     except ValidationError as error:
         return build_validation_rejection(error, "data")
     return record
