@@ -6,6 +6,7 @@ import { toScreenPoint } from '../../src/screens/editor/canvas/viewport';
 
 // The first move activates the gesture. Each later one draws a frame, which is slow without a GPU.
 const DRAG_STEP_COUNT = 3;
+const PINCH_STEP_COUNT = 8;
 
 export interface PhotoPixels {
   /** Returns red, green and blue at a point in fractions of the photo. */
@@ -41,7 +42,7 @@ export async function openSchemeInEditor(
 ): Promise<void> {
   await page.getByTestId('tab-schemes').click();
   await page
-    .getByTestId('scheme-card')
+    .getByTestId(/^scheme-(card|option)$/)
     .filter({ hasText: schemeName, visible: true })
     .first()
     .click();
@@ -119,4 +120,33 @@ export async function capturePhotoPixels(page: Page): Promise<PhotoPixels> {
       return [...data.subarray(offset, offset + 3)];
     },
   };
+}
+
+/** Moves two fingers apart or together, above and below `center`. */
+export async function pinchPhoto(
+  page: Page,
+  center: PhotoPoint,
+  {
+    startRadiusPt,
+    endRadiusPt,
+  }: { startRadiusPt: number; endRadiusPt: number },
+): Promise<void> {
+  const [{ x, y }] = await findScreenPoints(page, [center]);
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= PINCH_STEP_COUNT; step++) {
+    const radius =
+      startRadiusPt + ((endRadiusPt - startRadiusPt) * step) / PINCH_STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { id: 0, x, y: y - radius },
+        { id: 1, x, y: y + radius },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await waitForEditorFrame(page);
 }

@@ -3,23 +3,41 @@ import sharp from 'sharp';
 import type { AccountSeeder } from '../../dev/AccountSeeder';
 import { createRectangleQuad } from '../../src/domain/geometry';
 import { createProductSnapshot } from '../../src/domain/layers';
-import type { CurtainLayer, ProductData, ProductSnapshot, SchemeData } from '../../src/domain/records';
+import type {
+  CurtainLayer,
+  ProductData,
+  ProductSnapshot,
+  SchemeData,
+} from '../../src/domain/records';
 import { buildCurtainLayer } from '../../src/testing/factories/curtainLayer';
 import { buildProductData } from '../../src/testing/factories/product';
 import { buildSchemeData } from '../../src/testing/factories/scheme';
 
 const ASSET_DIRECTORY = join(__dirname, '../../src/assets');
-export const LIVING_ROOM_PATH = join(ASSET_DIRECTORY, 'sample-rooms/living-room.jpg');
+const LIVING_ROOM_PATH = join(ASSET_DIRECTORY, 'sample-rooms/living-room.jpg');
 
 export function getSwatchPath(name: 'linen' | 'check' | 'botanical'): string {
   return join(ASSET_DIRECTORY, 'swatches', `${name}.jpg`);
 }
 
 /** Saves a product whose image and texture are `image`. */
-export async function seedFabric(account: AccountSeeder, image: string | Buffer, overrides?: Partial<ProductData>): Promise<ProductSnapshot> {
+export async function seedFabric(
+  account: AccountSeeder,
+  image: string | Buffer,
+  overrides?: Partial<ProductData>,
+): Promise<ProductSnapshot> {
   const key = await account.uploadImage(image);
-  const data = buildProductData({ imageKeys: [key], textureKey: key, textureWidthM: '0.4', textureHeightM: '0.4', ...overrides });
-  return createProductSnapshot({ id: await account.saveRecord('product', data), data });
+  const data = buildProductData({
+    imageKeys: [key],
+    textureKey: key,
+    textureWidthM: '0.4',
+    textureHeightM: '0.4',
+    ...overrides,
+  });
+  return createProductSnapshot({
+    id: await account.saveRecord('product', data),
+    data,
+  });
 }
 
 /** Saves the scheme "Living room", with one measured linen curtain. */
@@ -29,7 +47,12 @@ export async function seedEditorRoom(
 ): Promise<{ schemeId: string; scheme: SchemeData; curtain: CurtainLayer }> {
   const { width, height } = await sharp(LIVING_ROOM_PATH).metadata();
   const curtain = buildCurtainLayer({
-    corners: createRectangleQuad({ x: 0.25, y: 0.15, width: 0.5, height: 0.65 }),
+    corners: createRectangleQuad({
+      x: 0.25,
+      y: 0.15,
+      width: 0.5,
+      height: 0.65,
+    }),
     productSnapshots: [await seedFabric(account, getSwatchPath('linen'))],
   });
   const scheme = buildSchemeData({
@@ -39,5 +62,9 @@ export async function seedEditorRoom(
     layers: [curtain],
     ...overrides,
   });
-  return { schemeId: await account.saveRecord('scheme', scheme), scheme, curtain };
+  return {
+    schemeId: await account.saveRecord('scheme', scheme),
+    scheme,
+    curtain,
+  };
 }

@@ -97,12 +97,15 @@ export function useEditorLayout({
       ? bottomBarHeight
       : insets.bottom + spacing.sm;
   const bottom = Math.max(barHeight, sheetInsets.bottom + spacing.xs);
-  const visibleArea = {
-    x: left,
-    y: top,
-    width: Math.max(1, width - left - right),
-    height: Math.max(1, editorHeight - top - bottom),
-  };
+  const visibleArea = useMemo(
+    () => ({
+      x: left,
+      y: top,
+      width: Math.max(1, width - left - right),
+      height: Math.max(1, editorHeight - top - bottom),
+    }),
+    [left, top, right, bottom, width, editorHeight],
+  );
 
   return {
     visibleArea,

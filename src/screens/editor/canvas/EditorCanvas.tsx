@@ -31,11 +31,7 @@ export function EditorCanvas({
   const { status, isPending, retry } = useEditorFrame(
     selectedLayer?.id ?? null,
   );
-  useViewportFit(
-    visibleArea,
-    selectedLayer,
-    !isLandscape && selectedLayer !== undefined,
-  );
+  useViewportFit(visibleArea, selectedLayer);
 
   const boundsStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = photoBounds.get();

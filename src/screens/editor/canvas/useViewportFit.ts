@@ -3,11 +3,35 @@ import { withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Rectangle } from '../../../domain/geometry';
 import type { Layer } from '../../../domain/records';
+import { useLayout } from '../../../hooks/useLayout';
 import { motion } from '../../../theme/theme';
 import { useCanvasValues } from '../context/CanvasContext';
-import { fitPhoto } from './viewport';
+import { useEditor } from '../context/EditorContext';
+import { fitDesign, fitHandles } from './viewport';
 
-const FIT_ANIMATION = { duration: motion.closeDurationMs };
+const FIT_DURATION_MS = motion.closeDurationMs;
+
+function useFittedBounds(
+  visibleArea: Rectangle,
+  selectedLayer: Layer | undefined,
+): Rectangle {
+  const { isLandscape } = useLayout();
+  const { scheme, photoSize } = useEditor();
+  if (selectedLayer) {
+    const handlePoints = [...selectedLayer.corners, ...selectedLayer.points];
+    return fitHandles({
+      photoSize,
+      visibleArea,
+      handlePoints,
+      fillsWidth: !isLandscape,
+    });
+  }
+  // A whole room photo would leave most of a portrait screen empty.
+  const designPoints = isLandscape
+    ? []
+    : scheme.layers.flatMap(layer => layer.points);
+  return fitDesign(photoSize, visibleArea, designPoints);
+}
 
 /**
  * Fits the photo and the selected layer's handles into `area`. After the user zooms or pans, it
@@ -15,38 +39,27 @@ const FIT_ANIMATION = { duration: motion.closeDurationMs };
  */
 export function useViewportFit(
   area: Rectangle,
-  layer: Layer | undefined,
-  fillsWidth: boolean,
+  selectedLayer: Layer | undefined,
 ): void {
-  const {
-    photoSize,
-    photoBounds,
-    visibleArea,
-    isViewAdjusted,
-    isGestureActive,
-    frame,
-  } = useCanvasValues();
-  const { x, y, width, height } = area;
+  const { photoBounds, visibleArea, isViewAdjusted, isGestureActive, frame } =
+    useCanvasValues();
+  const { x, y, width, height } = useFittedBounds(area, selectedLayer);
+  const selectedLayerId = selectedLayer?.id;
 
   useEffect(() => {
-    visibleArea.set({ x, y, width, height });
+    visibleArea.set(area);
     isViewAdjusted.set(false);
-  }, [x, y, width, height, layer?.id, visibleArea, isViewAdjusted]);
+  }, [area, selectedLayerId, visibleArea, isViewAdjusted]);
 
   useEffect(() => {
-    const fittedBounds = fitPhoto({
-      photoSize,
-      visibleArea: { x, y, width, height },
-      handlePoints: layer ? [...layer.corners, ...layer.points] : [],
-      fillsWidth,
-    });
     scheduleOnUI(() => {
       'worklet';
+      const bounds = { x, y, width, height };
       if (!isViewAdjusted.get() && !isGestureActive.get()) {
         photoBounds.set(
           frame.get()
-            ? withTiming({ ...fittedBounds }, FIT_ANIMATION)
-            : fittedBounds,
+            ? withTiming(bounds, { duration: FIT_DURATION_MS })
+            : bounds,
         );
       }
     });
@@ -55,9 +68,8 @@ export function useViewportFit(
     y,
     width,
     height,
-    layer,
-    fillsWidth,
-    photoSize,
+    area,
+    selectedLayerId,
     photoBounds,
     isViewAdjusted,
     isGestureActive,

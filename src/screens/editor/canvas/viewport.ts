@@ -12,6 +12,9 @@ import type { PhotoPoint } from '../../../domain/records';
 
 /** Half of a handle's touch target, and room for the size label above the top edge. */
 const HANDLE_MARGIN = { x: 24, y: 40 };
+/** The room that stays visible around the design, in fractions of the photo. */
+const DESIGN_MARGIN = 0.07;
+const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
 const MIN_ZOOM = 0.4;
 const MAX_ZOOM = 8;
 /** Panning leaves at least this much of the photo in the visible area. */
@@ -62,6 +65,48 @@ function getHandleArea(visibleArea: Rectangle): Rectangle {
   };
 }
 
+/** Returns the start of a photo axis that centres `focus` without leaving a gap at either end. */
+function centerOnAxis(
+  focus: number,
+  photoLength: number,
+  areaLength: number,
+): number {
+  const spareLength = areaLength - photoLength;
+  return spareLength >= 0
+    ? spareLength / 2
+    : clamp(areaLength / 2 - focus * photoLength, spareLength, 0);
+}
+
+/** Returns photo bounds that fill as much of `visibleArea` as they can while showing `designPoints`. */
+export function fitDesign(
+  photoSize: Size,
+  visibleArea: Rectangle,
+  designPoints: readonly PhotoPoint[],
+): Rectangle {
+  const aspectRatio = photoSize.width / photoSize.height;
+  const design =
+    designPoints.length > 0 ? calculateBounds(designPoints) : WHOLE_PHOTO;
+  const width = clamp(
+    Math.min(
+      visibleArea.width / (design.width + 2 * DESIGN_MARGIN),
+      (visibleArea.height / (design.height + 2 * DESIGN_MARGIN)) * aspectRatio,
+    ),
+    calculateContainedWidth(photoSize, visibleArea),
+    Math.max(visibleArea.width, visibleArea.height * aspectRatio),
+  );
+  const height = width / aspectRatio;
+  return {
+    x:
+      visibleArea.x +
+      centerOnAxis(design.x + design.width / 2, width, visibleArea.width),
+    y:
+      visibleArea.y +
+      centerOnAxis(design.y + design.height / 2, height, visibleArea.height),
+    width,
+    height,
+  };
+}
+
 interface FitInput {
   photoSize: Size;
   visibleArea: Rectangle;
@@ -71,7 +116,7 @@ interface FitInput {
 }
 
 /** Returns photo bounds that are as large and as centred as they can be with every handle visible. */
-export function fitPhoto({
+export function fitHandles({
   photoSize,
   visibleArea,
   handlePoints,
@@ -79,9 +124,7 @@ export function fitPhoto({
 }: FitInput): Rectangle {
   const aspectRatio = photoSize.width / photoSize.height;
   const handleArea = getHandleArea(visibleArea);
-  const handles = calculateBounds(
-    handlePoints.length > 0 ? handlePoints : [{ x: 0.5, y: 0.5 }],
-  );
+  const handles = calculateBounds(handlePoints);
   const width = Math.min(
     fillsWidth
       ? visibleArea.width
@@ -104,6 +147,17 @@ export function fitPhoto({
     width,
     height,
   };
+}
+
+export function isPhotoCropped(
+  photoBounds: Rectangle,
+  visibleArea: Rectangle,
+): boolean {
+  'worklet';
+  return (
+    Math.floor(photoBounds.width) > visibleArea.width ||
+    Math.floor(photoBounds.height) > visibleArea.height
+  );
 }
 
 export function panPhoto(

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components/design-system';
 import { joinTextParts } from '../../../components/orders/useRowText';
-import { useEstimateText } from './useEstimateText';
+import { useSchemeEstimate } from '../../../components/schemes/useSchemeEstimate';
+import { useEditor } from '../context/EditorContext';
 
 interface ToOrderButtonProps {
   isLoading: boolean;
@@ -16,13 +17,13 @@ export function ToOrderButton({
   onPress,
 }: ToOrderButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const { total, hasOrderLines } = useEstimateText();
-  return hasOrderLines ? (
+  const { totalText, lines } = useSchemeEstimate(useEditor().scheme.layers);
+  return lines.length > 0 ? (
     <Button
       testID="editor-to-order"
       variant="accent"
       size="small"
-      label={joinTextParts([total, t('editor.toOrder')])}
+      label={joinTextParts([totalText, t('editor.toOrder')])}
       trailingIcon={isLoading ? undefined : ArrowRight}
       isLoading={isLoading}
       onPress={onPress}
@@ -32,8 +33,8 @@ export function ToOrderButton({
 }
 
 export function EstimateSummary(): ReactElement | null {
-  const { total, caption } = useEstimateText();
-  return total ? (
+  const { totalText, caption } = useSchemeEstimate(useEditor().scheme.layers);
+  return totalText ? (
     <View accessible style={styles.shrinking}>
       <Text
         variant="caption"
@@ -53,7 +54,7 @@ export function EstimateSummary(): ReactElement | null {
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
-        {total}
+        {totalText}
       </Text>
     </View>
   ) : null;

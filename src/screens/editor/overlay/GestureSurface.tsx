@@ -13,7 +13,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { findLayerAtPoint } from '../../../domain/layers';
 import type { PhotoPoint } from '../../../domain/records';
-import { fromScreenPoint, panPhoto, zoomPhoto } from '../canvas/viewport';
+import {
+  fromScreenPoint,
+  isPhotoCropped,
+  panPhoto,
+  zoomPhoto,
+} from '../canvas/viewport';
 import { useCanvasValues } from '../context/CanvasContext';
 import { useEditor } from '../context/EditorContext';
 
@@ -94,14 +99,12 @@ export function GestureSurface({
     },
     onUpdate: event => {
       'worklet';
-      const isPhotoCropped =
-        Math.floor(photoBounds.get().height) > visibleArea.get().height;
+      const canPan =
+        isViewAdjusted.get() ||
+        isPhotoCropped(photoBounds.get(), visibleArea.get());
       if (isDragTaken.get()) {
         drag?.onUpdate(fromScreenPoint(event, photoBounds.get()));
-      } else if (
-        !isPinchTaken.get() &&
-        (isViewAdjusted.get() || isPhotoCropped)
-      ) {
+      } else if (!isPinchTaken.get() && canPan) {
         const offset = { x: event.changeX, y: event.changeY };
         isViewAdjusted.set(true);
         photoBounds.set(panPhoto(photoBounds.get(), offset, visibleArea.get()));

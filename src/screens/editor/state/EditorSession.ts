@@ -53,7 +53,10 @@ export class EditorSession {
   private state: SessionState;
   private readonly dependencies: SessionDependencies;
   private readonly stateEmitter = new Emitter();
-  private readonly conflictEmitter = new Emitter();
+  private readonly conflictEmitter = new Emitter<{
+    fromId: string;
+    toId: string;
+  }>();
   // A write must see the `loadedData` of the write before it, or it would be taken for a conflict.
   private readonly writeMutex = new Mutex();
 
@@ -93,7 +96,7 @@ export class EditorSession {
       ({ fromId, toId }) => {
         if (fromId === this.state.schemeId) {
           this.adoptSavedScheme(recordStore.requireRecord('scheme', toId));
-          this.conflictEmitter.emit();
+          this.conflictEmitter.emit({ fromId, toId });
         }
       },
     );
@@ -157,7 +160,7 @@ export class EditorSession {
       const isConflict = savedScheme.id !== this.state.schemeId;
       this.adoptSavedScheme(savedScheme);
       if (isConflict) {
-        this.conflictEmitter.emit();
+        this.conflictEmitter.emit({ fromId: schemeId, toId: savedScheme.id });
       }
       return savedScheme;
     });

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { useToast } from '../../../components/design-system';
 import { useImageFiles } from '../../../components/scene/useImageFiles';
@@ -71,6 +72,12 @@ export function useEditorCommands(
       }
     }
 
+    function applyHistoryStep(type: 'undo' | 'redo'): void {
+      // A focused field would keep showing its typed text.
+      Keyboard.dismiss();
+      dispatch({ type });
+    }
+
     return {
       addLayer,
       startNewLayer,
@@ -99,8 +106,8 @@ export function useEditorCommands(
       openMaskMode: () => setLayerMode('mask'),
       closeMaskMode: () => setLayerMode('tool'),
       openSizeMode: () => setLayerMode('size'),
-      undo: () => dispatch({ type: 'undo' }),
-      redo: () => dispatch({ type: 'redo' }),
+      undo: () => applyHistoryStep('undo'),
+      redo: () => applyHistoryStep('redo'),
     };
   }, [session, openLayerMenu, files, settings, showToast, t]);
 }

@@ -39,18 +39,25 @@ export function useEditorPersistence(
 
   useEffect(
     () =>
-      session.subscribeToConflicts(() =>
-        showDialog({
+      session.subscribeToConflicts(async ({ fromId, toId }) => {
+        const { name } = session.getState().editor.scheme;
+        const actionId = await showDialog({
           title: t('editor.conflict.title'),
-          message: t('editor.conflict.message', {
-            name: session.getState().editor.scheme.name,
-          }),
+          message: t('editor.conflict.message', { name }),
           actions: [
-            { id: 'done', label: t('common.done'), variant: 'primary' },
+            {
+              id: 'compare',
+              label: t('schemes.compare.action'),
+              variant: 'primary',
+            },
+            { id: 'close', label: t('common.close') },
           ],
-        }),
-      ),
-    [session, showDialog, t],
+        });
+        if (actionId === 'compare') {
+          navigation.navigate('CompareSchemes', { schemeIds: [fromId, toId] });
+        }
+      }),
+    [session, navigation, showDialog, t],
   );
 
   async function saveBeforeLeaving(): Promise<boolean> {

@@ -4,7 +4,8 @@ import {
   validQuadArbitrary,
 } from '../../../../testing/geometryArbitraries';
 import {
-  fitPhoto,
+  fitDesign,
+  fitHandles,
   fromScreenPoint,
   panPhoto,
   toScreenPoint,
@@ -13,18 +14,23 @@ import {
 
 const AREA = { x: 0, y: 100, width: 400, height: 500 };
 const PHOTO_BOUNDS = { x: 0, y: 200, width: 400, height: 300 };
+const PHOTO_SIZE = { width: 2400, height: 1800 };
 
-it('centres the whole photo when there are no handles', () => {
-  const photoSize = { width: 2400, height: 1800 };
+it('centres the whole photo when it has no design', () => {
+  expect(fitDesign(PHOTO_SIZE, AREA, [])).toEqual(PHOTO_BOUNDS);
+});
 
-  expect(
-    fitPhoto({
-      photoSize,
-      visibleArea: AREA,
-      handlePoints: [],
-      fillsWidth: false,
-    }),
-  ).toEqual(PHOTO_BOUNDS);
+it('fills the area with the side of the photo that has the design', () => {
+  const designPoints = [
+    { x: 0.05, y: 0.2 },
+    { x: 0.3, y: 0.8 },
+  ];
+
+  expect(fitDesign(PHOTO_SIZE, AREA, designPoints)).toMatchObject({
+    x: 0,
+    y: 100,
+    height: 500,
+  });
 });
 
 it('keeps the touch target of every handle inside the visible area', async () => {
@@ -41,7 +47,7 @@ it('keeps the touch target of every handle inside the visible area', async () =>
       sizeArbitrary,
       fc.boolean(),
       (handlePoints, photoSize, areaSize, fillsWidth) => {
-        const photoBounds = fitPhoto({
+        const photoBounds = fitHandles({
           photoSize,
           visibleArea: { x: 0, y: 0, ...areaSize },
           handlePoints,
