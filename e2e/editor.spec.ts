@@ -72,8 +72,9 @@ function findStripeEdges(pixels: PhotoPixels, quad: Quad, x: number): number[] {
   );
 }
 
-async function openLayersPanel(page: Page): Promise<void> {
-  await page.getByTestId('editor-layers').click();
+async function hasStoredDraft(page: Page): Promise<boolean> {
+  const storage = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify(storage).includes('draft:');
 }
 
 async function chooseLayerAction(
@@ -200,9 +201,7 @@ test.describe('with a saved scheme open', () => {
     await page.evaluate(() =>
       document.dispatchEvent(new Event('visibilitychange')),
     );
-    await expect(page.getByTestId('continue-scheme')).toContainText(
-      /unsaved|not saved/i,
-    );
+    await expect.poll(() => hasStoredDraft(page)).toBe(true);
 
     await device.launchApp();
     await page.getByTestId('continue-scheme').click();
@@ -214,7 +213,7 @@ test.describe('with a saved scheme open', () => {
     page,
   }) => {
     const rows = page.getByTestId('layer-row');
-    await openLayersPanel(page);
+    await page.getByTestId('editor-layers').click();
     await expectAccessible(page);
 
     await chooseLayerAction(page, LEFT_CURTAIN.id, 'layer-bring-forward');

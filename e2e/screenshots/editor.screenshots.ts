@@ -1,10 +1,22 @@
 import type { Page } from '@playwright/test';
 import { buildCustomerData } from '../../src/testing/factories/customer';
-import { captureScreenshot, expect, test } from '../support';
-import { holdHandleAt, openSchemeInEditor, waitForEditorFrame } from '../support/editor';
-import { getSwatchPath, seedEditorRoom, seedFabric } from '../support/seedEditorRoom';
+import { captureScreenshot, expect, ROOM_PHOTO_PATH, test } from '../support';
+import {
+  holdHandleAt,
+  openSchemeInEditor,
+  waitForEditorFrame,
+} from '../support/editor';
+import {
+  getSwatchPath,
+  seedEditorRoom,
+  seedFabric,
+} from '../support/seedEditorRoom';
 
-async function pressAndCapture(page: Page, testID: string, name: string): Promise<void> {
+async function pressAndCapture(
+  page: Page,
+  testID: string,
+  name: string,
+): Promise<void> {
   await page.getByTestId(testID).click();
   await waitForEditorFrame(page);
   await captureScreenshot(page, `editor-${name}`);
@@ -12,20 +24,35 @@ async function pressAndCapture(page: Page, testID: string, name: string): Promis
 
 test('editing a scheme', async ({ page, device, account }) => {
   const customerId = await account.saveRecord('customer', buildCustomerData());
-  const { schemeId, scheme, curtain } = await seedEditorRoom(account, { customerId });
-  await seedFabric(account, getSwatchPath('check'), { name: 'Sage check', price: '54' });
-  await seedFabric(account, getSwatchPath('botanical'), { name: 'Garden', price: '96' });
+  const { schemeId, scheme, curtain } = await seedEditorRoom(account, {
+    customerId,
+  });
+  await seedFabric(account, getSwatchPath('check'), {
+    name: 'Sage check',
+    price: '54',
+  });
+  await seedFabric(account, getSwatchPath('botanical'), {
+    name: 'Garden',
+    price: '96',
+  });
   await device.launchApp(account);
   await openSchemeInEditor(page, scheme.name);
-  await account.saveRecord('scheme', { ...scheme, name: 'Second option', parentSchemeId: schemeId });
+  await account.saveRecord('scheme', {
+    ...scheme,
+    name: 'Second option',
+    parentSchemeId: schemeId,
+  });
   await captureScreenshot(page, 'editor-overview');
 
   await pressAndCapture(page, 'editor-before-after', 'before');
-  await pressAndCapture(page, 'tool-curtain', 'sheet');
+  await page.getByTestId('tool-curtain').click();
+  await pressAndCapture(page, 'tool-tab-fabric', 'sheet');
   await holdHandleAt(page, 'corner-handle-2', { x: 0.78, y: 0.84 });
   await captureScreenshot(page, 'editor-magnifier');
   await page.mouse.up();
-  await page.getByTestId('tool-sheet-collapse').click({ position: { x: 100, y: 8 } });
+  await page
+    .getByTestId('tool-sheet-collapse')
+    .click({ position: { x: 100, y: 8 } });
   await captureScreenshot(page, 'editor-sheet-collapsed');
 
   await page.getByTestId('size-label-width').click();
@@ -36,7 +63,9 @@ test('editing a scheme', async ({ page, device, account }) => {
 
   await pressAndCapture(page, 'tool-sheet-menu', 'layer-menu');
   await pressAndCapture(page, 'layer-rename', 'layer-rename');
-  await page.getByTestId('layer-name').fill('Picture window by the garden door');
+  await page
+    .getByTestId('layer-name')
+    .fill('Picture window by the garden door');
   await page.getByTestId('layer-rename-sheet-submit').click();
   await page.getByTestId('tool-sheet-done').click();
   await page.getByTestId('tool-wall').click();
@@ -64,4 +93,45 @@ test('the other orientation', async ({ page, device, account }) => {
   await pressAndCapture(page, 'tool-curtain', 'rotated-sheet');
   await pressAndCapture(page, 'tool-sheet-done', 'rotated');
   await expect(page.getByTestId('tool-wall')).toBeVisible();
+});
+
+test('a new design', async ({ page, device, account }) => {
+  await account.saveRecord('customer', buildCustomerData());
+  await device.launchApp(account);
+  await device.pickFiles(
+    page.getByTestId('design-choose-photo'),
+    ROOM_PHOTO_PATH,
+  );
+  await waitForEditorFrame(page);
+  await captureScreenshot(page, 'editor-empty');
+
+  await page.getByTestId('tool-curtain').click();
+  await pressAndCapture(page, 'tool-tab-fit', 'estimated-sizes');
+  await page.getByTestId('tool-sheet-done').click();
+  await device.setCondition('diskFull');
+  await page.getByTestId('editor-back').click();
+  await expect(page.getByTestId('dialog-cancel')).toBeVisible();
+  await captureScreenshot(page, 'editor-save-failed');
+  await page.getByTestId('dialog-cancel').click();
+
+  await page.getByTestId('editor-save').click();
+  await page.getByTestId('save-scheme-customer').click();
+  await pressAndCapture(page, 'customer-picker-row', 'save');
+});
+
+test('a missing photo and a conflict', async ({ page, device, account }) => {
+  const { schemeId, scheme } = await seedEditorRoom(account, {
+    photoKey: `${'0'.repeat(64)}.jpg`,
+  });
+  await device.launchApp(account);
+  await page.getByTestId('continue-scheme').click();
+  await expect(page.getByTestId('editor-status-missingPhoto')).toBeVisible();
+  await captureScreenshot(page, 'editor-missing-photo');
+
+  await page.getByTestId('tool-wall').click();
+  await page.getByTestId('tool-sheet-done').click();
+  await account.saveRecord('scheme', { ...scheme, layers: [] }, schemeId);
+  await page.getByTestId('editor-save').click();
+  await expect(page.getByTestId('dialog-compare')).toBeVisible();
+  await captureScreenshot(page, 'editor-conflict');
 });

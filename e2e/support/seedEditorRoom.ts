@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 import type { AccountSeeder } from '../../dev/AccountSeeder';
-import { createRectangleQuad } from '../../src/domain/geometry';
+import sampleRooms from '../../src/assets/sample-rooms/sampleRooms.json';
+import type { Quad } from '../../src/domain/geometry';
 import { createProductSnapshot } from '../../src/domain/layers';
 import type {
   CurtainLayer,
@@ -14,7 +15,11 @@ import { buildProductData } from '../../src/testing/factories/product';
 import { buildSchemeData } from '../../src/testing/factories/scheme';
 
 const ASSET_DIRECTORY = join(__dirname, '../../src/assets');
-const LIVING_ROOM_PATH = join(ASSET_DIRECTORY, 'sample-rooms/living-room.jpg');
+const [LIVING_ROOM] = sampleRooms;
+const LIVING_ROOM_PATH = join(
+  ASSET_DIRECTORY,
+  `sample-rooms/${LIVING_ROOM.id}.jpg`,
+);
 
 export function getSwatchPath(name: 'linen' | 'check' | 'botanical'): string {
   return join(ASSET_DIRECTORY, 'swatches', `${name}.jpg`);
@@ -47,12 +52,7 @@ export async function seedEditorRoom(
 ): Promise<{ schemeId: string; scheme: SchemeData; curtain: CurtainLayer }> {
   const { width, height } = await sharp(LIVING_ROOM_PATH).metadata();
   const curtain = buildCurtainLayer({
-    corners: createRectangleQuad({
-      x: 0.25,
-      y: 0.15,
-      width: 0.5,
-      height: 0.65,
-    }),
+    corners: LIVING_ROOM.curtain.corners as Quad,
     productSnapshots: [await seedFabric(account, getSwatchPath('linen'))],
   });
   const scheme = buildSchemeData({

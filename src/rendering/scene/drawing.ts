@@ -2,6 +2,7 @@ import {
   FilterMode,
   MipmapMode,
   Skia,
+  TileMode,
   type SkCanvas,
   type SkImage,
   type SkPaint,
@@ -22,14 +23,28 @@ export function drawScaledImage(
   paint?: SkPaint,
 ): void {
   'worklet';
-  canvas.drawImageRectOptions(
-    image,
-    { x: 0, y: 0, ...getImageSize(image) },
-    { x: 0, y: 0, ...size },
-    FilterMode.Linear,
-    MipmapMode.Linear,
-    paint,
+  // `drawImageRectOptions` ignores mipmaps, so it aliases when it shrinks an image.
+  const matrix = Skia.Matrix().scale(
+    size.width / image.width(),
+    size.height / image.height(),
   );
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.Nearest,
+    matrix,
+  );
+  const imagePaint = paint ? paint.copy() : Skia.Paint();
+  imagePaint.setAntiAlias(false);
+  imagePaint.setShader(shader);
+  canvas.drawRect(
+    { x: 0, y: 0, width: size.width, height: size.height },
+    imagePaint,
+  );
+  imagePaint.dispose();
+  shader.dispose();
+  matrix.dispose();
 }
 
 /** Unlike Skia's `createPicture`, disposes the recorder. The caller disposes the picture. */
