@@ -37,7 +37,7 @@ const CONCURRENT_STEP_PERCENTAGE = 20;
 /** Of runs. */
 const SERVER_RESTORE_PERCENTAGE = 10;
 
-export interface SimulationCounts {
+interface SimulationCounts {
   requestCount: number;
   lossCount: number;
   killCount: number;

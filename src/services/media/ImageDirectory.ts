@@ -13,7 +13,7 @@ const THUMBNAIL_JPEG_QUALITY = 82;
 
 export type ImageSize = 'thumbnail' | 'full';
 
-export interface ImageDirectoryPaths {
+interface ImageDirectoryPaths {
   imageDirectory: string;
   /** Holds thumbnails and partial downloads, which the system may remove. */
   cacheDirectory: string;
