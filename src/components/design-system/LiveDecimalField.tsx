@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import type { DecimalString } from '../../domain/records';
 import { validateDecimal, type DecimalRule } from '../../domain/validation';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
@@ -33,6 +33,14 @@ export function LiveDecimalField({
     typedValue === null ? undefined : validateDecimal(typedValue, rule);
   // "" and "0" are steps towards "0.5", so their errors wait until the user leaves the field.
   const isIncomplete = isEditing && Number(typedValue) < Number(rule.minimum);
+
+  // On a device, a field that unmounts while focused receives no blur event.
+  const rejectInvalidText = useEffectEvent(() => {
+    if (isEditing && validationError) {
+      onReject?.();
+    }
+  });
+  useEffect(() => () => rejectInvalidText(), []);
 
   function handleChange(nextValue: string): void {
     setTypedValue(nextValue);

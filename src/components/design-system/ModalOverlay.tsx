@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -38,6 +38,8 @@ export function ModalOverlay({
   style,
   children,
 }: ModalOverlayProps): ReactElement {
+  // The portal host renders its nodes without keys, so two overlays would share their state.
+  const overlayKey = useId();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
   useBackButton(isVisible, onClose);
   useEffect(() => Keyboard.dismiss(), []);
@@ -45,6 +47,7 @@ export function ModalOverlay({
   return (
     <Portal>
       <View
+        key={overlayKey}
         role="dialog"
         aria-modal
         aria-label={label}

@@ -56,7 +56,7 @@ export function useToast(): ToastApi {
   return api;
 }
 
-/** Appears under the header, where neither the keyboard nor a sheet can cover it. */
+/** Appears over the header, where it hides no content and the keyboard cannot cover it. */
 function Toast({ toast }: { toast: ToastOptions }): ReactElement | null {
   const { message, isError, action } = toast;
   const [dismissedToast, setDismissedToast] = useState<ToastOptions | null>(
@@ -87,7 +87,7 @@ function Toast({ toast }: { toast: ToastOptions }): ReactElement | null {
       style={[
         styles.container,
         action ? styles.interactive : styles.passive,
-        { top: insets.top + sizes.touchTarget + spacing.xl },
+        { top: insets.top + spacing.md },
       ]}
     >
       <Animated.View
