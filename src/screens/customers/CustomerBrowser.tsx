@@ -83,8 +83,7 @@ export function CustomerBrowser(): ReactElement {
             options={filterOptions}
             value={filter}
             onChange={setFilter}
-            parentPadding={margin}
-            isWrapped={isWide}
+            parentPadding={isWide ? 0 : margin}
           />
         </View>
         <FlashList

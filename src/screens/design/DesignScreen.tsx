@@ -17,6 +17,7 @@ import { sizes, spacing } from '../../theme/theme';
 import { ContinueSection } from './ContinueSection';
 import { DueContactList } from './DueContactList';
 import { NewDesignCard } from './NewDesignCard';
+import { SetupChecklist } from './SetupChecklist';
 import { useDueContacts } from './useDueContacts';
 
 export function DesignScreen(): ReactElement {
@@ -47,6 +48,7 @@ export function DesignScreen(): ReactElement {
           testID="sample-room"
           onSelect={roomImport.chooseSampleRoom}
         />
+        <SetupChecklist />
       </ScreenScrollView>
     </Screen>
   );
