@@ -39,13 +39,16 @@ const LIGHT_SHARE_OF_WARMTH = 0.7;
 
 /** The share of its light that a surface at a corner receives from the adjacent surface. */
 const CORNER_VIEW_FACTOR = 0.4;
-const MAX_EDGE_WEIGHT = 0.9;
+const EDGE_WEIGHT = 0.9;
+/** A camera's tone curve exaggerates contrast, so an edge level above the room's counts for less. */
+const BRIGHT_EDGE_WEIGHT = 0.6;
 /** An edge level this far below the room's shows that the adjacent surface is not white. */
 const EDGE_REJECTION_RATIO = 0.5;
 const EDGE_ACCEPTANCE_RATIO = 0.7;
 /** A camera exposes so that white paint in the room's general light does not clip. */
 const MAX_EDGE_LEVEL = 1.2;
 /** A larger difference from the room's warmth is the adjacent surface's own colour. */
+const MIN_EDGE_WARMTH_CHANGE = -0.05;
 const MAX_EDGE_WARMTH_CHANGE = 0.35;
 
 /** The share of the light on a surface that has already been reflected by that surface once. */
@@ -88,18 +91,20 @@ function estimateFromEdge(
 }
 
 function combineEstimates(room: Light, edge: Light): Light {
-  const confidence =
+  const agreement =
     (edge.level / room.level - EDGE_REJECTION_RATIO) /
     (EDGE_ACCEPTANCE_RATIO - EDGE_REJECTION_RATIO);
-  const weight = MAX_EDGE_WEIGHT * clamp(confidence, 0, 1);
+  const confidence = clamp(agreement, 0, 1);
+  const levelWeight =
+    edge.level > room.level ? BRIGHT_EDGE_WEIGHT : EDGE_WEIGHT;
   const warmthChange = clamp(
     edge.warmth - room.warmth,
-    -MAX_EDGE_WARMTH_CHANGE,
+    MIN_EDGE_WARMTH_CHANGE,
     MAX_EDGE_WARMTH_CHANGE,
   );
   return {
-    level: room.level * (edge.level / room.level) ** weight,
-    warmth: room.warmth + weight * warmthChange,
+    level: room.level * (edge.level / room.level) ** (confidence * levelWeight),
+    warmth: room.warmth + confidence * EDGE_WEIGHT * warmthChange,
   };
 }
 

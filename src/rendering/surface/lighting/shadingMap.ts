@@ -17,6 +17,8 @@ export interface Smoothing {
 }
 
 const TEXTURED_PASS = { spatialSigmaPx: 8, rangeSigma: 0.06 };
+// Boards differ from one another more than grain does, but less than a sun patch from shade.
+const FLOOR_PASS = { spatialSigmaPx: 10, rangeSigma: 0.11 };
 const PATTERNED_PASS = { spatialSigmaPx: 6, rangeSigma: 0.06 };
 
 const PLAIN: Smoothing = {
@@ -26,6 +28,10 @@ const PLAIN: Smoothing = {
 const TEXTURED: Smoothing = {
   guideSigmaPx: 0.6,
   passes: [TEXTURED_PASS, TEXTURED_PASS],
+};
+const FLOOR: Smoothing = {
+  guideSigmaPx: 0.6,
+  passes: [FLOOR_PASS, TEXTURED_PASS],
 };
 const PATTERNED: Smoothing = {
   guideSigmaPx: 3.5,
@@ -58,9 +64,10 @@ export function selectSmoothing(
   if (patternEnergy > MAX_TEXTURED_ENERGY) {
     return PATTERNED;
   }
-  return patternEnergy > MAX_PLAIN_ENERGY || orientation === 'floor'
-    ? TEXTURED
-    : PLAIN;
+  if (orientation === 'floor') {
+    return FLOOR;
+  }
+  return patternEnergy > MAX_PLAIN_ENERGY ? TEXTURED : PLAIN;
 }
 
 /** Averages only the opaque pixels. The result is opaque wherever enough of them contributed. */
