@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { createProductSnapshot } from '../src/domain/layers';
 import type { ProductSnapshot, Space } from '../src/domain/records';
+import { buildCurtainLayer } from '../src/testing/factories/curtainLayer';
 import {
   buildCurtainLine,
   buildCurtainPart,
@@ -12,7 +13,9 @@ import {
   buildProductData,
   buildProductSnapshot,
 } from '../src/testing/factories/product';
-import { expect, expectAccessible, test } from './support';
+import { buildSchemeData } from '../src/testing/factories/scheme';
+import { expect, expectAccessible, ROOM_PHOTO_PATH, test } from './support';
+import { openSchemeInEditor } from './support/editor';
 import { openOrder, openOrderList, seedOrder } from './support/orders';
 
 const SPACES_OF_5000 = [

@@ -75,7 +75,7 @@ export async function uploadSampleRoom(
       join(ROOT_DIRECTORY, `server/library-content/images/${slug}.jpg`),
     );
   const imageKey = await account.uploadImage(
-    join(ROOT_DIRECTORY, 'src/assets/images/design-room.jpg'),
+    join(ROOT_DIRECTORY, 'src/assets/images/sign-in-room.jpg'),
   );
   const linen = buildProductSnapshot({
     imageKey: await uploadSwatch('oatmeal-linen'),

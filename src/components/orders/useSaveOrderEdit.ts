@@ -7,11 +7,12 @@ import {
   fillComputedFields,
   type OrderEdit,
 } from '../../domain/orders/orderEdits';
+import { isFinalStatus } from '../../domain/orders/orderStatus';
 import { sumAmounts } from '../../domain/pricing/pricedRow';
 import { priceOrder } from '../../domain/pricing/priceOrder';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useFormat } from '../../hooks/useFormat';
-import { useDialog, useSaveFeedback } from '../design-system';
+import { useDialog, useSaveFeedback, useToast } from '../design-system';
 
 interface OrderEditRequest {
   orderId: string;
@@ -35,6 +36,7 @@ export function useSaveOrderEdit(): (
   const { formatMoney } = useFormat();
   const { recordStore } = useAccountServices();
   const { confirmAction } = useDialog();
+  const { showToast } = useToast();
   const runSave = useSaveFeedback();
 
   async function showRefusal(
@@ -62,6 +64,13 @@ export function useSaveOrderEdit(): (
     const next = fillComputedFields(edit(previous));
     if (isEqual(previous, next)) {
       return true;
+    }
+
+    // A sync can close the order while one of its sheets is open.
+    const status = recordStore.getRecord('orderStatus', orderId)?.data.status;
+    if (status && isFinalStatus(status)) {
+      showToast({ message: t(`orders.final.${status}.notice`), isError: true });
+      return false;
     }
 
     const { currency } = next;

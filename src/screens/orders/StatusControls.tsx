@@ -25,18 +25,20 @@ export function StatusStepper(): ReactElement | null {
     return null;
   }
   const currentIndex = STATUS_SEQUENCE.indexOf(summary.status);
+  const labels = STATUS_SEQUENCE.map(status => t(`orders.status.${status}`));
 
   return (
     <Touchable
       testID="order-status"
       aria-label={t('orders.statusLabel', {
-        status: t(`orders.status.${summary.status}`),
+        status: labels[currentIndex],
+        steps: labels.join(', '),
       })}
       style={styles.stepper}
       onPress={() => openSheet({ name: 'orderMenu' })}
     >
-      {STATUS_SEQUENCE.map((status, index) => (
-        <View key={status} style={[styles.step, !isNarrow && styles.equalStep]}>
+      {labels.map((label, index) => (
+        <View key={label} style={[styles.step, !isNarrow && styles.equalStep]}>
           <View
             style={[styles.bar, index <= currentIndex && styles.reachedBar]}
           />
@@ -46,7 +48,7 @@ export function StatusStepper(): ReactElement | null {
             numberOfLines={1}
             allowFontScaling={false}
           >
-            {t(`orders.status.${status}`)}
+            {label}
           </Text>
         </View>
       ))}

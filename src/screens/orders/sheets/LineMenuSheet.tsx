@@ -16,6 +16,7 @@ import {
   insertLine,
   removeLine,
 } from '../../../domain/orders/orderEdits';
+import { isJoinedPart } from '../../../domain/pricing/curtainRows';
 import { listLines } from '../../../domain/pricing/priceOrder';
 import { useOrderEditor } from '../OrderEditorContext';
 import type { OrderSheetProps } from '../orderSheet';
@@ -35,7 +36,8 @@ export function LineMenuSheet({
   const addPartActions: SheetAction[] =
     kind === 'curtain'
       ? PART_ROLES.filter(
-          role => !line.parts.some(part => part.role === role),
+          role =>
+            !line.parts.some(part => part.role === role && !isJoinedPart(part)),
         ).map(role => ({
           testID: `line-add-${role}`,
           icon: Plus,
