@@ -34,7 +34,7 @@ def lock_user(session: Session, user_id: UUID) -> UserRow:
 
 def authenticate_access_token(resources: Resources, token: str) -> AccessTokenClaims:
     claims = decode_access_token(resources.settings, token)
-    with resources.session_factory.begin() as session:
+    with resources.autocommit_session_factory() as session:
         user_id = session.scalar(
             select(UserRow.id)
             .join(TokenFamilyRow, TokenFamilyRow.user_id == UserRow.id)

@@ -30,6 +30,8 @@ class Resources:
     settings: Settings
     engine: Engine
     session_factory: sessionmaker[Session]
+    # For reads on the sync path: saves the round trips of BEGIN and COMMIT.
+    autocommit_session_factory: sessionmaker[Session]
     redis: Redis
     task_queue: Celery
 
@@ -52,6 +54,9 @@ def create_resources(settings: Settings) -> Resources:
         settings=settings,
         engine=engine,
         session_factory=sessionmaker(engine, expire_on_commit=False),
+        autocommit_session_factory=sessionmaker(
+            engine.execution_options(isolation_level="AUTOCOMMIT")
+        ),
         redis=Redis.from_url(redis_url, retry=Retry(NoBackoff(), retries=1), **redis_timeouts),
         task_queue=task_queue,
     )

@@ -16,7 +16,7 @@ ENVELOPE_BYTES = 220
 
 # The first record is always returned, so that the cursor advances whatever its size.
 SELECT_PAGE = text("""
-    SELECT candidate.version, has_successor, CAST(row_to_json(sync_record) AS text) AS record_json
+    SELECT CAST(row_to_json(sync_record) AS text), candidate.version, has_successor
     FROM (
         SELECT *,
             row_number() OVER by_version AS position,
@@ -28,7 +28,7 @@ SELECT_PAGE = text("""
             ORDER BY version
             LIMIT :max_records + 1
         ) AS changed
-        WINDOW by_version AS (ORDER BY version)
+        WINDOW by_version AS (ORDER BY version ROWS UNBOUNDED PRECEDING)
     ) AS candidate,
     LATERAL (
         SELECT type, id, change_id AS "changeId", version,
@@ -44,7 +44,7 @@ SELECT_PAGE = text("""
 
 def pull_page_json(resources: Resources, user_id: UUID, query: PullQuery) -> str:
     """Returns a serialised `PullResponse`."""
-    with resources.session_factory.begin() as session:
+    with resources.autocommit_session_factory() as session:
         check_preconditions(session, user_id, query)
         rows = session.execute(SELECT_PAGE, {"owner_id": user_id, "since": int(query.since)}).all()
         has_more = bool(rows) and rows[-1].has_successor
@@ -57,5 +57,5 @@ def pull_page_json(resources: Resources, user_id: UUID, query: PullQuery) -> str
         missing_media=missing_media,
         server_time=datetime.now(UTC),
     ).model_dump_json(by_alias=True)
-    records_json = ",".join(row.record_json for row in rows)
+    records_json = ",".join(record_json for record_json, _, _ in rows)
     return empty_page_json.replace('"records":[]', f'"records":[{records_json}]')
