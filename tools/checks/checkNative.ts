@@ -56,17 +56,20 @@ function checkCodegen(): void {
   console.log('Codegen: generated for both platforms');
 }
 
+function listSourcePaths(sourceMapPath: string): string[] {
+  const sourceMap: { sections: { map: { sources: string[] } }[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sourceMap.sections.flatMap(section => section.map.sources).map(path => relative('.', path));
+}
+
 function checkReleaseBundle(platform: string): void {
   const basePath = `${OUTPUT_DIRECTORY}/${platform}`;
   runReactNative(
     `bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${basePath}.js --sourcemap-output ${basePath}.map --assets-dest ${basePath}`,
   );
 
-  const sourcePaths: string[] = JSON.parse(
-    readFileSync(`${basePath}.map`, 'utf8'),
-  ).sources;
+  const sourcePaths = listSourcePaths(`${basePath}.map`);
+  assert(sourcePaths.includes('App.tsx'), `The ${platform} source map does not list App.tsx`);
   const developmentPaths = sourcePaths
-    .map(path => relative('.', path))
     .filter(path => DEVELOPMENT_PATH_PATTERN.test(path));
   assert.equal(
     developmentPaths.length,
