@@ -57,8 +57,12 @@ function checkCodegen(): void {
 }
 
 function listSourcePaths(sourceMapPath: string): string[] {
-  const sourceMap: { sections: { map: { sources: string[] } }[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  return sourceMap.sections.flatMap(section => section.map.sources).map(path => relative('.', path));
+  const sourceMap: { sections: { map: { sources: string[] } }[] } = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  return sourceMap.sections
+    .flatMap(section => section.map.sources)
+    .map(path => relative('.', path));
 }
 
 function checkReleaseBundle(platform: string): void {
@@ -68,9 +72,13 @@ function checkReleaseBundle(platform: string): void {
   );
 
   const sourcePaths = listSourcePaths(`${basePath}.map`);
-  assert(sourcePaths.includes('App.tsx'), `The ${platform} source map does not list App.tsx`);
-  const developmentPaths = sourcePaths
-    .filter(path => DEVELOPMENT_PATH_PATTERN.test(path));
+  assert(
+    sourcePaths.includes('App.tsx'),
+    `The ${platform} source map does not list App.tsx`,
+  );
+  const developmentPaths = sourcePaths.filter(path =>
+    DEVELOPMENT_PATH_PATTERN.test(path),
+  );
   assert.equal(
     developmentPaths.length,
     0,

@@ -1,18 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { Button, Modal, Platform, StyleSheet, View } from 'react-native';
+import { parseCalendarDate, toCalendarDate } from '../../domain/dates';
 import { colors, radii, spacing } from '../../theme/theme';
 import type { DatePickerDialogProps } from '../PlatformServices';
-
-/** Both conversions use local time, as the system picker does. */
-function parseDate(calendarDate: string): Date {
-  return moment(calendarDate).toDate();
-}
-
-function formatDate(date: Date): string {
-  return moment(date).format(moment.HTML5_FMT.DATE);
-}
 
 export function DatePickerDialog({
   value,
@@ -23,12 +14,14 @@ export function DatePickerDialog({
   onConfirm,
   onCancel,
 }: DatePickerDialogProps): ReactElement {
-  const [selectedDate, setSelectedDate] = useState(() => parseDate(value));
+  const [selectedDate, setSelectedDate] = useState(() =>
+    parseCalendarDate(value),
+  );
   const sharedProps = {
     testID: 'date-picker',
     value: selectedDate,
-    minimumDate: minimumDate ? parseDate(minimumDate) : undefined,
-    maximumDate: maximumDate ? parseDate(maximumDate) : undefined,
+    minimumDate: minimumDate ? parseCalendarDate(minimumDate) : undefined,
+    maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,
   };
 
   if (Platform.OS === 'android') {
@@ -37,7 +30,7 @@ export function DatePickerDialog({
         {...sharedProps}
         positiveButton={{ label: confirmLabel }}
         negativeButton={{ label: cancelLabel }}
-        onValueChange={(_event, date) => onConfirm(formatDate(date))}
+        onValueChange={(_event, date) => onConfirm(toCalendarDate(date))}
         onDismiss={onCancel}
       />
     );
@@ -67,7 +60,7 @@ export function DatePickerDialog({
             <Button
               title={confirmLabel}
               color={colors.accentText}
-              onPress={() => onConfirm(formatDate(selectedDate))}
+              onPress={() => onConfirm(toCalendarDate(selectedDate))}
             />
           </View>
         </View>

@@ -57,11 +57,11 @@ describe('DatePickerDialog', () => {
     return handlers;
   }
 
-  it('opens on the calendar date in local time', async () => {
+  it('opens at local noon of the calendar date', async () => {
     await renderDialog('android');
 
     expect(screen.getByTestId('date-picker').props.value).toEqual(
-      new Date(2027, 0, 9),
+      new Date(2027, 0, 9, 12),
     );
   });
 
