@@ -7,8 +7,10 @@ const VITE_OPTIONS = '--config dev/vite.config.mjs';
 
 /** Returns undefined, which selects Playwright's own browser, when PATH has no Chromium. */
 function findChromium(): string | undefined {
-  return process.env.PATH?.split(delimiter)
-    .map(directory => join(directory, 'chromium'))
+  const directories = process.env.PATH?.split(delimiter) ?? [];
+  // The headless shell needs about half the CPU time of the full browser.
+  return ['chromium-headless-shell', 'chromium']
+    .flatMap(name => directories.map(directory => join(directory, name)))
     .find(existsSync);
 }
 

@@ -13,6 +13,9 @@ import {
 import type { SystemAction } from '../../dev/stand-ins/systemActions';
 import { PREVIEW_URL } from './environment';
 
+// Sharing first renders a full-size image, which is slow without a GPU.
+const SYSTEM_ACTION_TIMEOUT_MS = 60_000;
+
 /** One simulated device: a browser context with its own storage and conditions. */
 export class Device {
   constructor(readonly page: Page, private readonly deviceName: DeviceName) {}
@@ -64,8 +67,10 @@ export class Device {
   async waitForSystemAction(
     kind: SystemAction['kind'],
   ): Promise<{ title: string; files: { name: string; bytes: Buffer }[] }> {
-    const actionHandle = await this.page.waitForFunction(() =>
-      window.systemActions?.shift(),
+    const actionHandle = await this.page.waitForFunction(
+      () => window.systemActions?.shift(),
+      undefined,
+      { timeout: SYSTEM_ACTION_TIMEOUT_MS },
     );
     const action = (await actionHandle.jsonValue())!;
     expect(action.kind).toBe(kind);
