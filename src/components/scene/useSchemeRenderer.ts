@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { MediaKey } from '../../domain/records';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { usePlatform } from '../../hooks/usePlatform';
+import { isPlatformError } from '../../platform/PlatformError';
 import type { Scene } from '../../rendering/scene';
 import { encodeJpegAndDispose } from '../../rendering/scene/encodeJpeg';
 import { MissingMediaError } from '../../rendering/scene/MissingMediaError';
@@ -52,7 +53,10 @@ export function useSchemeRenderer(): SchemeRenderer {
         const image = await renderImage(scene, longEdgePx);
         return await mediaStore.importBytes(encodeJpegAndDispose(image), 'jpg');
       } catch (error) {
-        if (!(error instanceof MissingMediaError)) {
+        const isExpected =
+          error instanceof MissingMediaError ||
+          isPlatformError(error, 'diskFull');
+        if (!isExpected) {
           crashReporter.reportError(error);
         }
         return null;

@@ -32,7 +32,7 @@ export function drawScaledImage(
     TileMode.Clamp,
     TileMode.Clamp,
     FilterMode.Linear,
-    MipmapMode.Nearest,
+    MipmapMode.Linear,
     matrix,
   );
   const imagePaint = paint ? paint.copy() : Skia.Paint();

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Rectangle } from '../../../domain/geometry';
@@ -7,72 +7,63 @@ import { useLayout } from '../../../hooks/useLayout';
 import { motion } from '../../../theme/theme';
 import { useCanvasValues } from '../context/CanvasContext';
 import { useEditor } from '../context/EditorContext';
-import { fitDesign, fitHandles } from './viewport';
+import { areHandlesVisible, fitDesign, fitHandles } from './viewport';
 
 const FIT_DURATION_MS = motion.closeDurationMs;
 
-function useFittedBounds(
-  visibleArea: Rectangle,
-  selectedLayer: Layer | undefined,
-): Rectangle {
-  const { isLandscape } = useLayout();
-  const { scheme, photoSize } = useEditor();
-  if (selectedLayer) {
-    const handlePoints = [...selectedLayer.corners, ...selectedLayer.points];
-    return fitHandles({
-      photoSize,
-      visibleArea,
-      handlePoints,
-      fillsWidth: !isLandscape,
-    });
-  }
-  // A whole room photo would leave most of a portrait screen empty.
-  const designPoints = isLandscape
-    ? []
-    : scheme.layers.flatMap(layer => layer.points);
-  return fitDesign(photoSize, visibleArea, designPoints);
-}
-
 /**
- * Fits the photo and the selected layer's handles into `area`. After the user zooms or pans, it
- * leaves the view alone until the area or the selection changes.
+ * Fits the photo into `area` when the area or the selection changes. An edit refits it only if a
+ * handle has left the area, and the user has not zoomed or panned.
  */
 export function useViewportFit(
   area: Rectangle,
   selectedLayer: Layer | undefined,
 ): void {
-  const { photoBounds, visibleArea, isViewAdjusted, isGestureActive, frame } =
-    useCanvasValues();
-  const { x, y, width, height } = useFittedBounds(area, selectedLayer);
-  const selectedLayerId = selectedLayer?.id;
+  const { isLandscape } = useLayout();
+  const { scheme, photoSize } = useEditor();
+  const { photoBounds, visibleArea, isViewAdjusted, frame } = useCanvasValues();
+  const fittedBoundsRef = useRef(area);
+  const handlePoints = selectedLayer
+    ? [...selectedLayer.corners, ...selectedLayer.points]
+    : [];
 
-  useEffect(() => {
-    visibleArea.set(area);
-    isViewAdjusted.set(false);
-  }, [area, selectedLayerId, visibleArea, isViewAdjusted]);
-
-  useEffect(() => {
+  const fitView = useEffectEvent(() => {
+    // A whole room photo would leave most of a portrait screen empty.
+    const designPoints = isLandscape
+      ? []
+      : scheme.layers.flatMap(layer => layer.points);
+    const bounds = selectedLayer
+      ? fitHandles({
+          photoSize,
+          visibleArea: area,
+          handlePoints,
+          fillsWidth: !isLandscape,
+        })
+      : fitDesign(photoSize, area, designPoints);
+    fittedBoundsRef.current = bounds;
     scheduleOnUI(() => {
       'worklet';
-      const bounds = { x, y, width, height };
-      if (!isViewAdjusted.get() && !isGestureActive.get()) {
+      if (!isViewAdjusted.get()) {
         photoBounds.set(
           frame.get()
-            ? withTiming(bounds, { duration: FIT_DURATION_MS })
+            ? withTiming({ ...bounds }, { duration: FIT_DURATION_MS })
             : bounds,
         );
       }
     });
-  }, [
-    x,
-    y,
-    width,
-    height,
-    area,
-    selectedLayerId,
-    photoBounds,
-    isViewAdjusted,
-    isGestureActive,
-    frame,
-  ]);
+  });
+
+  const revealHandles = useEffectEvent(() => {
+    if (!areHandlesVisible(handlePoints, fittedBoundsRef.current, area)) {
+      fitView();
+    }
+  });
+
+  useEffect(() => {
+    visibleArea.set(area);
+    isViewAdjusted.set(false);
+    fitView();
+  }, [area, selectedLayer?.id, visibleArea, isViewAdjusted]);
+
+  useEffect(() => revealHandles(), [selectedLayer]);
 }

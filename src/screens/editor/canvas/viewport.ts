@@ -1,6 +1,7 @@
 import {
   calculateBounds,
   clamp,
+  subtractPoints,
   type Point,
   type Rectangle,
   type Size,
@@ -10,7 +11,9 @@ import type { PhotoPoint } from '../../../domain/records';
 // Screen positions are in points from the editor's top left. `photoBounds` is the photo on the
 // screen, and `visibleArea` is the part of the screen that no bar or sheet covers.
 
-/** Half of a handle's touch target, and room for the size label above the top edge. */
+/** Half of a handle's touch target. */
+const HANDLE_RADIUS = 22;
+/** The vertical margin has room for the size label above the top edge. */
 const HANDLE_MARGIN = { x: 24, y: 40 };
 /** The room that stays visible around the design, in fractions of the photo. */
 const DESIGN_MARGIN = 0.07;
@@ -147,6 +150,23 @@ export function fitHandles({
     width,
     height,
   };
+}
+
+export function areHandlesVisible(
+  handlePoints: readonly PhotoPoint[],
+  photoBounds: Rectangle,
+  visibleArea: Rectangle,
+): boolean {
+  return handlePoints.every(point => {
+    const { x, y } = subtractPoints(
+      toScreenPoint(point, photoBounds),
+      visibleArea,
+    );
+    return (
+      Math.min(x, y, visibleArea.width - x, visibleArea.height - y) >=
+      HANDLE_RADIUS
+    );
+  });
 }
 
 export function isPhotoCropped(

@@ -1,8 +1,9 @@
+import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -50,11 +51,10 @@ export function LayersPanel({
       {sortLayers(scheme.layers)
         .reverse()
         .map(layer => (
-          <LayerRow
-            key={layer.id}
-            layer={layer}
-            isSelected={layer.id === selectedLayerId}
-          />
+          <Fragment key={layer.id}>
+            {layer.maskStrokes.length > 0 && <MaskRow layer={layer} />}
+            <LayerRow layer={layer} isSelected={layer.id === selectedLayerId} />
+          </Fragment>
         ))}
       <View style={styles.row}>
         <View style={styles.summary}>
@@ -76,6 +76,34 @@ export function LayersPanel({
         </View>
       </View>
     </ScrollView>
+  );
+}
+
+/** The part of the photo that the user marked as standing in front of `layer`. */
+function MaskRow({ layer }: { layer: Layer }): ReactElement {
+  const { t } = useTranslation();
+  const { selectLayer, openMaskMode } = useEditor();
+
+  function editMask(): void {
+    selectLayer(layer.id);
+    openMaskMode();
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        testID={`layer-mask-${layer.id}`}
+        onPress={editMask}
+        style={styles.summary}
+      >
+        <View style={styles.thumbnail}>
+          <Icon icon={BringToFront} color="textOnSecondary" />
+        </View>
+        <Text variant="label" color="editorText" maxFontSizeMultiplier={1.3}>
+          {t('editor.layers.keptInFront')}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 

@@ -79,8 +79,9 @@ function SizeField({
   const isMeasured = isWidth ? layer.isWidthMeasured : layer.isHeightMeasured;
 
   function applyLength(lengthM: DecimalString | null): void {
-    const applyUpdate = layerBeforeTyping.current ? amendLayer : updateLayer;
     layerBeforeTyping.current ??= layer;
+    const applyUpdate =
+      layer === layerBeforeTyping.current ? updateLayer : amendLayer;
     applyUpdate(current => setMeasuredSize(current, dimension, lengthM));
     onChange();
   }

@@ -4,6 +4,7 @@ import {
   validQuadArbitrary,
 } from '../../../../testing/geometryArbitraries';
 import {
+  areHandlesVisible,
   fitDesign,
   fitHandles,
   fromScreenPoint,
@@ -66,6 +67,15 @@ it('keeps the touch target of every handle inside the visible area', async () =>
       },
     ),
     PROPERTY_OPTIONS,
+  );
+});
+
+it('counts a handle as visible only when its whole touch target is', () => {
+  expect(areHandlesVisible([{ x: 0.06, y: 0.5 }], PHOTO_BOUNDS, AREA)).toBe(
+    true,
+  );
+  expect(areHandlesVisible([{ x: 0.04, y: 0.5 }], PHOTO_BOUNDS, AREA)).toBe(
+    false,
   );
 });
 

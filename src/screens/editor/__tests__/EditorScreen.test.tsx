@@ -1,0 +1,154 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestAccountServices } from '../../../testing/createTestAccountServices';
+import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
+import { buildProductSnapshot } from '../../../testing/factories/product';
+import { buildSchemeData } from '../../../testing/factories/scheme';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { EditorScreen } from '../EditorScreen';
+
+// Pixels are covered by the renderer's tests and the end-to-end tests.
+jest.mock('../canvas/EditorCanvas', () => ({ EditorCanvas: () => null }));
+
+const curtain = buildCurtainLayer({
+  productSnapshots: [buildProductSnapshot()],
+});
+
+async function renderEditor({
+  layers = [curtain],
+  initialProduct,
+  hasOtherOption = false,
+} = {}) {
+  const services = await createTestAccountServices();
+  const { id, data } = await services.recordStore.createRecord(
+    'scheme',
+    buildSchemeData({ layers }),
+  );
+  const option =
+    hasOtherOption &&
+    (await services.recordStore.createRecord('scheme', {
+      ...data,
+      parentSchemeId: id,
+    }));
+  await renderWithProviders(
+    <EditorScreen route={{ params: { schemeId: id, initialProduct } }} />,
+    { services },
+  );
+  return {
+    getOptionLayer: () =>
+      services.recordStore.getRecord('scheme', option.id).data.layers[0],
+  };
+}
+
+async function pressControls(...testIDs) {
+  for (const testID of testIDs) {
+    await fireEvent.press(await screen.findByTestId(testID));
+  }
+}
+
+async function typeWidth(text) {
+  await pressControls('tool-curtain', 'size-label-width');
+  for (let length = 1; length <= text.length; length++) {
+    await fireEvent.changeText(
+      screen.getByTestId('size-width'),
+      text.slice(0, length),
+    );
+  }
+  await fireEvent(screen.getByTestId('size-width'), 'blur');
+}
+
+it('starts the tool that matches the initial product', async () => {
+  const initialProduct = buildProductSnapshot({
+    category: 'wallCloth',
+    rollWidthM: '2.8',
+  });
+
+  await renderEditor({ layers: [], initialProduct });
+
+  expect(await screen.findByTestId('tool-sheet-title')).toHaveTextContent(
+    'Wall',
+  );
+  expect(screen.getByTestId('editor-estimate')).toHaveTextContent(/^≈/);
+});
+
+it('adds a second curtain from the layer menu', async () => {
+  await renderEditor();
+
+  await pressControls('tool-curtain', 'tool-sheet-menu', 'layer-add-another');
+
+  expect(
+    await screen.findByText('Curtain 2', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+it('refuses a layer beyond the limit of 40', async () => {
+  await renderEditor({
+    layers: Array.from({ length: 40 }, () => buildCurtainLayer()),
+  });
+
+  await pressControls('tool-wall');
+
+  expect(await screen.findByTestId('toast')).toHaveTextContent(
+    /up to 40 layers/,
+  );
+});
+
+it('undoes a typed size in one step', async () => {
+  await renderEditor();
+  await typeWidth('2.45');
+
+  await pressControls('tool-sheet-done', 'editor-undo');
+
+  expect(screen.getByTestId('size-label-width')).toHaveTextContent('3.00 m');
+});
+
+it('keeps the previous size when centimetres are typed', async () => {
+  await renderEditor();
+
+  await typeWidth('270');
+  await pressControls('tool-sheet-done');
+
+  expect(screen.getByTestId('size-label-width')).toHaveTextContent('3.00 m');
+});
+
+it('keeps the previous size when the sheet closes on invalid text', async () => {
+  await renderEditor();
+  await pressControls('tool-curtain', 'size-label-width');
+  await fireEvent.changeText(screen.getByTestId('size-width'), '2');
+  await fireEvent.changeText(screen.getByTestId('size-width'), '27');
+
+  await pressControls('tool-sheet-done');
+
+  expect(screen.getByTestId('size-label-width')).toHaveTextContent('3.00 m');
+});
+
+it('applies a typed size to another option of the room on request', async () => {
+  const { getOptionLayer } = await renderEditor({ hasOtherOption: true });
+  await typeWidth('2.45');
+
+  await pressControls('size-apply-to-options');
+  await screen.findByText('Sizes copied to the other option');
+
+  expect(getOptionLayer().widthM).toBe('2.45');
+});
+
+it('moves a corner with a screen reader action', async () => {
+  await renderEditor();
+  await pressControls('tool-curtain');
+
+  await fireEvent(
+    screen.getByTestId('corner-handle-0'),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'left' } },
+  );
+
+  expect(screen.getByTestId('editor-undo')).toBeEnabled();
+});
+
+it('shows no handles on a locked layer', async () => {
+  await renderEditor({ layers: [{ ...curtain, isLocked: true }] });
+
+  await pressControls('tool-curtain');
+
+  expect(screen.queryByTestId('corner-handle-0')).toBeNull();
+  expect(screen.getByTestId('tool-sheet-unlock')).toBeOnTheScreen();
+});
