@@ -135,3 +135,15 @@ test('a missing photo and a conflict', async ({ page, device, account }) => {
   await expect(page.getByTestId('dialog-compare')).toBeVisible();
   await captureScreenshot(page, 'editor-conflict');
 });
+
+test('a mask that is not downloaded', async ({ page, device, account }) => {
+  const { schemeId, scheme, curtain } = await seedEditorRoom(account);
+  const maskStrokes = [{ tool: 'brush' as const, points: [{ x: 0.7, y: 0.7 }], radius: 0.02 }];
+  await account.saveRecord('scheme', { ...scheme, layers: [{ ...curtain, maskStrokes, maskKey: `${'0'.repeat(64)}.png` }] }, schemeId);
+  await device.launchApp(account);
+  await page.getByTestId('continue-scheme').click();
+
+  await expect(page.getByTestId('editor-canvas-notice')).toBeVisible();
+  await waitForEditorFrame(page);
+  await captureScreenshot(page, 'editor-missing-images');
+});
