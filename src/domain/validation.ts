@@ -97,7 +97,7 @@ interface TextRule {
   isRequired?: boolean;
 }
 
-function validateText(
+export function validateText(
   value: string,
   { maxLength, isRequired }: TextRule,
 ): ValidationError | undefined {

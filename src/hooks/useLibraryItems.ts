@@ -1,14 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import type { LibraryItem } from '../domain/records';
-import { useAccountServices } from './useAccountServices';
+import { useLibrary } from './useLibrary';
 
-const NO_ITEMS: LibraryItem[] = [];
-
+/** The public library in browsing order; empty until its first download on this device. */
 export function useLibraryItems(): LibraryItem[] {
-  const { api } = useAccountServices();
-  const { data } = useQuery({
-    queryKey: ['library'],
-    queryFn: () => api.getLibraryPage({ offset: 0, limit: 200 }),
-  });
-  return data?.items ?? NO_ITEMS;
+  return useLibrary().items;
 }

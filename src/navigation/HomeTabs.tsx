@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { LibraryDownloader } from '../components/products/LibraryDownloader';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { DesignScreen } from '../screens/design/DesignScreen';
 import { ProductsScreen } from '../screens/products/ProductsScreen';
@@ -8,6 +9,7 @@ import { TabBar } from './TabBar';
 
 export const HomeTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  layout: ({ children }) => <LibraryDownloader>{children}</LibraryDownloader>,
   tabBar: props => <TabBar {...props} />,
   screens: {
     Design: DesignScreen,

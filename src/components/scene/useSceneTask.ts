@@ -3,6 +3,7 @@ import { useEffect, useReducer, useState } from 'react';
 import type { MediaKey } from '../../domain/records';
 import { usePlatform } from '../../hooks/usePlatform';
 import { MissingMediaError } from '../../rendering/scene/MissingMediaError';
+import { yieldToEventLoop } from '../../rendering/yieldToEventLoop';
 import { useMediaDownloads } from './useMediaDownloads';
 
 /** Draws a scene and shows it. Resolves the keys of the images that it had to do without. */
@@ -30,10 +31,6 @@ export interface SceneTaskState {
 
 // Scenes render on the JS thread. One at a time, with a pause between them, keeps touches responsive.
 const renderMutex = new Mutex();
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 /**
  * Runs `task` when it changes and when a missing image arrives. A superseded task that has not

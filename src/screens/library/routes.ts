@@ -1,1 +1,3 @@
-export const libraryRoutes = {};
+import { LibraryItemScreen } from './LibraryItemScreen';
+
+export const libraryRoutes = { LibraryItem: LibraryItemScreen };

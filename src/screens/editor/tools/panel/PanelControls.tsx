@@ -60,6 +60,7 @@ export function PanelControls(): ReactElement {
       content: (
         <ProductStrip
           testID="panel-products"
+          addLabel={t('surface.panel.photoFinish')}
           categories={PANEL_CATEGORIES}
           selectedProductId={getPanelRegion(layer, regionName).productId}
           onSelect={product =>

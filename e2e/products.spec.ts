@@ -1,0 +1,254 @@
+import sharp from 'sharp';
+import { buildProductData } from '../src/testing/factories/product';
+import { expect, expectAccessible, ROOM_PHOTO_PATH, test } from './support';
+import {
+  buildCsvFile,
+  fillNameAndPrice,
+  getLibraryCards,
+  getProductCards,
+  openAddProductMenu,
+  selectOption,
+  waitForSyncedProduct,
+} from './support/products';
+import { getSwatchPath } from './support/seedEditorRoom';
+
+test('acceptance 1: a wallpaper added to an empty account appears in the grid', async ({
+  page,
+  device,
+  account,
+}) => {
+  await device.launchApp(account);
+  await page.getByTestId('tab-products').click();
+  await expect(page.getByTestId('products-empty-add')).toHaveText(
+    'Add product',
+  );
+
+  await page.getByTestId('products-empty-add').click();
+  await page.getByTestId('add-product-manual').click();
+  await selectOption(page, 'product-category', 'wallpaper');
+  await fillNameAndPrice(page, 'Willow bough', '120');
+  await page.getByTestId('product-rollWidthM').fill('0.53');
+  await page.getByTestId('product-rollLengthM').fill('10');
+  await page.getByTestId('product-form-submit').click();
+
+  await expect(getProductCards(page)).toHaveText('Willow bough$120.00 / roll');
+  expect(await waitForSyncedProduct(account, 'Willow bough')).toMatchObject({
+    category: 'wallpaper',
+    rollWidthM: '0.53',
+    rollLengthM: '10',
+  });
+  await expectAccessible(page);
+});
+
+test('a photographed product gets a texture without being straightened', async ({
+  page,
+  device,
+  account,
+}) => {
+  await device.launchApp(account);
+  await openAddProductMenu(page);
+
+  await page.getByTestId('add-product-take-photo').click();
+  await page.getByTestId('camera-shutter').click();
+  await page.getByTestId('camera-use-photo').click();
+  await fillNameAndPrice(page, 'Camera linen', '48');
+  await page.getByTestId('product-form-submit').click();
+
+  const product = await waitForSyncedProduct(account, 'Camera linen');
+  expect(product.imageKeys).toHaveLength(1);
+  expect(product.textureKey).toMatch(/\.jpg$/);
+  expect(Number(product.textureWidthM)).toBeGreaterThan(0.1);
+  expect(Number(product.textureWidthM)).toBeLessThan(0.3);
+});
+
+test('furniture from the photo library keeps its PNG and gets a real size', async ({
+  page,
+  device,
+  account,
+}) => {
+  const buffer = await sharp({
+    create: { width: 200, height: 100, channels: 4, background: '#22603f80' },
+  })
+    .png()
+    .toBuffer();
+  await device.launchApp(account);
+  await openAddProductMenu(page);
+
+  await device.pickFiles(page.getByTestId('add-product-choose-photo'), {
+    name: 'sofa.png',
+    mimeType: 'image/png',
+    buffer,
+  });
+  await selectOption(page, 'product-category', 'furniture');
+  await fillNameAndPrice(page, 'Green sofa', '1280');
+  await page.getByTestId('product-cutoutWidthM').fill('2,2');
+  await page.getByTestId('product-form-submit').click();
+
+  expect(await waitForSyncedProduct(account, 'Green sofa')).toMatchObject({
+    unit: 'piece',
+    textureKey: expect.stringMatching(/\.png$/),
+    textureWidthM: '2.2',
+    textureHeightM: '1.1',
+  });
+});
+
+test('a library item found by its tag is added with a price', async ({
+  page,
+  device,
+  account,
+}) => {
+  await device.launchApp(account);
+  await openAddProductMenu(page);
+
+  await page.getByTestId('add-product-library').click();
+  await page.getByTestId('products-search-toggle').click();
+  await page.getByTestId('products-search').fill('beige oatmeal');
+  await getLibraryCards(page).filter({ hasText: 'Oatmeal linen' }).click();
+  await page.getByTestId('library-item-add').click();
+  await page.getByTestId('add-library-item-price').fill('48');
+  await page.getByTestId('add-library-item-submit').click();
+
+  await expect(page.getByTestId('library-item-open-copy')).toBeVisible();
+  expect(await waitForSyncedProduct(account, 'Oatmeal linen')).toMatchObject({
+    price: '48',
+    rollWidthM: '1.4',
+    libraryItemId: expect.any(String),
+  });
+});
+
+test('the library opens after an offline restart', async ({
+  page,
+  device,
+  account,
+}) => {
+  const firstImage = getLibraryCards(page).first().locator('img');
+  await device.launchApp(account);
+  await page.getByTestId('tab-products').click();
+  await page.getByTestId('products-empty-browse').click();
+  await expect(firstImage).toBeAttached();
+
+  await device.setCondition('offline');
+  await device.launchApp();
+  await page.getByTestId('tab-products').click();
+  await page.getByTestId('products-empty-browse').click();
+
+  await expect(firstImage).toBeAttached();
+});
+
+test('a duplicate is a new product and leaves the original unchanged', async ({
+  page,
+  device,
+  account,
+}) => {
+  const original = buildProductData({ rollWidthM: '1.37' });
+  const productId = await account.saveRecord('product', original);
+  await device.launchApp(account);
+  await openAddProductMenu(page);
+
+  await page.getByTestId('add-product-duplicate').click();
+  await page.getByTestId(`product-option-${productId}`).click();
+  await fillNameAndPrice(page, 'Sage linen', '52');
+  await page.getByTestId('product-form-submit').click();
+
+  await expect(getProductCards(page)).toHaveCount(2);
+  expect(await waitForSyncedProduct(account, 'Sage linen')).toMatchObject({
+    price: '52',
+    rollWidthM: '1.37',
+  });
+  expect(await waitForSyncedProduct(account, original.name)).toMatchObject(
+    original,
+  );
+});
+
+test('a price list adds, updates and refuses rows after a column is corrected', async ({
+  page,
+  device,
+  account,
+}) => {
+  await account.saveRecord('product', buildProductData({ model: 'LN-204' }));
+  await device.launchApp(account);
+  await openAddProductMenu(page);
+  await expect(getProductCards(page)).toHaveCount(1);
+
+  await page.getByTestId('add-product-price-list').click();
+  await device.pickFiles(
+    page.getByTestId('import-choose'),
+    buildCsvFile([
+      'Spring prices',
+      'Name;SKU;Trade',
+      'Oatmeal linen;LN-204;52,50 €',
+      'Bouclé;BC-1;74,00 €',
+      'Damask;DM-2;POA',
+    ]),
+  );
+  await expect(page.getByTestId('import-submit')).toHaveText(
+    'Nothing to import',
+  );
+  await selectOption(page, 'import-column-price', '2');
+  await expect(page.getByTestId('import-refused-row')).toHaveText([
+    'Row 5 · DamaskPrice “POA”: Enter a number.',
+  ]);
+  await page.getByTestId('import-submit').click();
+
+  await expect(getProductCards(page)).toHaveCount(2);
+  await expect(
+    getProductCards(page).filter({ hasText: 'Oatmeal linen' }),
+  ).toContainText('$52.50');
+  await expect(
+    getProductCards(page).filter({ hasText: 'Bouclé' }),
+  ).toContainText('$74.00');
+});
+
+test('"Add new" in the editor straightens a photo and selects the new product', async ({
+  page,
+  device,
+  account,
+}) => {
+  const productId = await account.saveRecord('product', buildProductData());
+  await device.launchApp(account);
+  await page.getByTestId('tab-products').click();
+  await page.getByTestId(`product-card-${productId}`).click();
+  await page.getByTestId('showroom-try').click();
+  await device.pickFiles(
+    page.getByTestId('room-source-choose-photo'),
+    ROOM_PHOTO_PATH,
+  );
+  await page.getByTestId('tool-tab-fabric').click();
+  await expect(page.getByTestId(`product-option-${productId}`)).toBeChecked();
+
+  await page.getByTestId('curtain-fabrics-add').click();
+  await device.pickFiles(
+    page.getByTestId('add-product-choose-photo'),
+    getSwatchPath('check'),
+  );
+  await page.getByTestId('texture-mode-asShot').click();
+  await page.getByTestId('texture-width').fill('0.25');
+  await page.getByTestId('texture-submit').click();
+  await fillNameAndPrice(page, 'Studio check', '54');
+  await page.getByTestId('quick-product-submit').click();
+
+  await expect(
+    page.getByRole('radio', { name: /^Studio check/ }),
+  ).toBeChecked();
+  expect(await waitForSyncedProduct(account, 'Studio check')).toMatchObject({
+    textureWidthM: '0.25',
+  });
+});
+
+test('a product is deleted after confirmation', async ({
+  page,
+  device,
+  account,
+}) => {
+  await account.saveRecord('product', buildProductData());
+  await device.launchApp(account);
+  await page.getByTestId('tab-products').click();
+  await getProductCards(page).click();
+
+  await page.getByTestId('product-menu').click();
+  await page.getByTestId('product-delete').click();
+  await page.getByTestId('dialog-confirm').click();
+
+  await expect(page.getByTestId('products-empty')).toBeVisible();
+  await expect.poll(() => account.fetchRecords('product')).toEqual([]);
+});

@@ -1,0 +1,137 @@
+import { useRef, type ReactElement } from 'react';
+import { useField, useForm } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import {
+  canHaveFixedHeight,
+  CATEGORY_RULES,
+  hasRollField,
+  isCutoutCategory,
+  ROLL_FIELDS,
+} from '../../domain/products/categories';
+import {
+  changeCategory,
+  type ProductFormValues,
+} from '../../domain/products/productForm';
+import type { ProductCategory, Unit } from '../../domain/records';
+import { ButtonRow, SelectField, type TextFieldRef } from '../design-system';
+import {
+  FormChipField,
+  FormDecimalField,
+  FormSwitchRow,
+  FormTextField,
+} from '../forms';
+
+interface ProductFieldsProps {
+  categories: readonly ProductCategory[];
+}
+
+/** The fields that apply to the form's category, apart from images and notes. */
+export function ProductFields({
+  categories,
+}: ProductFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm<ProductFormValues>();
+  const category = useField<ProductCategory>('category').input.value;
+  const unit = useField<Unit>('unit').input.value;
+  const modelRef = useRef<TextFieldRef>(null);
+  const priceRef = useRef<TextFieldRef>(null);
+  const { units } = CATEGORY_RULES[category];
+  const rollFields = ROLL_FIELDS.filter(field => hasRollField(category, field));
+
+  function selectCategory(nextCategory: ProductCategory): void {
+    const values = changeCategory(form.getState().values, nextCategory);
+    form.batch(() => {
+      for (const field of Object.keys(values) as (keyof ProductFormValues)[]) {
+        form.change(field, values[field]);
+      }
+    });
+  }
+
+  return (
+    <>
+      {categories.length > 1 && (
+        <SelectField
+          testID="product-category"
+          label={t('products.fields.category')}
+          options={categories.map(value => ({
+            value,
+            label: t(`common.category.${value}`),
+          }))}
+          value={category}
+          onChange={selectCategory}
+        />
+      )}
+      <FormTextField
+        name="name"
+        testID="product-name"
+        label={t('products.fields.name')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => modelRef.current?.focus()}
+      />
+      <ButtonRow>
+        <FormTextField
+          name="model"
+          ref={modelRef}
+          testID="product-model"
+          label={t('products.fields.model')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => priceRef.current?.focus()}
+        />
+        <FormDecimalField
+          name="price"
+          ref={priceRef}
+          testID="product-price"
+          label={t('products.fields.price')}
+          suffix={t('products.form.perUnit', {
+            unit: t(`common.unit.${unit}`),
+          })}
+        />
+      </ButtonRow>
+      {units.length > 1 && (
+        <FormChipField
+          name="unit"
+          testID="product-unit"
+          label={t('products.fields.unit')}
+          options={units.map(value => ({
+            value,
+            label: t(`common.unit.${value}`),
+          }))}
+        />
+      )}
+      {rollFields.length > 0 && (
+        <ButtonRow>
+          {rollFields.map(field => (
+            <FormDecimalField
+              key={field}
+              name={field}
+              testID={`product-${field}`}
+              label={t(`products.fields.${field}`)}
+              suffix={t('common.unit.m')}
+            />
+          ))}
+        </ButtonRow>
+      )}
+      {canHaveFixedHeight(category) && (
+        <FormSwitchRow
+          name="fixedHeight"
+          testID="product-fixedHeight"
+          title={t('products.fields.fixedHeight')}
+          subtitle={t('products.form.fixedHeightHint')}
+        />
+      )}
+      {isCutoutCategory(category) && (
+        <FormDecimalField
+          name="cutoutWidthM"
+          testID="product-cutoutWidthM"
+          label={t('products.fields.cutoutWidthM')}
+          hint={t('products.form.cutoutWidthHint')}
+          suffix={t('common.unit.m')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  getEntryData,
+  isProduct,
+  type CatalogueEntry,
+} from '../../../domain/products/catalogue';
+import { useFormat } from '../../../hooks/useFormat';
+import { colors, radii, sizes, spacing } from '../../../theme/theme';
+import { Badge, Icon, Text, Touchable } from '../../design-system';
+import { LoadingOverlay } from '../LoadingOverlay';
+import { ProductImage } from '../ProductImage';
+
+interface ProductTileProps {
+  entry: CatalogueEntry;
+  size: number;
+  isSelected: boolean;
+  /** The entry is a library item that the user has copied. */
+  isAdded: boolean;
+  isLoading: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+export function ProductTile({
+  entry,
+  size,
+  isSelected,
+  isAdded,
+  isLoading,
+  onPress,
+  testID,
+}: ProductTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatUnitPrice } = useFormat();
+  const { name, model, category, unit } = getEntryData(entry);
+  const detail = isProduct(entry)
+    ? formatUnitPrice(entry.data.price, unit)
+    : t(`common.category.${category}`);
+
+  return (
+    <Touchable
+      testID={testID}
+      aria-busy={isLoading}
+      onPress={onPress}
+      style={[styles.tile, { width: size }]}
+    >
+      <View style={styles.picture}>
+        <ProductImage entry={entry} style={[styles.image, { height: size }]} />
+        <View style={styles.badges}>
+          {isSelected && (
+            <View
+              accessible
+              role="img"
+              aria-label={t('products.selected')}
+              style={styles.checkMark}
+            >
+              <Icon icon={Check} color="textInverse" size={sizes.iconSmall} />
+            </View>
+          )}
+          {isAdded && (
+            <Badge
+              tone="success"
+              icon={Check}
+              label={t('library.addedBadge')}
+            />
+          )}
+        </View>
+        {isLoading && <LoadingOverlay />}
+      </View>
+      <Text variant="label" numberOfLines={1}>
+        {name}
+      </Text>
+      <View style={styles.caption}>
+        {model ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.model}
+          >
+            {model}
+          </Text>
+        ) : null}
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.detail}
+        >
+          {model ? `· ${detail}` : detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignSelf: 'center', marginBottom: spacing.lg },
+  picture: { marginBottom: spacing.sm },
+  image: { borderRadius: radii.tile },
+  badges: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    flexDirection: 'row',
+    gap: spacing.xs,
+  },
+  checkMark: {
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  caption: { flexDirection: 'row', gap: spacing.xs },
+  // A long model is cut before the price is.
+  model: { flexShrink: 1 },
+  detail: { flexShrink: 0, maxWidth: '100%' },
+});
