@@ -69,6 +69,28 @@ it('does not take part of a dark wall as white because the rest of that wall sur
   ).toBeLessThan(0.15);
 });
 
+it('ignores the edge of a wall whose neighbours share its strong colour', () => {
+  const terracottaRoom = {
+    surfaceColor: [0.6, 0.25, 0.12],
+    whiteLevel: 0.55,
+    roomWarmth: 0.2,
+  };
+
+  const light = estimateLight(
+    { ...terracottaRoom, edgeContrast: [1, 1, 1] },
+    'wall',
+    'automatic',
+  );
+
+  expect(light).toEqual(
+    estimateLight(
+      { ...terracottaRoom, edgeContrast: null },
+      'wall',
+      'automatic',
+    ),
+  );
+});
+
 it('trusts a user who declares the old wall pale', () => {
   expect(estimateWallAlbedo({ wall: 0.1, sides: 0.4 }, 'pale')).toBeGreaterThan(
     0.8,

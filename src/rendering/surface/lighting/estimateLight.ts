@@ -45,6 +45,8 @@ const BRIGHT_EDGE_WEIGHT = 0.6;
 /** An edge level this far below the room's shows that the adjacent surface is not white. */
 const EDGE_REJECTION_RATIO = 0.5;
 const EDGE_ACCEPTANCE_RATIO = 0.7;
+/** So does an edge warmth this far from the room's. */
+const EDGE_REJECTION_WARMTH = 0.7;
 /** A camera exposes so that white paint in the room's general light does not clip. */
 const MAX_EDGE_LEVEL = 1.2;
 /** A larger difference from the room's warmth is the adjacent surface's own colour. */
@@ -91,6 +93,9 @@ function estimateFromEdge(
 }
 
 function combineEstimates(room: Light, edge: Light): Light {
+  if (Math.abs(edge.warmth - room.warmth) > EDGE_REJECTION_WARMTH) {
+    return room;
+  }
   const agreement =
     (edge.level / room.level - EDGE_REJECTION_RATIO) /
     (EDGE_ACCEPTANCE_RATIO - EDGE_REJECTION_RATIO);
