@@ -138,8 +138,17 @@ test('a missing photo and a conflict', async ({ page, device, account }) => {
 
 test('a mask that is not downloaded', async ({ page, device, account }) => {
   const { schemeId, scheme, curtain } = await seedEditorRoom(account);
-  const maskStrokes = [{ tool: 'brush' as const, points: [{ x: 0.7, y: 0.7 }], radius: 0.02 }];
-  await account.saveRecord('scheme', { ...scheme, layers: [{ ...curtain, maskStrokes, maskKey: `${'0'.repeat(64)}.png` }] }, schemeId);
+  const maskStrokes = [
+    { tool: 'brush' as const, points: [{ x: 0.7, y: 0.7 }], radius: 0.02 },
+  ];
+  await account.saveRecord(
+    'scheme',
+    {
+      ...scheme,
+      layers: [{ ...curtain, maskStrokes, maskKey: `${'0'.repeat(64)}.png` }],
+    },
+    schemeId,
+  );
   await device.launchApp(account);
   await page.getByTestId('continue-scheme').click();
 
