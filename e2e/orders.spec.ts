@@ -149,7 +149,7 @@ test('acceptance 8: the quote shows paid and outstanding, and an overpayment is 
   const { files } = await device.waitForSystemAction('share');
   expect(await sharp(files[0].bytes).metadata()).toMatchObject({
     format: 'png',
-    width: 2480,
+    width: 1800,
   });
 
   await page.getByTestId('quote-screen').getByTestId('header-back').click();
@@ -269,4 +269,27 @@ test('bills a room once when it is sent to an order twice', async ({
     .poll(() => account.fetchRecords('order'))
     .toMatchObject([{ data: { spaces: [{ imageKey: expect.any(String) }] } }]);
   expect(await account.fetchRecords('product')).toHaveLength(1);
+});
+
+test('adds a product as an item', async ({ page, device, account }) => {
+  await account.saveRecord(
+    'product',
+    buildProductData({
+      name: 'House chair',
+      category: 'furniture',
+      unit: 'piece',
+      price: '240',
+    }),
+  );
+  await seedOrder(account, { spaces: [buildSpace()] });
+  await device.launchApp(account);
+  await openOrder(page);
+
+  await page.getByTestId('space-add-item').click();
+  await page.getByTestId('item-product').click();
+  await pickProduct(page, 'House chair');
+  await page.getByTestId('item-quantity').fill('2');
+  await page.getByTestId('item-sheet-submit').click();
+
+  await expect(page.getByTestId('order-total')).toHaveText('$480.00');
 });

@@ -107,6 +107,7 @@ export async function uploadSampleRoom(
     ];
     return buildSpace({
       imageKey,
+      imageCropTop: 0.05,
       curtainLines: [
         buildCurtainLine({
           widthM: '3.3',

@@ -17,6 +17,8 @@ import { seedSettings, uploadLogo, uploadSampleRoom } from './orderSamples';
 const TERMS =
   'A 50% deposit confirms your order, with the balance due on fitting. Made-to-measure goods take four to six weeks. This quote is valid for 30 days.';
 const ROWS_PER_ROOM = 6;
+// Software WebGL takes seconds for each page.
+const EXPORT_TIMEOUT_MS = 100_000;
 
 /** Captures the quote on screen, and writes each shared page beside that screenshot. */
 async function captureQuote(
@@ -33,6 +35,7 @@ async function captureQuote(
   await page.getByTestId('quote-missing-images').waitFor({ state: 'detached' });
   await captureScreenshot(page, name);
 
+  page.setDefaultTimeout(EXPORT_TIMEOUT_MS);
   await page.getByTestId('quote-share').click();
   const { files } = await device.waitForSystemAction('share');
   const outputDirectory = join(

@@ -13,8 +13,11 @@ import type { QuoteElement } from './blocks';
 import type { QuotePage } from './layOutQuote';
 import { PAGE_MARGIN, PAGE_WIDTH, QUOTE_COLORS } from './quoteStyle';
 
-/** The width of A4 at 300 dots per inch. */
-const EXPORT_WIDTH_PX = 2480;
+interface PageDrawing {
+  page: QuotePage;
+  fonts: Fonts;
+  width: number;
+}
 
 function clipToRectangle(
   canvas: SkCanvas,
@@ -70,7 +73,7 @@ function drawElement(
 /** Draws the page from the canvas origin, scaled to `width`. */
 export function drawQuotePage(
   canvas: SkCanvas,
-  { page, fonts, width }: { page: QuotePage; fonts: Fonts; width: number },
+  { page, fonts, width }: PageDrawing,
 ): void {
   canvas.drawColor(Skia.Color(QUOTE_COLORS.paper));
   canvas.scale(width / PAGE_WIDTH, width / PAGE_WIDTH);
@@ -82,9 +85,12 @@ export function drawQuotePage(
   }
 }
 
-/** Returns the bytes of a PNG file. */
-export function encodeQuotePage(page: QuotePage, fonts: Fonts): Uint8Array {
-  const width = EXPORT_WIDTH_PX;
+/** Returns the bytes of a PNG file that is `width` pixels wide. */
+export function encodeQuotePage({
+  page,
+  fonts,
+  width,
+}: PageDrawing): Uint8Array {
   const height = Math.round((page.height * width) / PAGE_WIDTH);
   const image = renderOffscreen({ width, height }, canvas =>
     drawQuotePage(canvas, { page, fonts, width }),

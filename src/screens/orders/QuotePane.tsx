@@ -21,7 +21,7 @@ export function QuotePane(): ReactElement {
   const { t } = useTranslation();
   const { summary, checkOrder } = useOrderEditor();
   const quote = useQuote(summary);
-  const { exportQuote, activeTarget, isDisabled } = useQuoteExport(
+  const { exportQuote, activeTarget, progress, isDisabled } = useQuoteExport(
     quote,
     checkOrder,
   );
@@ -50,7 +50,7 @@ export function QuotePane(): ReactElement {
           onPress={() => exportQuote('share')}
         />
       </View>
-      <QuotePreview quote={quote} />
+      <QuotePreview quote={quote} exportProgress={progress} />
     </Screen>
   );
 }

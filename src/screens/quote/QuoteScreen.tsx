@@ -42,8 +42,9 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
   const summary = useOrderSummary(order);
   const quote = useQuote(summary);
   const checkLines = useLineCheck(showIncompleteLines);
-  const { exportQuote, activeTarget, isDisabled } = useQuoteExport(quote, () =>
-    checkLines(summary.priced),
+  const { exportQuote, activeTarget, progress, isDisabled } = useQuoteExport(
+    quote,
+    () => checkLines(summary.priced),
   );
   const incompleteCount = summary.priced.incompleteLines.length;
 
@@ -61,6 +62,7 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
       <Header title={t('quote.title')} onBack={navigation.goBack} />
       <QuotePreview
         quote={quote}
+        exportProgress={progress}
         banner={
           incompleteCount > 0 && (
             <Banner

@@ -7,21 +7,27 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../../hooks/useLayout';
-import { sizes, spacing } from '../../../theme/theme';
-import { Banner, EmptyState, Skeleton } from '../../design-system';
+import { spacing } from '../../../theme/theme';
+import { Banner, EmptyState, ProgressBar, Skeleton } from '../../design-system';
 import { QuotePageView } from './QuotePageView';
 import type { Quote } from './useQuote';
+
+/** At this width a whole A4 page fits the height of a tablet in landscape. */
+const MAX_PAGE_WIDTH_PT = 490;
 
 interface QuotePreviewProps {
   quote: Quote;
   /** Shown above the pages. */
   banner?: ReactNode;
+  /** From 0 to 1 while a quote of several pages is being exported. */
+  exportProgress: number | null;
 }
 
 /** The scrolling pages of a quote, exactly as they are shared. It fills its parent. */
 export function QuotePreview({
   quote,
   banner,
+  exportProgress,
 }: QuotePreviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,7 +36,7 @@ export function QuotePreview({
   const { content, pages, assets, status, retry } = quote;
   const hasMissingImages = status === 'incomplete';
   const pageWidth = Math.floor(
-    Math.min(listWidth - 2 * margin, sizes.formMaxWidth),
+    Math.min(listWidth - 2 * margin, MAX_PAGE_WIDTH_PT),
   );
   const hasBanner =
     Boolean(banner) || !content.businessName || hasMissingImages;
@@ -77,30 +83,38 @@ export function QuotePreview({
   );
 
   return (
-    <FlatList
-      testID="quote-preview"
-      tabIndex={0}
-      data={pageWidth > 0 ? pages : []}
-      initialNumToRender={2}
-      windowSize={3}
-      onLayout={event => setListWidth(event.nativeEvent.layout.width)}
-      contentContainerStyle={[
-        styles.pages,
-        { paddingHorizontal: (listWidth - pageWidth) / 2 },
-      ]}
-      ListHeaderComponent={hasBanner ? banners : undefined}
-      ListEmptyComponent={<Skeleton style={styles.skeleton} />}
-      renderItem={({ item }) =>
-        assets && (
-          <QuotePageView page={item} fonts={assets.fonts} width={pageWidth} />
-        )
-      }
-    />
+    <>
+      {exportProgress !== null && (
+        <View style={[styles.progress, { paddingHorizontal: margin }]}>
+          <ProgressBar progress={exportProgress} label={t('quote.exporting')} />
+        </View>
+      )}
+      <FlatList
+        testID="quote-preview"
+        tabIndex={0}
+        data={pageWidth > 0 ? pages : []}
+        initialNumToRender={2}
+        windowSize={3}
+        onLayout={event => setListWidth(event.nativeEvent.layout.width)}
+        contentContainerStyle={[
+          styles.pages,
+          { paddingHorizontal: (listWidth - pageWidth) / 2 },
+        ]}
+        ListHeaderComponent={hasBanner ? banners : undefined}
+        ListEmptyComponent={<Skeleton style={styles.skeleton} />}
+        renderItem={({ item }) =>
+          assets && (
+            <QuotePageView page={item} fonts={assets.fonts} width={pageWidth} />
+          )
+        }
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   pages: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  progress: { paddingBottom: spacing.sm },
   banners: { gap: spacing.sm },
   skeleton: { aspectRatio: 0.75 },
 });

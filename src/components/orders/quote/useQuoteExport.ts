@@ -2,81 +2,78 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../../hooks/usePlatform';
-import type { FileSystem } from '../../../platform/PlatformServices';
 import { encodeQuotePage } from '../../../rendering/quote/drawQuotePage';
 import { layOutQuote } from '../../../rendering/quote/layOutQuote';
-import type {
-  QuoteAssets,
-  QuoteContent,
-} from '../../../rendering/quote/quoteContent';
+import type { QuoteAssets } from '../../../rendering/quote/quoteContent';
 import { PAGE_HEIGHT } from '../../../rendering/quote/quoteStyle';
 import { useToast } from '../../design-system';
 import type { Quote } from './useQuote';
 
-type ExportTarget = 'share' | 'print';
+/** About 220 and 300 dots per inch on A4. */
+const PAGE_WIDTHS_PX = { share: 1800, print: 2480 };
+
+type ExportTarget = keyof typeof PAGE_WIDTHS_PX;
 
 interface QuoteExport {
   exportQuote: (target: ExportTarget) => Promise<void>;
   /** The export whose pages are being drawn. */
   activeTarget: ExportTarget | null;
+  /** The fraction of the pages that is written. Null unless several pages are being drawn. */
+  progress: number | null;
   isDisabled: boolean;
-}
-
-async function writePageFiles({
-  content,
-  assets,
-  target,
-  files,
-}: {
-  content: QuoteContent;
-  assets: QuoteAssets;
-  target: ExportTarget;
-  files: FileSystem;
-}): Promise<string[]> {
-  const outputDirectory = `${files.cacheDirectory}/quote`;
-  await files.remove(outputDirectory);
-
-  const pages = layOutQuote(content, assets);
-  const baseName = content.title.replace(/\s+/g, '-');
-  const paths: string[] = [];
-  for (const [index, page] of pages.entries()) {
-    const path = `${outputDirectory}/${baseName}${
-      pages.length > 1 ? `-${index + 1}` : ''
-    }.png`;
-    // A short page is printed at the top of a full sheet.
-    const height = target === 'print' ? PAGE_HEIGHT : page.height;
-    await files.writeBytes(
-      path,
-      encodeQuotePage({ ...page, height }, assets.fonts),
-    );
-    paths.push(path);
-  }
-  return paths;
 }
 
 /** Shares or prints the quote as PNG pages, unless `checkOrder` resolves false. */
 export function useQuoteExport(
-  { content, assets }: Quote,
+  quote: Quote,
   checkOrder: () => Promise<boolean>,
 ): QuoteExport {
   const { t } = useTranslation();
   const { files, share, printer } = usePlatform();
   const { showToast } = useToast();
   const [activeTarget, setActiveTarget] = useState<ExportTarget | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const { title } = quote.content;
+
+  async function writePageFiles(
+    target: ExportTarget,
+    assets: QuoteAssets,
+  ): Promise<string[]> {
+    const outputDirectory = `${files.cacheDirectory}/quote`;
+    await files.remove(outputDirectory);
+
+    const pages = layOutQuote(quote.content, assets);
+    const hasOnePage = pages.length === 1;
+    const basePath = `${outputDirectory}/${title.replace(/\s+/g, '-')}`;
+    const paths: string[] = [];
+    for (const [index, page] of pages.entries()) {
+      const path = hasOnePage
+        ? `${basePath}.png`
+        : `${basePath}-${index + 1}.png`;
+      // A short page is printed at the top of a full sheet.
+      const height = target === 'print' ? PAGE_HEIGHT : page.height;
+      const bytes = encodeQuotePage({
+        page: { ...page, height },
+        fonts: assets.fonts,
+        width: PAGE_WIDTHS_PX[target],
+      });
+      setProgress(hasOnePage ? null : (index + 1) / pages.length);
+      await files.writeBytes(path, bytes);
+      paths.push(path);
+    }
+    return paths;
+  }
 
   async function exportQuote(target: ExportTarget): Promise<void> {
-    if (!assets || !(await checkOrder())) {
+    if (!quote.assets || !(await checkOrder())) {
       return;
     }
     setActiveTarget(target);
     try {
-      const paths = await writePageFiles({
-        content,
-        assets,
-        target,
-        files,
-      }).finally(() => setActiveTarget(null));
-      const { title } = content;
+      const paths = await writePageFiles(target, quote.assets).finally(() => {
+        setActiveTarget(null);
+        setProgress(null);
+      });
       await (target === 'share'
         ? share.shareFiles({ title, paths, mimeType: 'image/png' })
         : printer.printPages({ title, pagePaths: paths }));
@@ -88,6 +85,7 @@ export function useQuoteExport(
   return {
     exportQuote,
     activeTarget,
-    isDisabled: !assets || activeTarget !== null,
+    progress,
+    isDisabled: !quote.assets || activeTarget !== null,
   };
 }
