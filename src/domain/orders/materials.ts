@@ -1,3 +1,4 @@
+import { PART_ROLES } from '../curtain/parts';
 import type {
   CurtainLine,
   CurtainPart,
@@ -16,13 +17,6 @@ export type MaterialTarget =
 /** The fields beyond `ProductFields` apply only to a curtain part. */
 export type MaterialChanges = ProductFields &
   Partial<Pick<CurtainPart, 'fullness' | 'depthM' | 'isCutInWidths'>>;
-
-export const PART_ROLES: readonly CurtainPart['role'][] = [
-  'main',
-  'sheer',
-  'valance',
-  'lining',
-];
 
 /** Adds a curtain part that is not in its line yet. Parts stay in the order of `PART_ROLES`. */
 export function updateMaterial(

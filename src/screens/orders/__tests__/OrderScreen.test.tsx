@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createTestAccountServices } from '../../../testing/createTestAccountServices';
@@ -154,7 +159,8 @@ describe('OrderScreen', () => {
     async (_name, lines, expectedTitle) => {
       const { recordStore } = await renderOrder(lines);
 
-      await pressControl('order-next-status');
+      // `fireEvent` would await the handler, which is pending until the dialog closes.
+      await userEvent.press(screen.getByTestId('order-next-status'));
 
       await screen.findByText(expectedTitle);
       expect(recordStore.getRecords('orderStatus')).toEqual([]);

@@ -9,8 +9,9 @@ import {
   ActionSheet,
   type SheetAction,
 } from '../../../components/design-system';
+import { PART_ROLES } from '../../../domain/curtain/parts';
 import { createCurtainPart } from '../../../domain/orders/createLines';
-import { PART_ROLES } from '../../../domain/orders/materials';
+
 import {
   duplicateLine,
   insertLine,
