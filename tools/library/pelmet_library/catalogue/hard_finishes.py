@@ -75,7 +75,7 @@ SEAMLESS_WALL = MaterialRange(FEATURE_WALL_TERMS, 2.4, create_flat_picture, text
 create_oak = partial(create_wood, light_color="#d3b388", dark_color="#98734a")
 create_walnut = partial(create_wood, light_color="#8b6445", dark_color="#3f291c")
 create_painted_pine = partial(create_wood, light_color="#efece5", dark_color="#e0dbd1")
-create_chalk_plaster = partial(create_plaster, color="#e8e2d7", contrast=0.013)
+create_chalk_plaster = partial(create_plaster, color="#e8e2d7", contrast=0.018)
 
 HARD_FINISHES = [
     MaterialItem(
@@ -203,7 +203,7 @@ HARD_FINISHES = [
     MaterialItem(
         Listing("sky-limewash", "Sky limewash", "CL-320", "plaster limewash blue"),
         CEILING,
-        partial(create_plaster, color="#c3cfd1", contrast=0.018),
+        partial(create_plaster, color="#c3cfd1", contrast=0.026),
     ),
     MaterialItem(
         Listing("oak-slats", "Oak slats", "FW-401", "oak wood slats acoustic"),
@@ -218,7 +218,7 @@ HARD_FINISHES = [
     MaterialItem(
         Listing("clay-plaster", "Clay plaster", "FW-410", "plaster limewash terracotta"),
         SEAMLESS_WALL,
-        partial(create_plaster, color="#c59c83", contrast=0.028),
+        partial(create_plaster, color="#c59c83", contrast=0.038),
     ),
     MaterialItem(
         Listing("fluted-plaster", "Fluted plaster", "FW-414", "plaster fluted white"),

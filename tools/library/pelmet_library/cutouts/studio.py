@@ -26,7 +26,7 @@ from pelmet_library.images import Field, Pixels, convert_to_image
 SHADOW_OPACITY = 0.72
 # The shadow catcher reports a faint occlusion far from the model, which would show as a halo.
 SHADOW_THRESHOLD = 0.05
-SHADOW_DOWNSCALE = 3
+SHADOW_DOWNSCALE = 4
 SHADOW_SAMPLE_COUNT = 16
 
 
@@ -43,13 +43,13 @@ def _get_model_vertices() -> Vectors:
 
 
 def _add_camera_and_lights(view: View, frame: Frame) -> None:
-    set_sky_color((0.5, 0.5, 0.51))
+    set_sky_color((0.42, 0.42, 0.43))
     with transform_group(yaw=view.yaw):
         lens_mm = SENSOR_WIDTH_MM * view.distance / frame.width
         shift = (frame.center_x / frame.width, frame.center_z / frame.width)
         add_level_camera(view.unrotated_eye, 0, lens_mm, shift)
-        add_area_light((-2.5, -2.3, 2.8), (0, 0, 0.5), (2.2, 2.2), 140, (1, 0.98, 0.95))
-        add_area_light((2.6, -0.6, 2.8), (0, 0, 0.5), (2, 2), 22)
+        add_area_light((-3.2, -1.3, 3.1), (0, 0, 0.5), (2, 2), 190, (1, 0.98, 0.95))
+        add_area_light((2.6, -2, 2.4), (0, 0, 0.5), (2, 2), 22)
 
 
 def _add_support(view: View) -> Object:

@@ -22,6 +22,7 @@ from pelmet_library.materials.motifs import (
 )
 
 UPWARD_ANGLE = -np.pi / 2
+STEM_CANDIDATE_COUNT = 1200
 
 
 def _create_stem(random: Generator, center: complex, length: float, spread: float) -> Points:
@@ -29,6 +30,24 @@ def _create_stem(random: Generator, center: complex, length: float, spread: floa
     angle = UPWARD_ANGLE + random.uniform(-spread, spread) - bend / 2
     stem = create_curve(0, angle, length, bend, random.normal(0, 0.15), count=160)
     return stem - stem.mean() + center
+
+
+def _scatter_stems(random: Generator, count: int, length: float, spread: float) -> list[Points]:
+    """Choose the stems that leave the smallest gaps, since a gap shows in every repeat."""
+    centers = random.random(STEM_CANDIDATE_COUNT) + 1j * random.random(STEM_CANDIDATE_COUNT)
+    candidates = np.array([_create_stem(random, center, length, spread) for center in centers])
+    steps = np.linspace(0, 1, 24, endpoint=False)
+    offsets = candidates[:, 8::16, None] - (steps + 1j * steps[:, None]).ravel()
+    distances = np.abs(offsets - offsets.round()).min(1)
+    gaps = np.ones(distances.shape[1])
+    stems = []
+    for _ in range(count):
+        index = (np.minimum(gaps, distances) ** 3).sum(1).argmin()
+        gaps = np.minimum(gaps, distances[index])
+        stem = candidates[index]
+        # Leaves point forwards, so the stem starts behind the area that they cover.
+        stems.append(stem - 0.14 * (stem[-1] - stem[0]))
+    return stems
 
 
 def _tint_ground(ground_color: str, ink_color: str, strength: float) -> Color:
@@ -73,9 +92,8 @@ def create_willow(
 ) -> Pixels:
     canvas = TileCanvas(ground_color)
     _draw_background_sprigs(canvas, random, _tint_ground(ground_color, leaf_colors[0], 0.3))
-    for center in scatter_points(random, 34):
-        stem = _create_stem(random, center, 0.3, 0.9)
-        _draw_bough(canvas, random, stem, (0.092, 0.0115), leaf_colors, parse_color(line_color))
+    for stem in _scatter_stems(random, 32, 0.38, 1):
+        _draw_bough(canvas, random, stem, (0.1, 0.0115), leaf_colors, parse_color(line_color))
     return canvas.get_pixels()
 
 
@@ -89,9 +107,8 @@ def create_flower_garden(
     canvas = TileCanvas(ground_color)
     leaf_line_color = parse_color(leaf_colors[0]) * 0.5
     _draw_background_sprigs(canvas, random, _tint_ground(ground_color, leaf_colors[0], 0.36))
-    for center in scatter_points(random, 34):
-        stem = _create_stem(random, center, 0.22, np.pi)
-        _draw_bough(canvas, random, stem, (0.058, 0.0115), leaf_colors, leaf_line_color)
+    for stem in _scatter_stems(random, 44, 0.28, np.pi):
+        _draw_bough(canvas, random, stem, (0.068, 0.013), leaf_colors, leaf_line_color)
 
     large_flower_count, small_flower_count = 10, 14
     centers = scatter_points(random, 64)
@@ -103,7 +120,7 @@ def create_flower_garden(
             canvas.fill_circle(stalk[-1], 0.0052, parse_color(flower_colors[-1][1]))
             canvas.fill_circle(stalk[-1] - 0.0007j, 0.004, parse_color(flower_colors[-1][0]))
     for index, center in enumerate(centers[: large_flower_count + small_flower_count]):
-        radius = (0.074 if index < large_flower_count else 0.036) * random.uniform(0.85, 1.12)
+        radius = (0.088 if index < large_flower_count else 0.043) * random.uniform(0.85, 1.12)
         petal_color, line_color = map(parse_color, flower_colors[index % len(flower_colors)])
         draw_flower(canvas, random, center, radius, petal_color, line_color)
     return canvas.get_pixels()
@@ -111,31 +128,29 @@ def create_flower_garden(
 
 def create_ferns(random: Generator, ground_color: str, layer_colors: list[str]) -> Pixels:
     canvas = TileCanvas(ground_color)
-    centers = scatter_points(random, 8 * len(layer_colors))[::-1]
-    for color, layer in zip(layer_colors, np.split(centers, len(layer_colors)), strict=True):
-        for center in layer:
-            rachis = _create_stem(random, center, random.uniform(0.34, 0.44), 1.1)
+    stems = np.array(_scatter_stems(random, 8 * len(layer_colors), 0.36, 0.8))[::-1]
+    for color, layer in zip(layer_colors, np.split(stems, len(layer_colors)), strict=True):
+        for rachis in layer:
             draw_frond(canvas, random, rachis, parse_color(color))
     return canvas.get_pixels()
 
 
 def create_cow_parsley(random: Generator, ground_color: str, ink_color: str) -> Pixels:
     canvas = TileCanvas(ground_color)
-    for center in scatter_points(random, 14):
-        rachis = _create_stem(random, center, 0.26, 0.7)
-        draw_frond(canvas, random, rachis, parse_color(ground_color) * 0.9)
-    heads = scatter_points(random, 30)[::-1]
+    for rachis in _scatter_stems(random, 24, 0.3, 0.7):
+        draw_frond(canvas, random, rachis, parse_color(ground_color) * 0.93)
+    heads = scatter_points(random, 40)[::-1]
     for head, prominence in zip(heads, np.linspace(0.25, 1, len(heads)), strict=True):
         stem = _create_stem(random, 0, 0.27, 0.25)[::4]
         color = _tint_ground(ground_color, ink_color, prominence)
-        draw_umbel(canvas, random, stem - stem[-1] + head, 0.04 + 0.05 * prominence, color)
+        draw_umbel(canvas, random, stem - stem[-1] + head, 0.045 + 0.06 * prominence, color)
     return canvas.get_pixels()
 
 
 def create_ginkgo(random: Generator, ground_color: str, leaf_colors: list[str]) -> Pixels:
     canvas = TileCanvas(ground_color)
-    centers = scatter_points(random, 76)[::-1]
-    for center, radius in zip(centers, np.linspace(0.055, 0.1, len(centers)), strict=True):
+    centers = scatter_points(random, 84)[::-1]
+    for center, radius in zip(centers, np.linspace(0.06, 0.125, len(centers)), strict=True):
         color = parse_color(random.choice(leaf_colors))
         draw_ginkgo_leaf(canvas, random, center, radius, color, parse_color(ground_color))
     return canvas.get_pixels()

@@ -29,7 +29,7 @@ def create_plaster(random: Generator, color: str, contrast: float) -> Pixels:
 
 
 def create_glaze(random: Generator, thin_color: str, thick_color: str) -> Pixels:
-    thickness = 0.5 + 0.2 * create_fractal_noise(random, 4, 3, falloff=1.7)
+    thickness = 0.5 + 0.2 * create_fractal_noise(random, 3, 2, falloff=2)
     colors = mix_colors(parse_color(thin_color), parse_color(thick_color), thickness)
     crazing = smoothstep(0.09, 0, create_cell_edge_distance(random, 2200, TILE_X, TILE_Y))
     specks = smoothstep(3, 3.8, create_noise(random, 240, 240))

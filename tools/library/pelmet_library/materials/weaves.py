@@ -47,7 +47,7 @@ def _render_threads(
     sample_index = np.floor(along * SAMPLES_PER_THREAD).astype(np.int32) % SAMPLES_PER_THREAD
 
     slubs = np.exp(0.5 * _create_thread_noise(random, thread_count, yarn.slub_length)) * 1.7 - 1.9
-    tones = 0.5 * slubs + 0.6 * _create_thread_noise(random, thread_count, yarn.slub_length * 2)
+    tones = 0.3 * slubs + 0.5 * _create_thread_noise(random, thread_count, yarn.slub_length * 2)
     tones += 0.5 * _create_thread_noise(random, thread_count, 0.003)
     thickness = 1 + yarn.slub * slubs[thread_index, sample_index]
     offset = (position - np.floor(position) - 0.5) * 2 / (yarn.coverage * thickness)

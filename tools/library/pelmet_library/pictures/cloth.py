@@ -16,14 +16,14 @@ from pelmet_library.pictures.shading import (
 
 def _create_folds(random: Generator) -> Field:
     """Return the height of folds that fan out from a point beyond the top right corner."""
-    offset_x, offset_y = PICTURE_X - random.uniform(0.95, 1.15), PICTURE_Y + 0.62
+    offset_x, offset_y = PICTURE_X - random.uniform(0.75, 1.1), PICTURE_Y + 0.62
     radius = np.hypot(offset_x, offset_y)
-    angle = np.arctan2(offset_x, offset_y) + random.uniform(0.2, 0.32) * (radius - 1) ** 2
+    angle = np.arctan2(offset_x, offset_y) + random.uniform(0.06, 0.24) * (radius - 1) ** 2
     phases = random.uniform(0, 2 * np.pi, 4).tolist()
-    fold = 12.5 * angle + 0.6 * np.sin(8 * angle + 1.5 * radius + phases[0]) + phases[1]
+    fold = 15 * angle + 0.7 * np.sin(8 * angle + 1.5 * radius + phases[0]) + phases[1]
     # Crests are round and valleys are tight, and each fold leans away from the light.
     profile = np.sqrt(np.sin(fold + 0.22 * np.cos(2 * fold)) ** 2 + 0.1) - 0.75
-    depth = 0.085 * radius * (0.75 + 0.35 * np.sin(6 * angle - 2.2 * radius + phases[2]))
+    depth = 0.085 * radius * (0.85 + 0.25 * np.sin(6 * angle - 2.2 * radius + phases[2]))
     return depth * profile + 0.018 * np.sin(7 * angle + radius + phases[3])
 
 
@@ -32,12 +32,15 @@ def create_drape_picture(
 ) -> Pixels:
     """`span` is the picture's width in tiles; `sheen` brightens cloth seen at a grazing angle."""
     height = _create_folds(random)
-    x = PICTURE_X + 0.2 * PICTURE_Y - 0.25 * height
-    y = PICTURE_Y - 0.2 * PICTURE_X + 0.75 * height
+    x = PICTURE_X + 0.2 * PICTURE_Y - 0.12 * height
+    y = PICTURE_Y - 0.2 * PICTURE_X + 0.36 * height
     colors = sample_tile(tile, x * span, y * span)
     grazing = sheen * (1 - calculate_normals(height)[..., 2] ** 2)
-    colors = apply_light(colors, 1 - 0.3 * sheen + 3 * grazing) + 0.07 * grazing[..., None]
-    return apply_light(colors, calculate_light(height))
+    colors = apply_light(colors, 1 - 0.35 * sheen + 1.7 * grazing) + 0.11 * grazing[..., None]
+    light = 0.94 * calculate_light(height)
+    # Light that bounces between the folds tints their shadows with the cloth's own colour.
+    tint = (colors / colors.max(2, keepdims=True)) ** (0.5 * (1 - light).clip(0))[..., None]
+    return apply_light(colors * tint, light)
 
 
 def create_sheer_picture(random: Generator, tile: Pixels) -> Pixels:
@@ -53,7 +56,7 @@ def create_sheer_picture(random: Generator, tile: Pixels) -> Pixels:
         opacity = 1 - np.exp(-0.62 * thread_density.clip(0.2) * path_length)
         hem = smoothstep(edge_x - 0.034, edge_x - 0.03, x)
         opacity = (opacity + 0.55 * hem * (1 - opacity)) * smoothstep(edge_x + 0.002, edge_x, x)
-        picture = mix_colors(picture, apply_light(colors, 1.02 + 0.13 * np.cos(fold - 1)), opacity)
+        picture = mix_colors(picture, apply_light(colors, 1 + 0.2 * np.cos(fold - 1)), opacity)
     return picture
 
 

@@ -61,7 +61,7 @@ def create_laid_picture(
     x, y = PICTURE_X * span + offset_x, PICTURE_Y * span + offset_y
     colors = apply_light(sample_tile(tile, x, y), 1 + tone_variation * (2 * tone - 1))
 
-    ripples = unevenness * sample_field(create_fractal_noise(random, 12, 12, falloff=3.2), x, y)
+    ripples = unevenness * sample_field(create_fractal_noise(random, 9, 9, falloff=3.8), x, y)
     distance_x = (0.5 - np.abs(column % 1 - 0.5)) * piece_width
     distance_y = (0.5 - np.abs(row % 1 - 0.5)) * piece_length
     edge_distance = np.minimum(distance_x, distance_y) - joint_width / 2 + 0.8 * ripples
@@ -72,5 +72,5 @@ def create_laid_picture(
     picture = apply_light(
         mix_colors(parse_color(joint_color), colors, face), calculate_light(0.6 * height)
     )
-    reflection = smoothstep(0.1, 0.9, calculate_highlight(height, 50)) * face
+    reflection = smoothstep(0.25, 0.7, calculate_highlight(1.6 * height, 22)) * face
     return mix_colors(picture, parse_color("#ffffff"), 220 * unevenness * reflection)

@@ -49,7 +49,7 @@ ARCHED_WINDOW = Room(
         is_arched=True,
     ),
     camera=Camera(location=(0, -5.7, 1.45), yaw=0, lens_mm=34, vertical_shift=-0.016),
-    curtain_size=(2.6, 3.05),
+    curtain_size=(2.45, 3.05),
     garden_seed=3,
     sun_direction=(-1, 0.36, -0.48),
     add_furnishings=_add_furnishings,

@@ -50,7 +50,7 @@ LIVING_ROOM = Room(
         frame_color="#e6e3dc",
     ),
     camera=Camera(location=(0, -5.6, 1.4), yaw=0, lens_mm=35, vertical_shift=-0.056),
-    curtain_size=(3, 2.65),
+    curtain_size=(2.85, 2.65),
     garden_seed=1,
     sun_direction=(-1, 0.33, -0.52),
     add_furnishings=_add_furnishings,

@@ -73,10 +73,10 @@ def _add_mouldings(room: Room) -> None:
         projection, height = np.array(profile).T[..., None]
         z = base_height + height
         for side, wall_x in ((-1, room.left_x), (1, room.right_x)):
-            _add_flat_surface(stack_vectors((wall_x, side * gap), -projection, z), trim)
-            _add_flat_surface(
-                stack_vectors(wall_x - side * projection, (-ROOM_DEPTH_M, 0), z), trim
-            )
+            mitre = stack_vectors(wall_x - side * projection, -projection, z)
+            window_wall_end = stack_vectors(side * gap, -projection, z)
+            side_wall_end = stack_vectors(wall_x - side * projection, -ROOM_DEPTH_M, z)
+            _add_flat_surface(np.hstack([window_wall_end, mitre, side_wall_end]), trim)
 
 
 def add_shell(room: Room) -> None:
