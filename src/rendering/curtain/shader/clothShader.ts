@@ -37,7 +37,7 @@ float getWeaveShade(Cloth cloth, Placement placement) {
   float stitchOffset = getBelowStitchM(cloth, placement) / STITCH_WIDTH_M;
   float stitch = exp(-min(stitchOffset * stitchOffset, 20));
   float creaseGain = mix(0.22, 0.08, sheerness);
-  return 1 + 0.14 * cloth.thread + creaseGain * cloth.crease - 0.17 * stitch;
+  return 1 + 0.14 * cloth.threadNoise + creaseGain * cloth.creaseNoise - 0.17 * stitch;
 }
 
 float3 shadeCloth(Cloth cloth, Placement placement, float3 albedo, float3 backlight, float doubling) {
@@ -46,19 +46,19 @@ float3 shadeCloth(Cloth cloth, Placement placement, float3 albedo, float3 backli
   reflected *= 1 - 0.55 * translucency * backlight.g;
 
   float doubledShare = mix(0.35, 0.8, sheerness);
-  float transmission = cloth.transmission * (0.88 + 0.3 * cloth.thread);
+  float transmission = cloth.transmission * (0.88 + 0.3 * cloth.threadNoise);
   transmission *= mix(1, doubledShare, doubling);
   float3 radiance = reflected + getTransmittedLight(transmission, albedo, backlight);
 
-  float3 metal = shadeMetal(cloth.irradiance.x);
-  return mix(radiance, metal, cloth.hardwareMask) + WINDOW_GLARE * backlight;
+  float3 hardware = shadeMetal(cloth.irradiance.x);
+  return mix(radiance, hardware, cloth.hardwareMask) + WINDOW_GLARE * backlight;
 }
 
 // A sheer is denser in its hems, along its threads and where it is seen edge-on.
 float getOpacity(Cloth cloth, float templateCoverage, float doubling) {
   float opacity = templateCoverage * mix(faceOpacity, 1, max(cloth.rim, cloth.hardwareMask));
   opacity += sheerness * doubling * opacity * (1 - opacity);
-  return opacity * (1 - sheerness * (0.07 + 0.16 * cloth.thread));
+  return opacity * (1 - sheerness * (0.07 + 0.16 * cloth.threadNoise));
 }
 
 half4 main(float2 canvasPoint) {

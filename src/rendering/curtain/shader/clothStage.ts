@@ -31,9 +31,9 @@ struct Cloth {
   float rim;
   float transmission;
   float hardwareMask;
-  // Noise centred on 0.
-  float crease;
-  float thread;
+  // Centred on 0.
+  float creaseNoise;
+  float threadNoise;
 };
 
 float2 decodeClothTexel(float2 texelCenter) {
@@ -99,8 +99,8 @@ Cloth sampleCloth(Placement placement, float2 encodedIrradiance) {
   cloth.hardwareMask = surface.b;
 
   float3 noise = creaseMap.eval(cloth.start * CREASE_TEXELS_PER_METRE).rgb - 0.5;
-  cloth.crease = noise.r;
-  cloth.thread = noise.b * saturate(THREAD_WIDTH_M / placement.pixelSizeM.y);
+  cloth.creaseNoise = noise.r;
+  cloth.threadNoise = noise.b * saturate(THREAD_WIDTH_M / placement.pixelSizeM.y);
   return cloth;
 }
 

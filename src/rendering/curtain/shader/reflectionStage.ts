@@ -70,7 +70,7 @@ float getExposure(float2 wall) {
 float getPileSheen(Cloth cloth) {
   float patches = creaseMap.eval((cloth.start * PILE_PATCH_TEXELS_PER_METRE).yx).g - 0.5;
   float marks = creaseMap.eval((cloth.start * PILE_MARK_TEXELS_PER_METRE).yx).g - 0.5;
-  float lean = 0.55 * patches + 0.25 * marks + 0.25 * cloth.crease;
+  float lean = 0.55 * patches + 0.25 * marks + 0.25 * cloth.creaseNoise;
   float sideView = smoothstep(0.04, 0.72, cloth.rim + lean * (0.3 + cloth.rim));
   return 0.015 + sideView * (1 + 1.2 * lean);
 }
@@ -86,7 +86,7 @@ float3 getChroma(float3 albedo) {
 float3 getSheen(Cloth cloth, float3 albedo, float directLight) {
   float3 chroma = getChroma(albedo);
   float fuzz = rimGain * cloth.rim * sqrt(cloth.rim);
-  float gloss = satinGain * pow(clamp(directLight * (1 + 0.3 * cloth.crease), 0.001, 1.05), 4);
+  float gloss = satinGain * pow(clamp(directLight * (1 + 0.3 * cloth.creaseNoise), 0.001, 1.05), 4);
   float3 sheen = (fuzz + gloss) * mix(chroma, float3(1), SHEEN_WHITENESS);
   if (pileGain > 0) {
     // Fibres deep in a fold shade each other, so the sheen falls faster than the light.
