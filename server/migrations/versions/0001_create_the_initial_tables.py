@@ -122,12 +122,7 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column(
-            "data_byte_count",
-            sa.BigInteger(),
-            sa.Computed("octet_length(data::text)", persisted=True),
-            nullable=False,
-        ),
+        sa.Column("record_json", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("owner_id", "id", "type", name=op.f("pk_records")),
         sa.UniqueConstraint("owner_id", "version", name=op.f("uq_records_owner_id_version")),
     )

@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Computed, Text, UniqueConstraint
+from sqlalchemy import Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -27,10 +27,8 @@ class RecordRow(Base):
     updated_at: Mapped[datetime]
     deleted: Mapped[bool]
     data: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    # Lets a pull limit its page size without reading `data`.
-    data_byte_count: Mapped[int] = mapped_column(
-        Computed("octet_length(data::text)", persisted=True)
-    )
+    # The whole `SyncRecord`, serialised once at write time, so that a pull only concatenates.
+    record_json: Mapped[str]
 
 
 class ChangeRow(Base):

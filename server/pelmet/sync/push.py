@@ -21,17 +21,22 @@ from pelmet.sync.validation import validate_batch
 
 WRITE_RECORDS = text("""
     WITH written AS (
-        INSERT INTO records (owner_id, type, id, change_id, version, updated_at, deleted, data)
-        SELECT :owner_id, * FROM jsonb_to_recordset(CAST(:records_json AS jsonb)) AS pushed (
-            type text, id uuid, change_id uuid, version bigint, updated_at timestamptz,
-            deleted boolean, data jsonb
+        INSERT INTO records (
+            owner_id, type, id, change_id, version, updated_at, deleted, data, record_json
         )
+        SELECT :owner_id, pushed.*, CAST(element AS text)
+        FROM json_array_elements(CAST(:records_json AS json)) AS element,
+            json_to_record(element) AS pushed (
+                type text, id uuid, "changeId" uuid, version bigint, "updatedAt" timestamptz,
+                deleted boolean, data jsonb
+            )
         ON CONFLICT (owner_id, id, type) DO UPDATE SET
             change_id = excluded.change_id,
             version = excluded.version,
             updated_at = excluded.updated_at,
             deleted = excluded.deleted,
-            data = excluded.data
+            data = excluded.data,
+            record_json = excluded.record_json
         RETURNING owner_id, type, id, change_id, version, updated_at
     )
     INSERT INTO changes (owner_id, type, id, change_id, version, updated_at)
@@ -99,7 +104,7 @@ def write_media_references(session: Session, owner_id: UUID, plan: PushPlan) -> 
 
 
 def execute_push_plan(session: Session, owner_id: UUID, plan: PushPlan) -> None:
-    records_json = to_json([vars(record) for record in plan.records_to_write]).decode()
+    records_json = to_json(plan.records_to_write, by_alias=True).decode()
     session.execute(WRITE_RECORDS, {"owner_id": owner_id, "records_json": records_json})
     write_media_references(session, owner_id, plan)
 
