@@ -1,5 +1,9 @@
 import { DEFAULT_VALANCE_DEPTH_M } from '../pricing/curtainRows';
-import type { CurtainLayer, ProductSnapshot } from '../records';
+import type {
+  CurtainLayer,
+  ProductCategory,
+  ProductSnapshot,
+} from '../records';
 import type { CurtainParams } from './defaults';
 import { setCurtainParams } from './style';
 
@@ -11,6 +15,13 @@ export type PartRole = (typeof PART_ROLES)[number];
 export type CurtainFabric = CurtainParams['main'];
 export type FabricFinish = CurtainFabric['finish'];
 export type CurtainValance = NonNullable<CurtainParams['valance']>;
+
+export const CATEGORIES_BY_ROLE: Record<PartRole, ProductCategory[]> = {
+  main: ['curtainFabric', 'sheer'],
+  sheer: ['sheer'],
+  valance: ['curtainFabric'],
+  lining: ['curtainFabric'],
+};
 
 /** A new valance matches the main fabric; any other part starts without one. */
 function getPartOrDefault(

@@ -3,7 +3,7 @@ import {
   createHomography,
   projectPoint,
 } from '../../../domain/geometry';
-import type { CurtainLayer, PhotoPoint } from '../../../domain/records';
+import type { Layer, PhotoPoint } from '../../../domain/records';
 import type { PixelBuffer } from '../../scene';
 
 /** Red, green and blue from 0 to 1. */
@@ -25,7 +25,7 @@ export function samplePhoto(
 
 export function createWallSampler(
   pixels: PixelBuffer,
-  layer: CurtainLayer,
+  layer: Layer,
 ): WallSampler {
   const planeToPhoto = createHomography(layer.corners);
   const widthM = Number(layer.widthM);

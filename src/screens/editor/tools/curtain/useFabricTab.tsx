@@ -6,22 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { Chip, type IconComponent } from '../../../../components/design-system';
 import { ProductStrip } from '../../../../components/products/ProductStrip';
 import {
+  CATEGORIES_BY_ROLE,
   PART_ROLES,
   setPartFabric,
   updatePart,
   type PartRole,
 } from '../../../../domain/curtain/parts';
-import type { CurtainLayer, ProductCategory } from '../../../../domain/records';
+import type { CurtainLayer } from '../../../../domain/records';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import type { CurtainTab } from './CurtainTab';
 import { PartOptions } from './PartOptions';
-
-const CATEGORIES_BY_ROLE: Record<PartRole, ProductCategory[]> = {
-  main: ['curtainFabric', 'sheer'],
-  sheer: ['sheer'],
-  valance: ['curtainFabric'],
-  lining: ['curtainFabric'],
-};
 
 /** A chip adds its part or selects it. Pressing the selected chip toggles the part's options. */
 export function useFabricTab(): CurtainTab {
