@@ -50,7 +50,10 @@ export function ProductChangesNotice({
     const layers = applyProductChanges(data.layers, changes);
     await recordStore.updateRecord('scheme', id, { layers, thumbKey: null });
     const thumbKey = await renderThumbnail({ ...data, layers });
-    await recordStore.updateRecord('scheme', id, { thumbKey });
+    // The scheme can be edited again while its thumbnail is drawn.
+    if (!recordStore.requireRecord('scheme', id).data.thumbKey) {
+      await recordStore.updateRecord('scheme', id, { thumbKey });
+    }
   }
 
   if (changes.length === 0) {
