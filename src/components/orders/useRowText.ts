@@ -52,7 +52,14 @@ export function createRowText(t: TFunction, format: Formatter): RowText {
       return t(`pricing.blocker.${blocker ?? 'missingPrice'}`, { quantity });
     }
     if (row.isQuantityEdited) {
-      return t('pricing.working.edited', { quantity });
+      // The calculated quantity stays visible, because a later change of size can overtake the edit.
+      const calculated = formatQuantity({
+        ...row,
+        quantity: row.calculatedQuantity,
+      });
+      return calculated
+        ? t('pricing.working.editedFrom', { quantity, calculated })
+        : t('pricing.working.edited', { quantity });
     }
 
     switch (working?.method) {

@@ -1,4 +1,4 @@
-import { PART_ROLES } from '../curtain/parts';
+import { CATEGORIES_BY_ROLE, PART_ROLES } from '../curtain/parts';
 import type {
   CurtainLine,
   CurtainPart,
@@ -45,5 +45,5 @@ export function getMaterialCategories(
   if (target.kind === 'wall') {
     return ['wallpaper', 'wallCloth'];
   }
-  return target.part.role === 'sheer' ? ['sheer'] : ['curtainFabric'];
+  return CATEGORIES_BY_ROLE[target.part.role];
 }

@@ -22,7 +22,7 @@ const SPACE_MARGIN_TOP = 14;
 /** Tried from the largest; a smaller picture is used only if it saves a page. */
 const PICTURE_HEIGHTS = [260, 220, 190, 160, 140, 120];
 /** A picture is narrowed instead of being cropped to less than this share of its height. */
-const MIN_VISIBLE_HEIGHT_SHARE = 0.45;
+const MIN_VISIBLE_HEIGHT_SHARE = 0.33;
 
 function createPictureBlock(
   image: SkImage,

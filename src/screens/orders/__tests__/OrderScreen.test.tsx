@@ -14,6 +14,7 @@ import {
   buildOrderData,
   buildPaymentData,
   buildSpace,
+  buildWallLine,
 } from '../../../testing/factories/order';
 import { buildProductSnapshot } from '../../../testing/factories/product';
 import { buildSettings } from '../../../testing/factories/settings';
@@ -182,6 +183,23 @@ describe('OrderScreen', () => {
         isSizeEstimated: false,
       }),
     );
+  });
+
+  it('adds a roll for trimming and still shows the calculated quantity', async () => {
+    const product = buildProductSnapshot({
+      unit: 'roll',
+      rollWidthM: '0.53',
+      rollLengthM: '10',
+    });
+    await renderOrder({
+      wallLines: [buildWallLine({ product, wallHeightM: '2.5' })],
+    });
+
+    await pressControl('row-notice-action');
+
+    expect(
+      await screen.findByText('3 rolls · edited from 2 rolls'),
+    ).toBeTruthy();
   });
 
   it('undoes the removal of a line', async () => {
