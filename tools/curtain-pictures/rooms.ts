@@ -33,13 +33,13 @@ const ROOM_PICTURES: RoomPicture[] = [
     fileName: 'sign-in-room.jpg',
     roomId: 'arched-window',
     fabricSlug: 'rust-velvet',
-    params: { isTiedBack: true, opening: 0.5, sheer: null, brightness: 0.95 },
+    params: { isTiedBack: true, opening: 0.5, sheer: null },
   },
   {
     fileName: 'design-room.jpg',
     roomId: 'living-room',
     fabricSlug: 'sage-linen',
-    params: { opening: 0.7, brightness: 0.95 },
+    params: { opening: 0.7 },
   },
 ];
 

@@ -53,7 +53,7 @@ function createLayer(
       widthM: (bounds.width * viewSizeM).toFixed(2),
       heightM: (bounds.height * viewSizeM).toFixed(2),
     },
-    { fullness: '2.3', brightness: 0.78, ...params },
+    { fullness: '2.3', brightness: 0.84, ...params },
   );
 }
 

@@ -53,7 +53,7 @@ describe('analyzeRoom', () => {
 
   it.each([
     [0, 0.25],
-    [255, 1.25],
+    [255, 1.15],
   ])(
     'limits the exposure of a photo whose every level is %s',
     (level, expectedExposure) => {

@@ -25,7 +25,6 @@ const MIN_GLASS_ROW_SHARE = 0.45;
 /** Highlights above and below these heights in the photo are usually lamps and sun patches. */
 const CEILING_Y = 0.1;
 const FLOOR_Y = 0.72;
-const MAX_SILL_Y = 0.8;
 /** In fractions of the photo. */
 const MIN_WINDOW_WIDTH = 0.07;
 const MIN_WINDOW_HEIGHT = 0.12;
@@ -109,7 +108,7 @@ function extendVertically(pixels: PixelBuffer, bounds: Rectangle): Rectangle {
   while (top > CEILING_Y && isGlassRow(pixels, bounds, top - step / 2)) {
     top -= step;
   }
-  while (bottom < MAX_SILL_Y && isGlassRow(pixels, bounds, bottom + step / 2)) {
+  while (bottom < FLOOR_Y && isGlassRow(pixels, bounds, bottom + step / 2)) {
     bottom += step;
   }
   return { ...bounds, y: top, height: bottom - top };

@@ -19,7 +19,7 @@ const STRIP_OUTSIDE_M = 0.35;
 const STRIP_INSIDE_M = 0.05;
 const SECTION_GRID_SIZE = 8;
 const MIN_EXPOSURE = 0.25;
-const MAX_EXPOSURE = 1.25;
+const MAX_EXPOSURE = 1.15;
 /** A pale room has no black to measure, so the estimate is limited. */
 const MAX_BLACK_LEVEL = 0.011;
 
