@@ -15,6 +15,7 @@ class FurnitureParams(CamelCaseModel):
         default=None, description="The product's photo with its background removed."
     )
     cutout_strokes: list[MaskStroke] = Field(max_length=500)
+    is_cutout_automatic: bool
 
 
 class FurnitureLayer(BaseLayer):

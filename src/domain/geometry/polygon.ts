@@ -66,7 +66,7 @@ export function containsPoint(
   return crossedEdges.length % 2 === 1;
 }
 
-function calculateDistanceToSegment(
+export function calculateDistanceToSegment(
   point: Point,
   start: Point,
   end: Point,

@@ -26,7 +26,7 @@ export function estimateSharedFocalLength(
   );
 }
 
-function toSizeString(lengthM: number): DecimalString {
+export function toSizeString(lengthM: number): DecimalString {
   return clamp(lengthM, MIN_SIZE_M, MAX_SIZE_M).toFixed(2);
 }
 

@@ -27,7 +27,7 @@ async function prepareUnmaskedLayer(
   }
 }
 
-/** Prepares a layer with its foreground mask. Resolves null for a kind from a newer app version. */
+/** Prepares a layer with its foreground mask. Resolves null when there is nothing to draw. */
 export async function prepareLayer(
   layer: Layer,
   context: LayerContext,

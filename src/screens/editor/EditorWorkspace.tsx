@@ -26,6 +26,7 @@ import { useEditorPersistence } from './state/useEditorPersistence';
 import { ActiveControls } from './tools/ActiveControls';
 import type { ToolId } from './tools/EditorTool';
 import { EDITOR_TOOLS, getToolForLayer } from './tools/editorTools';
+import { useMaskUpdates } from './tools/mask/useMaskUpdates';
 import { useEditorLayout } from './useEditorLayout';
 
 interface EditorWorkspaceProps {
@@ -57,9 +58,17 @@ export function EditorWorkspace({
   const [photoSize] = useState(() => getPhotoSize(scheme));
   const [menuLayerId, setMenuLayerId] = useState<string | null>(null);
   const commands = useEditorCommands(session, setMenuLayerId);
+  const isMaskPending = useMaskUpdates(session);
   const editor = useMemo(
-    (): Editor => ({ ...commands, schemeId, scheme, photoSize, activeToolId }),
-    [commands, schemeId, scheme, photoSize, activeToolId],
+    (): Editor => ({
+      ...commands,
+      schemeId,
+      scheme,
+      photoSize,
+      activeToolId,
+      isMaskPending,
+    }),
+    [commands, schemeId, scheme, photoSize, activeToolId, isMaskPending],
   );
 
   const actions = useSchemeActions(session, state, hasChanges);

@@ -13,6 +13,7 @@ interface CanvasStatusProps {
   status: SceneStatus;
   visibleArea: Rectangle;
   isShowingBefore: boolean;
+  isMaskPending: boolean;
   onRetry: () => void;
 }
 
@@ -21,6 +22,7 @@ export function CanvasStatus({
   status,
   visibleArea,
   isShowingBefore,
+  isMaskPending,
   onRetry,
 }: CanvasStatusProps): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +70,14 @@ export function CanvasStatus({
           </Text>
         </View>
       )}
+      {isMaskPending && status === 'ready' && !isShowingBefore && (
+        <View testID="editor-mask-progress" role="status" style={styles.pill}>
+          <ActivityIndicator aria-hidden color={colors.editorText} />
+          <Text variant="captionMedium" color="editorText">
+            {t('mask.findingEdges')}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -91,6 +101,9 @@ const styles = StyleSheet.create({
   pill: {
     position: 'absolute',
     top: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs + 2,
     borderRadius: radii.pill,

@@ -7,6 +7,7 @@ import type { Layer } from '../../../domain/records';
 import { useLayout } from '../../../hooks/useLayout';
 import { colors, radii } from '../../../theme/theme';
 import { useCanvasValues } from '../context/CanvasContext';
+import { useEditor } from '../context/EditorContext';
 import { CanvasStatus } from './CanvasStatus';
 import { Magnifier } from './Magnifier';
 import { SceneCanvas } from './SceneCanvas';
@@ -28,6 +29,7 @@ export function EditorCanvas({
   const { t } = useTranslation();
   const { isTablet, isLandscape } = useLayout();
   const { photoBounds } = useCanvasValues();
+  const { isMaskPending } = useEditor();
   const { status, isPending, retry } = useEditorFrame(
     selectedLayer?.id ?? null,
   );
@@ -45,7 +47,7 @@ export function EditorCanvas({
         accessible
         role="img"
         aria-label={t('editor.roomPhoto')}
-        aria-busy={isPending}
+        aria-busy={isPending || isMaskPending}
         style={[styles.placeholder, boundsStyle]}
       />
       <SceneCanvas
@@ -56,6 +58,7 @@ export function EditorCanvas({
         status={status}
         visibleArea={visibleArea}
         isShowingBefore={isShowingBefore}
+        isMaskPending={isMaskPending}
         onRetry={retry}
       />
       <Magnifier />

@@ -40,6 +40,8 @@ export interface Editor extends EditorCommands {
   photoSize: Size;
   /** The tool whose sheet is open. */
   activeToolId: ToolId | null;
+  /** A foreground mask or a furniture cut-out is being computed. */
+  isMaskPending: boolean;
 }
 
 export const EditorContext = createContext<Editor | null>(null);

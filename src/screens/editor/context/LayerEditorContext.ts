@@ -18,7 +18,7 @@ export interface LayerEditor<L extends Layer = Layer> {
     changes: Partial<L['params']>,
     newSnapshots?: readonly ProductSnapshot[],
   ): void;
-  /** Adds a computed result, such as a mask, to the latest undo step. */
+  /** Like `updateLayer`, as part of the latest undo step. */
   amendLayer(update: (layer: L) => L): void;
   /** A worklet that draws `layer` during a gesture, without a React render. */
   previewLayer(layer: L): void;

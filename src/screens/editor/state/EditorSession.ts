@@ -30,6 +30,8 @@ export interface SessionState {
   loadedData: SchemeData | null;
   /** What "Discard changes" returns to. Null until a new design is saved. */
   openedLayers: Layer[] | null;
+  /** `loadedData` with the masks that were computed after it was loaded, which are not edits. */
+  completedData?: SchemeData;
 }
 
 interface SessionDependencies {
@@ -42,7 +44,11 @@ interface SessionDependencies {
 export function hasUnsavedChanges({
   editor,
   loadedData,
+  completedData,
 }: SessionState): boolean {
+  if (completedData && areSchemesEqual(editor.scheme, completedData)) {
+    return false;
+  }
   return loadedData
     ? !areSchemesEqual(editor.scheme, loadedData)
     : editor.scheme.layers.length > 0;
@@ -59,6 +65,7 @@ export class EditorSession {
   }>();
   // A write must see the `loadedData` of the write before it, or it would be taken for a conflict.
   private readonly writeMutex = new Mutex();
+  private pendingComputation: Promise<void> = Promise.resolve();
 
   readonly subscribe = this.stateEmitter.subscribe;
   /** Reports that both versions of the scheme were kept, and the session moved to a new id. */
@@ -85,6 +92,22 @@ export class EditorSession {
     this.updateState(action);
     this.reloadIfUnchanged();
   };
+
+  /** Gives a layer a computed result, which is neither an undo step nor an unsaved change. */
+  completeLayer(layerId: string, update: (layer: Layer) => Layer): void {
+    const action: EditorAction = { type: 'amendLayer', layerId, update };
+    const { editor, completedData } = this.state;
+    this.updateState(action, {
+      completedData: hasUnsavedChanges(this.state)
+        ? completedData
+        : reduceEditorState(editor, action).scheme,
+    });
+  }
+
+  /** Makes each save wait for `computation`, so that a stored mask always matches its layer. */
+  deferSavesUntil(computation: Promise<void>): void {
+    this.pendingComputation = computation;
+  }
 
   /** Applies changes from sync and from other screens until the returned function is called. */
   followStoredScheme(): Unsubscribe {
@@ -139,18 +162,20 @@ export class EditorSession {
   /** Writes the scheme and its thumbnail, unless nothing changed. */
   save(details?: Partial<SchemeDetails>): Promise<Scheme> {
     return this.writeMutex.runExclusive(async () => {
+      await this.pendingComputation;
       const { recordStore, draftStore } = this.dependencies;
-      const storedScheme = recordStore.getRecord('scheme', this.state.schemeId);
+      const { schemeId, editor, loadedData } = this.state;
+      const storedScheme = recordStore.getRecord('scheme', schemeId);
       if (
         storedScheme &&
         !storedScheme.deleted &&
         !details &&
-        !hasUnsavedChanges(this.state)
+        loadedData &&
+        areSchemesEqual(editor.scheme, loadedData)
       ) {
         return storedScheme;
       }
 
-      const { schemeId, editor, loadedData } = this.state;
       const data = await this.addThumbnail({ ...editor.scheme, ...details });
       const savedScheme = await draftStore.commitDraft({
         schemeId,
@@ -169,6 +194,7 @@ export class EditorSession {
   /** Continues in a new scheme derived from this one, which stays as it was last saved. */
   saveAsNewOption(details: SchemeDetails): Promise<void> {
     return this.writeMutex.runExclusive(async () => {
+      await this.pendingComputation;
       const { recordStore, draftStore } = this.dependencies;
       const { schemeId, editor } = this.state;
       const data = await this.addThumbnail(
@@ -208,7 +234,12 @@ export class EditorSession {
   ): void {
     this.updateState(
       { type: 'setDetails', scheme: data },
-      { schemeId: id, loadedData: data, openedLayers },
+      {
+        schemeId: id,
+        loadedData: data,
+        completedData: undefined,
+        openedLayers,
+      },
     );
   }
 
@@ -234,6 +265,7 @@ export class EditorSession {
       { type: hasSameLayers ? 'setDetails' : 'reload', scheme: storedData },
       {
         loadedData: storedData,
+        completedData: undefined,
         openedLayers: hasSameLayers ? openedLayers : storedData.layers,
       },
     );

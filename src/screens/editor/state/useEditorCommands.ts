@@ -5,6 +5,7 @@ import { v4 as createUuid } from 'uuid';
 import { useToast } from '../../../components/design-system';
 import { useImageFiles } from '../../../components/scene/useImageFiles';
 import { MAX_LAYER_COUNT } from '../../../domain/layers';
+import { areStrokesWithinLimits } from '../../../domain/mask/strokes';
 import type { Layer, ProductSnapshot } from '../../../domain/records';
 import { useSettings } from '../../../hooks/useSettings';
 import { readSmallPhotoPixels } from '../../../rendering/scene/renderScene';
@@ -34,6 +35,16 @@ export function useEditorCommands(
           message: t('editor.layers.limit', { count: MAX_LAYER_COUNT }),
           isError: true,
         });
+      }
+      return hasCapacity;
+    }
+
+    function checkDuplicateStrokes(layerId: string): boolean {
+      const { layers } = getState().editor.scheme;
+      const copies = layers.filter(({ id }) => id === layerId);
+      const hasCapacity = areStrokesWithinLimits([...layers, ...copies]);
+      if (!hasCapacity) {
+        showToast({ message: t('mask.limit'), isError: true });
       }
       return hasCapacity;
     }
@@ -87,7 +98,7 @@ export function useEditorCommands(
       amendLayer: (layerId, update) =>
         dispatch({ type: 'amendLayer', layerId, update }),
       duplicateLayer: layerId => {
-        if (checkLayerCapacity()) {
+        if (checkLayerCapacity() && checkDuplicateStrokes(layerId)) {
           dispatch({
             type: 'duplicateLayer',
             layerId,

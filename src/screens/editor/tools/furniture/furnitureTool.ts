@@ -1,32 +1,23 @@
 import Sofa from 'lucide-react-native/icons/sofa';
-import { v4 as createUuid } from 'uuid';
-import { createRectangleQuad } from '../../../../domain/geometry';
-import { createBaseLayer } from '../../../../domain/layers';
+import {
+  createFurnitureLayer,
+  FURNITURE_CATEGORIES,
+} from '../../../../domain/furniture/furnitureLayer';
 import type { EditorTool } from '../EditorTool';
-import { PlaceholderControls } from '../PlaceholderControls';
+import { FurnitureControls } from './FurnitureControls';
+import { NewFurnitureSheet } from './NewFurnitureSheet';
 
 export const furnitureTool: EditorTool = {
   id: 'furniture',
   icon: Sofa,
   layerKinds: ['furniture'],
-  productCategories: ['furniture', 'accessory'],
-  createLayer: ({ name }) => ({
-    ...createBaseLayer({
-      name,
-      corners: createRectangleQuad({
-        x: 0.25,
-        y: 0.15,
-        width: 0.5,
-        height: 0.7,
-      }),
-    }),
-    kind: 'furniture',
-    params: {
-      productId: createUuid(),
-      isFlipped: false,
-      brightness: 1,
-      cutoutStrokes: [],
-    },
-  }),
-  Controls: PlaceholderControls,
+  productCategories: FURNITURE_CATEGORIES,
+  createLayer: ({ product, scheme }) => {
+    if (!product) {
+      throw new Error('product is required for a furniture layer');
+    }
+    return createFurnitureLayer(product, scheme);
+  },
+  Controls: FurnitureControls,
+  NewLayerSheet: NewFurnitureSheet,
 };

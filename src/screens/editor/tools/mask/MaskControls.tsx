@@ -1,16 +1,35 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { supportsAutomaticMask } from '../../../../rendering/mask/computeForegroundMask';
+import { colors } from '../../../../theme/theme';
+import { useCanvasValues } from '../../context/CanvasContext';
 import { useEditor } from '../../context/EditorContext';
-import { GestureSurface } from '../../overlay';
-import { ToolSheet } from '../../sheet';
+import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ImageOverlay } from './ImageOverlay';
+import { MaskEditor } from './MaskEditor';
+import { FOREGROUND_TARGET } from './maskTargets';
 
+const TINT_OPACITY = 0.55;
+
+/** "Keep in front": marks the parts of the photo that the selected layer does not cover. */
 export function MaskControls(): ReactElement {
-  const { t } = useTranslation();
   const { closeMaskMode } = useEditor();
+  const { photoBounds } = useCanvasValues();
+  const { layer } = useLayerEditor();
   return (
     <>
-      <GestureSurface />
-      <ToolSheet title={t('editor.keepInFront')} onDone={closeMaskMode} />
+      <ImageOverlay
+        testID="mask-tint"
+        mediaKey={layer.maskKey}
+        bounds={photoBounds}
+        tintColor={colors.accent}
+        opacity={TINT_OPACITY}
+      />
+      <MaskEditor
+        target={FOREGROUND_TARGET}
+        imageBounds={photoBounds}
+        hasAutomaticSwitch={supportsAutomaticMask(layer)}
+        onDone={closeMaskMode}
+      />
     </>
   );
 }

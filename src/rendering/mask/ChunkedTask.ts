@@ -1,0 +1,58 @@
+import { yieldToEventLoop } from '../yieldToEventLoop';
+
+const ITEMS_PER_CHUNK = 1024;
+/** Shorter than a frame at 60 Hz. */
+const TIME_SLICE_MS = 12;
+
+/** Runs long loops on the JS thread in time slices. A loop rejects once `signal` is aborted. */
+export class ChunkedTask {
+  private readonly signal?: AbortSignal;
+  private sliceStartMs = Date.now();
+
+  constructor(signal?: AbortSignal) {
+    this.signal = signal;
+  }
+
+  /** Also visits the items that `visit` appends to `items`. */
+  async forEach<Item>(
+    items: ArrayLike<Item>,
+    visit: (item: Item) => void,
+  ): Promise<void> {
+    let position = 0;
+    function visitChunk(): void {
+      const endPosition = position + ITEMS_PER_CHUNK;
+      while (position < endPosition && position < items.length) {
+        visit(items[position++]);
+      }
+    }
+    while (position < items.length) {
+      visitChunk();
+      await this.yieldIfDue();
+    }
+  }
+
+  async filter(
+    items: ArrayLike<number>,
+    predicate: (item: number) => boolean,
+  ): Promise<number[]> {
+    const matches: number[] = [];
+    await this.forEach(items, item => {
+      if (predicate(item)) {
+        matches.push(item);
+      }
+    });
+    return matches;
+  }
+
+  /** Lets other work run if the time slice is over. */
+  async yieldIfDue(): Promise<void> {
+    if (Date.now() - this.sliceStartMs < TIME_SLICE_MS) {
+      return;
+    }
+    await yieldToEventLoop();
+    if (this.signal?.aborted) {
+      throw new Error('The task was cancelled through its signal');
+    }
+    this.sliceStartMs = Date.now();
+  }
+}
