@@ -12,7 +12,10 @@ interface LiveDecimalFieldProps
   onChange?: (value: DecimalString | null) => void;
   /** Called when the user leaves the field after changing it to a valid value. */
   onCommit?: (value: DecimalString | null) => void;
-  /** Called when the user leaves the field with invalid text, to undo what `onChange` applied. */
+  /**
+   * Called for each keystroke that gives invalid text, to undo what `onChange` applied. It cannot
+   * wait for a blur event: on a device, pressing a button leaves the field focused.
+   */
   onReject?: () => void;
 }
 
@@ -34,30 +37,30 @@ export function LiveDecimalField({
   // "" and "0" are steps towards "0.5", so their errors wait until the user leaves the field.
   const isIncomplete = isEditing && Number(typedValue) < Number(rule.minimum);
 
-  // On a device, a field that unmounts while focused receives no blur event.
-  const rejectInvalidText = useEffectEvent(() => {
-    if (isEditing && validationError) {
-      onReject?.();
+  function commitTypedValue(): void {
+    if (typedValue !== null && !validationError) {
+      onCommit?.(typedValue || null);
+      setTypedValue(null);
     }
-  });
-  useEffect(() => () => rejectInvalidText(), []);
+  }
+
+  // On a device, a field that unmounts while focused receives no blur event.
+  const commitOnUnmount = useEffectEvent(commitTypedValue);
+  useEffect(() => () => commitOnUnmount(), []);
 
   function handleChange(nextValue: string): void {
     setTypedValue(nextValue);
     setIsEditing(true);
-    if (!validateDecimal(nextValue, rule)) {
+    if (validateDecimal(nextValue, rule)) {
+      onReject?.();
+    } else {
       onChange?.(nextValue || null);
     }
   }
 
   function handleBlur(): void {
     setIsEditing(false);
-    if (validationError) {
-      onReject?.();
-    } else if (typedValue !== null) {
-      onCommit?.(typedValue || null);
-      setTypedValue(null);
-    }
+    commitTypedValue();
   }
 
   return (
