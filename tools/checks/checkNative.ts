@@ -49,6 +49,15 @@ function checkIosVersion(): void {
   }
 }
 
+/** A build phase adds the exception for local addresses to debug builds only. */
+function checkIosTransportSecurity(): void {
+  assert.doesNotMatch(
+    readFileSync('ios/Pelmet/Info.plist', 'utf8'),
+    /NSAllows\w+<\/key>\s*<true\/>|NSExceptionDomains/,
+    'Info.plist must not allow cleartext HTTP',
+  );
+}
+
 function checkCodegen(): void {
   runReactNative(
     `codegen --platform all --outputPath ${OUTPUT_DIRECTORY}/codegen`,
@@ -107,5 +116,6 @@ rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 checkAutolinking();
 checkIosVersion();
+checkIosTransportSecurity();
 checkCodegen();
 PLATFORMS.forEach(checkReleaseBundle);
