@@ -18,13 +18,17 @@ export interface PixelBuffer extends Size {
 // The surface grows in large steps, because CanvasKit never frees a surface's WebGL context.
 const SURFACE_SIZE_STEP_PX = 1280;
 
+// Only pages and shared pictures are larger. They use a temporary CPU surface, because a shared one
+// of their size would keep 59 MB or more allocated, and can exceed a GPU's limit of 4,096 pixels.
+const MAX_SHARED_EDGE_PX = 2 * SURFACE_SIZE_STEP_PX;
+
 let sharedSurface: SkSurface | null = null;
 
 function roundUpToStep(lengthPx: number): number {
   return Math.ceil(lengthPx / SURFACE_SIZE_STEP_PX) * SURFACE_SIZE_STEP_PX;
 }
 
-function getSurface(size: Size): SkSurface {
+function getSharedSurface(size: Size): SkSurface | null {
   const width = Math.max(
     roundUpToStep(size.width),
     sharedSurface?.width() ?? 0,
@@ -36,11 +40,6 @@ function getSurface(size: Size): SkSurface {
   if (sharedSurface?.width() !== width || sharedSurface.height() !== height) {
     sharedSurface?.dispose();
     sharedSurface = Skia.Surface.MakeOffscreen(width, height);
-  }
-  if (!sharedSurface) {
-    throw new Error(
-      `Could not create an offscreen surface of ${width} × ${height} pixels`,
-    );
   }
   return sharedSurface;
 }
@@ -55,7 +54,15 @@ export function renderOffscreen(
 ): SkImage {
   const bounds = { x: 0, y: 0, width: size.width, height: size.height };
   const picture = recordPicture(bounds, draw);
-  const surface = getSurface(size);
+  const isShared = Math.max(size.width, size.height) <= MAX_SHARED_EDGE_PX;
+  const surface = isShared
+    ? getSharedSurface(size)
+    : Skia.Surface.Make(size.width, size.height);
+  if (!surface) {
+    throw new Error(
+      `Could not create a surface of ${size.width} × ${size.height} pixels`,
+    );
+  }
   const canvas = surface.getCanvas();
   canvas.save();
   canvas.clipRect(bounds, ClipOp.Intersect, false);
@@ -68,6 +75,9 @@ export function renderOffscreen(
   const snapshot = surface.makeImageSnapshot(bounds);
   const image = snapshot.makeNonTextureImage();
   snapshot.dispose();
+  if (!isShared) {
+    surface.dispose();
+  }
   if (!image) {
     throw new Error(
       `Could not read back an image of ${size.width} × ${size.height} pixels`,

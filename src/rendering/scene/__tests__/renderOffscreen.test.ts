@@ -38,3 +38,14 @@ it('averages thin lines when it shrinks an image', () => {
 
   expect(data[0] / 255).toBeCloseTo(0.75, 1);
 });
+
+it('does not enlarge the shared surface for a page-sized image', () => {
+  const makeOffscreen = jest.spyOn(Skia.Surface, 'MakeOffscreen');
+
+  const image = renderOffscreen({ width: 1, height: 3508 }, canvas =>
+    canvas.drawColor(Skia.Color('red')),
+  );
+
+  expect([...readImagePixels(image).data.slice(-4)]).toEqual([255, 0, 0, 255]);
+  expect(makeOffscreen).not.toHaveBeenCalled();
+});
