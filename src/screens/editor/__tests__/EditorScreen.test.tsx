@@ -1,16 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppErrorBoundary } from '../../../components/recovery/AppErrorBoundary';
 import { createTestAccountServices } from '../../../testing/createTestAccountServices';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import { buildProductSnapshot } from '../../../testing/factories/product';
 import { buildSchemeData } from '../../../testing/factories/scheme';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { EditorCanvas } from '../canvas/EditorCanvas';
 import { EditorScreen } from '../EditorScreen';
 
 // Pixels are covered by the renderer's tests and the end-to-end tests.
-jest.mock('../canvas/EditorCanvas', () => ({ EditorCanvas: () => null }));
+jest.mock('../canvas/EditorCanvas', () => ({ EditorCanvas: jest.fn() }));
 
 const curtain = buildCurtainLayer({
   productSnapshots: [buildProductSnapshot()],
+});
+
+afterEach(() => {
+  EditorCanvas.mockReset();
 });
 
 async function renderEditor({
@@ -30,10 +36,13 @@ async function renderEditor({
       parentSchemeId: id,
     }));
   await renderWithProviders(
-    <EditorScreen route={{ params: { schemeId: id, initialProduct } }} />,
+    <AppErrorBoundary crashReporter={{ reportError: jest.fn() }}>
+      <EditorScreen route={{ params: { schemeId: id, initialProduct } }} />
+    </AppErrorBoundary>,
     { services },
   );
   return {
+    getDraft: () => services.draftStore.getDraft(id),
     getOptionLayer: () =>
       services.recordStore.getRecord('scheme', option.id).data.layers[0],
   };
@@ -151,4 +160,19 @@ it('shows no handles on a locked layer', async () => {
 
   expect(screen.queryByTestId('corner-handle-0')).toBeNull();
   expect(screen.getByTestId('tool-sheet-unlock')).toBeOnTheScreen();
+});
+
+it('keeps an unsaved edit in the draft after a render error', async () => {
+  const { getDraft } = await renderEditor();
+  await typeWidth('2.45');
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  EditorCanvas.mockImplementation(() => {
+    throw new Error('Render failed');
+  });
+
+  await pressControls('tool-sheet-done');
+  await screen.findByTestId('recovery-screen');
+  consoleError.mockRestore();
+
+  await waitFor(() => expect(getDraft().data.layers[0].widthM).toBe('2.45'));
 });
