@@ -2,8 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
   fonts,
@@ -33,6 +34,9 @@ export function SelectField<Value extends string>({
   ...frameProps
 }: SelectFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // The library adds Android's status bar to a position that includes it in an edge-to-edge app.
+  const menuTop = Platform.OS === 'android' ? -insets.top : 0;
   const { label, testID } = frameProps;
   const items = options.map(option => ({
     ...option,
@@ -74,7 +78,7 @@ export function SelectField<Value extends string>({
           styles.control,
           isDisabled && inputBoxStyles.readOnly,
         ]}
-        containerStyle={styles.menu}
+        containerStyle={[styles.menu, { top: menuTop }]}
         selectedTextStyle={styles.value}
         placeholderStyle={styles.placeholder}
         inputSearchStyle={styles.search}

@@ -67,19 +67,21 @@ function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
       <ScreenScrollView>
         <View style={[styles.columns, hasTwoColumns && styles.row]}>
           <View style={[styles.column, hasTwoColumns && styles.pictureColumn]}>
-            <SchemePicture
-              testID="scheme-picture"
-              scheme={scheme}
-              size="full"
-              isRendered
+            {/* Yoga applies `aspectRatio` before `maxWidth`, so a parent limits the width. */}
+            <View
               style={[
-                styles.picture,
-                {
-                  aspectRatio,
-                  maxWidth: aspectRatio * height * MAX_PICTURE_HEIGHT_SHARE,
-                },
+                styles.pictureFrame,
+                { maxWidth: aspectRatio * height * MAX_PICTURE_HEIGHT_SHARE },
               ]}
-            />
+            >
+              <SchemePicture
+                testID="scheme-picture"
+                scheme={scheme}
+                size="full"
+                isRendered
+                style={[styles.picture, { aspectRatio }]}
+              />
+            </View>
             <View>
               <Text testID="scheme-name" role="heading" variant="title">
                 {data.name}
@@ -125,5 +127,6 @@ const styles = StyleSheet.create({
   column: { gap: spacing.lg },
   pictureColumn: { flex: 7 },
   sideColumn: { flex: 5 },
-  picture: { width: '100%', alignSelf: 'center', borderRadius: radii.card },
+  pictureFrame: { width: '100%', alignSelf: 'center' },
+  picture: { borderRadius: radii.card },
 });
