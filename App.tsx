@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayProvider } from './src/components/design-system';
@@ -20,7 +20,6 @@ export function App({ platform, config }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <StatusBar barStyle="dark-content" />
         <ServicesProvider platform={platform} config={config}>
           <AppErrorBoundary crashReporter={platform.crashReporter}>
             <OverlayProvider>

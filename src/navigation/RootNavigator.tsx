@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   createStaticNavigation,
   DefaultTheme,
@@ -7,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { SheetHost } from '../components/design-system';
 import { useSession } from '../hooks/useSession';
 import { authRoutes } from '../screens/auth/routes';
 import { cameraRoutes } from '../screens/camera/routes';
@@ -31,9 +31,13 @@ function useIsSignedOut(): boolean {
 }
 
 const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: { headerShown: false, statusBarStyle: 'dark' },
   // A screen hosts its own sheets, so a screen opened from a sheet covers that sheet.
-  screenLayout: ({ children }) => <PortalProvider>{children}</PortalProvider>,
+  screenLayout: ({ options, children }) => (
+    <SheetHost initialGestureEnabled={options.gestureEnabled}>
+      {children}
+    </SheetHost>
+  ),
   groups: {
     SignedIn: {
       if: useIsSignedIn,

@@ -15,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useBackButton } from '../../hooks/useBackButton';
 import { colors } from '../../theme/theme';
+import { useSheetRegistration } from './SheetHost';
 
 interface ModalOverlayProps {
   label: string;
@@ -42,6 +43,7 @@ export function ModalOverlay({
   const overlayKey = useId();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
   useBackButton(isVisible, onClose);
+  useSheetRegistration(isVisible);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

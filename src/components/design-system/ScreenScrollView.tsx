@@ -1,8 +1,9 @@
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/theme';
+import { FieldScrollView } from './FieldScrollView';
 
 interface ScreenScrollViewProps {
   children: ReactNode;
@@ -26,16 +27,15 @@ export function ScreenScrollView({
   const insets = useSafeAreaInsets();
   const paddingBottom = hasTabBar ? tabBarInset : insets.bottom + spacing.xl;
   return (
-    <ScrollView
+    <FieldScrollView
       ref={ref}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.container,
         { paddingHorizontal: margin, paddingBottom },
       ]}
     >
       <View style={[styles.column, { maxWidth, gap }]}>{children}</View>
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

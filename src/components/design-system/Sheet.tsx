@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/theme';
+import { FieldScrollView } from './FieldScrollView';
 import { SheetContainer, type SheetContainerProps } from './SheetContainer';
 
 interface SheetBodyProps {
@@ -14,12 +15,11 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
   const { margin } = useLayout();
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FieldScrollView
         contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
       >
         {children}
-      </ScrollView>
+      </FieldScrollView>
       {footer ? (
         <View style={[styles.footer, { paddingHorizontal: margin }]}>
           {footer}

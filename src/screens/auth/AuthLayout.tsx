@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Image,
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -12,7 +11,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import roomImage from '../../assets/images/sign-in-room.jpg';
-import { IconButton, Text } from '../../components/design-system';
+import {
+  FieldScrollView,
+  IconButton,
+  Text,
+} from '../../components/design-system';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, sizes, spacing } from '../../theme/theme';
 
@@ -48,9 +51,8 @@ export function AuthLayout({
       style={[styles.screen, isLandscape && styles.row]}
     >
       {isLandscape && <RoomPicture onBack={onBack} />}
-      <ScrollView
+      <FieldScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         style={isLandscape && [styles.formPane, { marginRight: insets.right }]}
         contentContainerStyle={[
           styles.scrollContent,
@@ -87,7 +89,7 @@ export function AuthLayout({
             {children}
           </View>
         </View>
-      </ScrollView>
+      </FieldScrollView>
     </KeyboardAvoidingView>
   );
 }

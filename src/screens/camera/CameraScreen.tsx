@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import {
   EmptyState,
   Header,
   Screen,
   ScreenScrollView,
+  ScreenStatusBar,
 } from '../../components/design-system';
 import { completeCameraRequest } from '../../components/photos/cameraRequest';
 import { CameraCapture } from './CameraCapture';
@@ -57,7 +57,7 @@ export function CameraScreen(): ReactElement {
 
   return (
     <Screen testID="camera-screen" background="editorBackground">
-      <StatusBar barStyle="light-content" />
+      <ScreenStatusBar appearance="light" />
       {status === 'granted' && (
         <CameraCapture
           onAccept={acceptPhoto}

@@ -1,9 +1,13 @@
-import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
-import { EmptyState, Header, Screen } from '../../components/design-system';
+import {
+  EmptyState,
+  Header,
+  Screen,
+  ScreenStatusBar,
+} from '../../components/design-system';
 import { useSchemeRenderer } from '../../components/scene/useSchemeRenderer';
 import type { ProductSnapshot } from '../../domain/records';
 import { useAccountServices } from '../../hooks/useAccountServices';
@@ -29,7 +33,6 @@ function SchemeEditor({
   initialProduct,
 }: EditorParams): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const { recordStore, draftStore } = useAccountServices();
   const { renderThumbnail } = useSchemeRenderer();
   const isReadOnly = useRecord('scheme', schemeId)?.isReadOnly;
@@ -53,7 +56,7 @@ function SchemeEditor({
   }
   return (
     <>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <ScreenStatusBar appearance="light" />
       <EditorWorkspace session={session} initialProduct={initialProduct} />
     </>
   );

@@ -1,5 +1,4 @@
 import {
-  useIsFocused,
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
@@ -10,11 +9,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
   IconButton,
+  ScreenStatusBar,
   useSaveFeedback,
 } from '../../../components/design-system';
 import { useSchemeToOrder } from '../../../components/orders/useSchemeToOrder';
@@ -48,7 +48,6 @@ function Presentation({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { margin, isTablet, isLandscape } = useLayout();
   const runSave = useSaveFeedback();
@@ -72,7 +71,7 @@ function Presentation({
 
   return (
     <View testID="presentation-screen" style={styles.screen}>
-      {isFocused && <StatusBar hidden />}
+      <ScreenStatusBar appearance="hidden" />
       <BeforeAfterView scheme={scheme} />
       <View
         style={[
