@@ -85,6 +85,12 @@ const restrictedImportPaths = [
     message: 'Use the design system dialogs.',
   },
   {
+    name: 'react-native',
+    importNames: ['StatusBar'],
+    message:
+      'Use ScreenStatusBar: StatusBar has no effect under a native stack on iOS.',
+  },
+  {
     name: 'lucide-react-native',
     allowTypeImports: true,
     message:
@@ -92,7 +98,30 @@ const restrictedImportPaths = [
   },
 ];
 
+// Words that SkSL accepts as names and that Skia copies unchanged into Metal source.
+const METAL_KEYWORDS =
+  'and|auto|catch|char|constant|constexpr|delete|device|explicit|friend|kernel|mutable|new|not|operator|or|private|protected|register|signed|thread|threadgroup|throw|try|typename|virtual|xor';
+const WEB_STYLE_NAMES =
+  'backdropFilter|clipPath|cursor|float|gridArea|gridColumn|gridRow|gridTemplate.*|overflow[XY]|overflowWrap|overscrollBehavior.*|scrollSnap.*|textOverflow|touchAction|visibility|whiteSpace|willChange|wordBreak';
+const STYLE_PROPERTY =
+  ":matches(CallExpression[callee.object.name='StyleSheet'] > ObjectExpression > Property, JSXAttribute[name.name=/[sS]tyle$/]) Property";
+
 const restrictedSyntax = [
+  {
+    selector: `TemplateElement[value.raw=/\\b(bool|int|half|float)[2-4x]* (${METAL_KEYWORDS})\\b/]`,
+    message:
+      'This SkSL name is a Metal keyword: the shader compiles for WebGL and fails on iOS.',
+  },
+  {
+    selector: `${STYLE_PROPERTY}:matches([key.name=/^(${WEB_STYLE_NAMES})$/], [value.value=/^(fixed|sticky|grid|block|inline.*|calc.*|[0-9.]+(px|r?em|v[hw]))$/])`,
+    message: 'This style works only in a browser.',
+  },
+  {
+    selector:
+      "ObjectExpression > :matches(Property[key.name='aspectRatio'] ~ Property[key.name=/^max(Width|Height)$/], Property[key.name=/^max(Width|Height)$/] ~ Property[key.name='aspectRatio'])",
+    message:
+      'Yoga applies aspectRatio before maxWidth and maxHeight. Put the limit on a parent view.',
+  },
   {
     selector:
       "JSXOpeningElement[name.name='Canvas']:not(:has(JSXAttribute[name.name='colorSpace'][value.value='srgb']))",
