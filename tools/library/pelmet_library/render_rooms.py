@@ -55,7 +55,11 @@ def render_room(room: Room, is_draft: bool) -> None:
     else:
         pixels = render_scene(room.id, WIDTH_PX, HEIGHT_PX, SAMPLE_COUNT)
     output_directory = DRAFT_DIRECTORY if is_draft else SAMPLE_ROOM_DIRECTORY
-    save_jpeg(_convert_to_photo(pixels), output_directory / f"{room.id}.jpg", quality=92)
+    save_jpeg(
+        _convert_to_photo(pixels * room.camera.exposure),
+        output_directory / f"{room.id}.jpg",
+        quality=92,
+    )
 
 
 def write_room_geometry() -> None:

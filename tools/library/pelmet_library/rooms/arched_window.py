@@ -48,7 +48,9 @@ ARCHED_WINDOW = Room(
         frame_color="#33352f",
         is_arched=True,
     ),
-    camera=Camera(location=(0, -5.7, 1.45), yaw=0, lens_mm=34, vertical_shift=-0.016),
+    camera=Camera(
+        location=(0, -5.7, 1.45), yaw=0, lens_mm=34, vertical_shift=-0.016, exposure=1.22
+    ),
     curtain_size=(2.45, 3.05),
     garden_seed=3,
     sun_direction=(-1, 0.36, -0.48),

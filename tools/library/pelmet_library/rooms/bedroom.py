@@ -57,7 +57,9 @@ BEDROOM = Room(
         pane_row_count=3,
         frame_color="#e6e3dc",
     ),
-    camera=Camera(location=(1.1, -4.9, 1.35), yaw=23, lens_mm=30, vertical_shift=-0.055),
+    camera=Camera(
+        location=(1.1, -4.9, 1.35), yaw=23, lens_mm=30, vertical_shift=-0.055, exposure=0.9
+    ),
     curtain_size=(2.5, 2.52),
     garden_seed=2,
     sun_direction=(-1, 0.36, -0.5),

@@ -33,6 +33,7 @@ class Camera:
     yaw: float
     lens_mm: float
     vertical_shift: float
+    exposure: float = 1  # A gain on linear light.
 
 
 @dataclass(frozen=True)
