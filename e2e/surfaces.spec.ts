@@ -6,7 +6,9 @@ import {
   dragHandle,
   openSchemeInEditor,
 } from './support/editor';
+import { fillNameAndPrice } from './support/products';
 import {
+  getTexturePath,
   pressControls,
   SCHEME_NAME,
   seedRoom,
@@ -95,6 +97,38 @@ test('a combined panel has a finish for each region', async ({
   await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText(
     'Combined · 4.0 m² + 2.8 m² · Tan hide · Teal plush',
   );
+});
+
+test('"Photo finish" applies a new material photo to the panel', async ({
+  page,
+  device,
+  account,
+}) => {
+  await device.launchApp(account);
+  await openSchemeInEditor(page, SCHEME_NAME);
+
+  await pressControls(
+    page,
+    'tool-panel',
+    'tool-tab-finish',
+    'panel-products-add',
+  );
+  await device.pickFiles(
+    page.getByTestId('add-product-choose-photo'),
+    getTexturePath('teal-panel-velvet'),
+  );
+  await page.getByTestId('texture-mode-asShot').click();
+  await page.getByTestId('texture-width').fill('0.3');
+  await page.getByTestId('texture-submit').click();
+  await fillNameAndPrice(page, 'Studio velvet', '80');
+  await page.getByTestId('quick-product-submit').click();
+
+  await expect(page.getByTestId('tool-sheet-subtitle')).toContainText(
+    'Studio velvet',
+  );
+  await expect
+    .poll(() => readTints(page, [{ x: 0.5, y: 0.32 }]))
+    .toEqual(['cool']);
 });
 
 test('a tiled floor keeps its layout, size and grout, and counts its waste', async ({

@@ -41,14 +41,16 @@ const PRODUCTS = {
   },
 } satisfies Record<string, Partial<ProductData>>;
 
+export function getTexturePath(slug: string): string {
+  return join(ROOT_DIRECTORY, `server/library-content/textures/${slug}.jpg`);
+}
+
 /** Stores a product with a library texture, and returns its id. */
 export async function seedSurfaceProduct(
   account: AccountSeeder,
   slug: keyof typeof PRODUCTS,
 ): Promise<string> {
-  const textureKey = await account.uploadImage(
-    join(ROOT_DIRECTORY, `server/library-content/textures/${slug}.jpg`),
-  );
+  const textureKey = await account.uploadImage(getTexturePath(slug));
   return account.saveRecord(
     'product',
     buildProductData({
