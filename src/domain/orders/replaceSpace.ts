@@ -9,6 +9,7 @@ import type {
   WallLine,
 } from '../records';
 import { scaleSize } from './convertLayersToLines';
+import type { ProductFields } from './createLines';
 
 type Line = CurtainLine | WallLine | ItemLine;
 
@@ -26,18 +27,31 @@ function getSizeFlags({
   return { isSizeEstimated, isSizeEdited };
 }
 
+/** A price or a quantity applies only to the unit in which it was given. */
+function hasSameProduct(previous: ProductFields, next: ProductFields): boolean {
+  return (
+    previous.productId === next.productId &&
+    previous.product?.unit === next.product?.unit
+  );
+}
+
+/** The snapshot stays with its price, or "Update prices" would take an outdated price for an edited one. */
+function getPriceFields({ product, unitPrice }: ProductFields): ProductFields {
+  return { product, unitPrice };
+}
+
 function mergeParts(
   previous: CurtainPart[],
   next: CurtainPart[],
 ): CurtainPart[] {
   const layerParts = next.map(part => {
     const match = previous.find(
-      other => other.role === part.role && other.productId === part.productId,
+      other => other.role === part.role && hasSameProduct(other, part),
     );
     return match
       ? {
           ...part,
-          unitPrice: match.unitPrice,
+          ...getPriceFields(match),
           isCutInWidths: match.isCutInWidths,
         }
       : part;
@@ -94,23 +108,22 @@ function mergeWallLine(previous: WallLine, next: WallLine): WallLine {
         next.heightShare,
       ),
     }),
-    ...(previous.productId === next.productId && {
-      unitPrice: previous.unitPrice,
-    }),
+    ...(hasSameProduct(previous, next) && getPriceFields(previous)),
     name: previous.name,
     note: previous.note,
   };
 }
 
 function mergeItemLine(previous: ItemLine, next: ItemLine): ItemLine {
-  const isSameProduct = previous.productId === next.productId;
+  const isSameProduct =
+    hasSameProduct(previous, next) && previous.unit === next.unit;
   // An area holds for any product; a count of boxes or metres holds only for the same one.
   const isQuantityTransferable = next.quantity
     ? previous.unit === 'm2' &&
       next.unit === 'm2' &&
       shouldKeepSize(previous, next)
     : isSameProduct;
-  const { name, note, unitPrice, quantity, quantityOverride } = previous;
+  const { name, note, quantity, quantityOverride } = previous;
   return {
     ...next,
     ...(isQuantityTransferable && {
@@ -118,7 +131,7 @@ function mergeItemLine(previous: ItemLine, next: ItemLine): ItemLine {
       quantity,
       quantityOverride,
     }),
-    ...(isSameProduct && { name, note, unitPrice }),
+    ...(isSameProduct && { name, note, ...getPriceFields(previous) }),
   };
 }
 

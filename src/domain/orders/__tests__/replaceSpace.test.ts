@@ -50,6 +50,48 @@ describe('replaceSpace', () => {
     ]);
   });
 
+  it('keeps the snapshot together with the price of a repriced product', () => {
+    const lines = replaceCurtain(
+      {},
+      { ...LINEN_CURTAIN, productSnapshots: [{ ...LINEN, price: '60' }] },
+    );
+
+    expect(lines).toMatchObject([
+      { parts: [{ product: LINEN, unitPrice: LINEN.price }] },
+    ]);
+  });
+
+  it('does not apply a price per metre to a product that is now sold per m²', () => {
+    const wall = buildWallLayer({ productSnapshots: [LINEN] });
+
+    const space = replaceSpace({
+      previous: convertLayer(wall),
+      next: convertLayer({
+        ...wall,
+        productSnapshots: [{ ...LINEN, unit: 'm2', price: '17' }],
+      }),
+    });
+
+    expect(space.wallLines).toMatchObject([{ unitPrice: '17' }]);
+  });
+
+  it('does not apply a price typed for another unit to a calculated area', () => {
+    const floor = buildHardFinishLayer({
+      productSnapshots: [{ ...LINEN, unit: 'm2' }],
+    });
+    const previous = convertAndEditLayer(floor, 'itemLines', {
+      unit: 'set',
+      quantity: '1',
+      unitPrice: '900',
+    });
+
+    const space = replaceSpace({ previous, next: convertLayer(floor) });
+
+    expect(space.itemLines).toMatchObject([
+      { unit: 'm2', unitPrice: LINEN.price },
+    ]);
+  });
+
   it('keeps a size typed in the order', () => {
     expect(
       replaceCurtain({ widthM: '3.15', isSizeEdited: true }),
