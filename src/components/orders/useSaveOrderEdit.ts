@@ -1,17 +1,12 @@
-import { Mutex } from 'async-mutex';
-import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
-import { isTotalChangeAllowed } from '../../domain/orders/balance';
-import {
-  fillComputedFields,
-  type OrderEdit,
-} from '../../domain/orders/orderEdits';
-import { isFinalStatus } from '../../domain/orders/orderStatus';
-import { sumAmounts } from '../../domain/pricing/pricedRow';
-import { priceOrder } from '../../domain/pricing/priceOrder';
+import { type OrderEdit } from '../../domain/orders/orderEdits';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useFormat } from '../../hooks/useFormat';
+import {
+  saveOrderEdit,
+  type OrderEditRefusal,
+} from '../../services/orders/saveOrderEdit';
 import { useDialog, useSaveFeedback, useToast } from '../design-system';
 
 interface OrderEditRequest {
@@ -22,13 +17,7 @@ interface OrderEditRequest {
   onViewPayments: () => void;
 }
 
-// The store updates after the disk write, so an edit must wait to read the previous edit's result.
-const editMutex = new Mutex();
-
-/**
- * Returns a function that applies an edit to a stored order and resolves whether it was saved.
- * It refuses an edit that would take the total below the amount paid.
- */
+/** Returns a function that saves an edit to an order, explains a refusal, and resolves whether it saved. */
 export function useSaveOrderEdit(): (
   request: OrderEditRequest,
 ) => Promise<boolean> {
@@ -40,13 +29,23 @@ export function useSaveOrderEdit(): (
   const runSave = useSaveFeedback();
 
   async function showRefusal(
-    paid: string,
-    total: string,
+    refusal: OrderEditRefusal,
     onViewPayments: () => void,
   ): Promise<void> {
+    if (refusal.reason !== 'belowPaid') {
+      const message =
+        refusal.reason === 'tooLarge'
+          ? t('orders.tooLarge')
+          : t(`orders.final.${refusal.reason}.notice`);
+      showToast({ message, isError: true });
+      return;
+    }
+    const { paid, total, currency } = refusal;
     const shouldViewPayments = await confirmAction({
-      title: t('orders.belowPaid.title', { paid }),
-      message: t('orders.belowPaid.message', { total }),
+      title: t('orders.belowPaid.title', { paid: formatMoney(paid, currency) }),
+      message: t('orders.belowPaid.message', {
+        total: formatMoney(total, currency),
+      }),
       confirmLabel: t('orders.belowPaid.action'),
     });
     if (shouldViewPayments) {
@@ -54,51 +53,12 @@ export function useSaveOrderEdit(): (
     }
   }
 
-  async function saveOrderEdit({
-    orderId,
-    edit,
-    successMessage,
-    onViewPayments,
-  }: OrderEditRequest): Promise<boolean> {
-    const previous = recordStore.requireRecord('order', orderId).data;
-    const next = fillComputedFields(edit(previous));
-    if (isEqual(previous, next)) {
-      return true;
-    }
-
-    // A sync can close the order while one of its sheets is open.
-    const status = recordStore.getRecord('orderStatus', orderId)?.data.status;
-    if (status && isFinalStatus(status)) {
-      showToast({ message: t(`orders.final.${status}.notice`), isError: true });
-      return false;
-    }
-
-    const { currency } = next;
-    const payments = recordStore.getChildRecords('payment', orderId);
-    const paid = sumAmounts(
-      payments.map(payment => payment.data),
-      currency,
-    );
-    const nextTotal = priceOrder(next).total;
-    if (
-      !isTotalChangeAllowed({
-        previousTotal: priceOrder(previous).total,
-        nextTotal,
-        paid,
-      })
-    ) {
-      showRefusal(
-        formatMoney(paid, currency),
-        formatMoney(nextTotal, currency),
-        onViewPayments,
-      );
-      return false;
-    }
-    return runSave(
-      () => recordStore.updateRecord('order', orderId, next),
-      successMessage,
-    );
-  }
-
-  return request => editMutex.runExclusive(() => saveOrderEdit(request));
+  return ({ orderId, edit, successMessage, onViewPayments }) =>
+    runSave(async () => {
+      const refusal = await saveOrderEdit(recordStore, orderId, edit);
+      if (refusal) {
+        showRefusal(refusal, onViewPayments);
+      }
+      return !refusal;
+    }, successMessage);
 }

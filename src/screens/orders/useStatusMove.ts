@@ -8,6 +8,7 @@ import {
   type TargetStatus,
 } from '../../domain/orders/orderStatus';
 import { useAccountServices } from '../../hooks/useAccountServices';
+import { getOrderStatus } from '../../services/orders/orderRecords';
 import { useOrderEditor } from './OrderEditorContext';
 
 /** Returns a function that moves the order to a status, with the checks and questions of that move. */
@@ -66,12 +67,7 @@ export function useStatusMove(): (status: TargetStatus) => Promise<void> {
       return;
     }
     // A sync can change the status while a dialog is open.
-    if (
-      !canMoveStatus(
-        recordStore.getRecord('orderStatus', id)?.data.status ?? 'draft',
-        status,
-      )
-    ) {
+    if (!canMoveStatus(getOrderStatus(recordStore, id), status)) {
       return;
     }
 

@@ -55,11 +55,27 @@ export class RecordStore extends RecordIndex {
     id: string,
     changedFields: Partial<RecordDataByType[Type]>,
   ): Promise<LocalRecord<Type>> {
-    await this.commitSaves(() => {
-      const data = { ...this.requireRecord(type, id).data, ...changedFields };
-      return [{ type, id, data, deleted: false }];
-    });
+    await this.editRecord(type, id, () => changedFields);
     return this.requireRecord(type, id);
+  }
+
+  /**
+   * For a change that depends on the stored data: no other write, from sync or the user, comes
+   * between `getChangedFields` and the save. It returns null to save nothing.
+   */
+  editRecord<Type extends RecordType>(
+    type: Type,
+    id: string,
+    getChangedFields: (
+      record: LocalRecord<Type>,
+    ) => Partial<RecordDataByType[Type]> | null,
+  ): Promise<void> {
+    return this.commitSaves(() => {
+      const record = this.requireRecord(type, id);
+      const changedFields = getChangedFields(record);
+      const data = { ...record.data, ...changedFields };
+      return changedFields ? [{ type, id, data, deleted: false }] : [];
+    });
   }
 
   /** `defaults` supplies the other fields when the account has no settings record. */
