@@ -84,6 +84,7 @@ export async function openAccountServices({
     database,
     liveUpdates,
     platform,
+    recordStore,
     supersededEditStore,
     transferQueue,
   });

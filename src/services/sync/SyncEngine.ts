@@ -9,7 +9,9 @@ import type {
   MediaTransferQueue,
   TransferCounts,
 } from '../media/MediaTransferQueue';
+import { restoreOrdersInUse } from '../orders/orderRecords';
 import type { AccountDatabase } from '../storage/AccountDatabase';
+import type { RecordStore } from '../storage/RecordStore';
 import type { SupersededEditStore } from '../storage/SupersededEditStore';
 import { Timer } from '../Timer';
 import type { LiveUpdates } from './LiveUpdates';
@@ -36,6 +38,7 @@ interface SyncEngineOptions {
   database: AccountDatabase;
   liveUpdates: Pick<LiveUpdates, 'connect' | 'disconnect' | 'subscribe'>;
   platform: Pick<PlatformServices, 'crashReporter' | 'network'>;
+  recordStore: RecordStore;
   supersededEditStore: SupersededEditStore;
   transferQueue: MediaTransferQueue;
 }
@@ -147,7 +150,8 @@ export class SyncEngine {
   }
 
   private async attemptSync(): Promise<SyncFailure | null> {
-    const { platform, supersededEditStore, transferQueue } = this.options;
+    const { platform, recordStore, supersededEditStore, transferQueue } =
+      this.options;
     try {
       if (this.shouldRetryRejected) {
         this.shouldRetryRejected = false;
@@ -156,6 +160,7 @@ export class SyncEngine {
       }
       const { missingMedia, serverTime } =
         await this.synchronizer.syncRecords();
+      await restoreOrdersInUse(recordStore);
       await transferQueue.updateQueues(missingMedia);
       await supersededEditStore.removeExpiredEdits(serverTime);
       return null;

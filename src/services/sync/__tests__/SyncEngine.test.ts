@@ -1,5 +1,6 @@
 import { createTestAccountServices } from '../../../testing/createTestAccountServices';
 import { buildCustomerData } from '../../../testing/factories/customer';
+import { buildOrderData } from '../../../testing/factories/order';
 import { ApiError } from '../../api/ApiError';
 import { AuthApi } from '../../api/AuthApi';
 
@@ -150,4 +151,52 @@ describe('live updates', () => {
 
     expect(sockets[1].send).toHaveBeenCalledWith('{"accessToken":"refreshed"}');
   });
+});
+
+describe('a deleted draft order', () => {
+  it.each([
+    ['is restored by a payment', 'payment', { amount: '50' }, false],
+    [
+      'is restored by a confirmation',
+      'orderStatus',
+      { status: 'confirmed' },
+      false,
+    ],
+    [
+      'stays deleted after a cancellation',
+      'orderStatus',
+      { status: 'cancelled' },
+      true,
+    ],
+  ])(
+    '%s from another device',
+    async (_outcome, type, data, expectedDeleted) => {
+      const { recordStore, syncEngine, pullRecords } = await startEngine();
+      const { id, updatedAt } = await recordStore.createRecord(
+        'order',
+        buildOrderData(),
+      );
+      await recordStore.deleteRecord('order', id);
+      pullRecords.mockResolvedValue({
+        records: [
+          {
+            type,
+            id,
+            version: 2,
+            updatedAt,
+            deleted: false,
+            data: { ...data, orderId: id },
+          },
+        ],
+        cursor: '2',
+        hasMore: false,
+        missingMedia: [],
+        serverTime: updatedAt,
+      });
+
+      await syncEngine.syncNow();
+
+      expect(recordStore.getRecord('order', id).deleted).toBe(expectedDeleted);
+    },
+  );
 });
