@@ -222,9 +222,9 @@ export class EditorSession {
     return this.writeDraft();
   }
 
+  /** A failed render clears the previous thumbnail, which lists and quotes would show for the new layers. */
   private async addThumbnail(data: SchemeData): Promise<SchemeData> {
-    const thumbKey = await this.dependencies.renderThumbnail(data);
-    return thumbKey ? { ...data, thumbKey } : data;
+    return { ...data, thumbKey: await this.dependencies.renderThumbnail(data) };
   }
 
   /** Keeps the editor's layers, which may have been edited during the write. */

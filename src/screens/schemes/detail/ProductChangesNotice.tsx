@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,13 +48,18 @@ export function ProductChangesNotice({
   }
 
   async function updateProducts(): Promise<void> {
-    const layers = applyProductChanges(data.layers, changes);
-    await recordStore.updateRecord('scheme', id, { layers, thumbKey: null });
-    const thumbKey = await renderThumbnail({ ...data, layers });
-    // The scheme can be edited again while its thumbnail is drawn.
-    if (!recordStore.requireRecord('scheme', id).data.thumbKey) {
-      await recordStore.updateRecord('scheme', id, { thumbKey });
-    }
+    await recordStore.editRecord('scheme', id, scheme => ({
+      layers: applyProductChanges(scheme.data.layers, changes),
+      thumbKey: null,
+    }));
+    const renderedData = recordStore.requireRecord('scheme', id).data;
+    const thumbKey = await renderThumbnail(renderedData);
+    // The scheme can be edited or deleted while its thumbnail is drawn.
+    await recordStore.editRecord('scheme', id, scheme =>
+      !scheme.deleted && isDeepEqual(scheme.data.layers, renderedData.layers)
+        ? { thumbKey }
+        : null,
+    );
   }
 
   if (changes.length === 0) {

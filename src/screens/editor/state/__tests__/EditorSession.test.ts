@@ -143,6 +143,17 @@ describe('saving', () => {
     expect(getStoredLayerNames()).toEqual({ 'Living room': 'Original' });
   });
 
+  it('clears the previous thumbnail when the new one cannot be rendered', async () => {
+    const session = await openStoredScheme();
+    await recordStore.updateRecord('scheme', SCHEME_ID, {
+      thumbKey: THUMB_KEY,
+    });
+    renameLayer(session, 'Edited');
+    renderThumbnail.mockResolvedValue(null);
+
+    expect((await session.save()).data.thumbKey).toBeNull();
+  });
+
   it('keeps an edit that is made while the thumbnail renders', async () => {
     const session = await openNewDesign([curtain]);
     renderThumbnail.mockImplementationOnce(async () =>
