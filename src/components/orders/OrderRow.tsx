@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinSpaceNames } from '../../domain/orders/summarizeOrder';
 import type { Order, OrderStatus } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useRecord';
 import { spacing, type Tone } from '../../theme/theme';
 import { Badge, Card, Text } from '../design-system';
 import { PendingBadge } from '../media/PendingBadge';
@@ -40,6 +41,10 @@ export function OrderRow({ order, customerName }: OrderRowProps): ReactElement {
     joinSpaceNames(order.data) || t('orders.noSpaces'),
     format.formatRelativeDate(order.data.createdOn),
   ]);
+  const statusRecord = useRecord('orderStatus', order.id);
+  const isPending = [order, statusRecord, ...payments].some(
+    record => record?.isPending,
+  );
   const isUnpaidDraft = status === 'draft' && payments.length === 0;
   const balanceState = isUnpaidDraft ? 'nothingDue' : balance.state;
 
@@ -53,9 +58,9 @@ export function OrderRow({ order, customerName }: OrderRowProps): ReactElement {
         <Text variant="bodyMedium" numberOfLines={1} style={styles.title}>
           {customerName ?? description}
         </Text>
-        {order.isPending && <PendingBadge />}
+        <PendingBadge isPending={isPending} />
         <Badge
-          label={t(`orders.status.${status}`)}
+          label={t(`orders.status.${status}`, { defaultValue: status })}
           tone={STATUS_TONES[status]}
         />
       </View>

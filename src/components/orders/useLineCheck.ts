@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PricedLine, PricedOrder } from '../../domain/pricing/priceOrder';
-import { useDialog } from '../design-system';
+import type { Order } from '../../domain/records';
+import { useDialog, useToast } from '../design-system';
 import { useRowText } from './useRowText';
 
 const MAX_LISTED_LINE_COUNT = 5;
@@ -11,10 +12,12 @@ const MAX_LISTED_LINE_COUNT = 5;
  * the order has a line and every line is complete; otherwise it offers to show the lines.
  */
 export function useLineCheck(
+  order: Order,
   onShowLines: () => void,
 ): (priced: PricedOrder) => Promise<boolean> {
   const { t } = useTranslation();
   const { showDialog, confirmAction } = useDialog();
+  const { showToast } = useToast();
   const { describeRow } = useRowText();
 
   function describeLine({ line, rows }: PricedLine): string {
@@ -26,6 +29,11 @@ export function useLineCheck(
   }
 
   return async ({ spaces, incompleteLines }) => {
+    // A charge or part that this version does not know would be missing from the total.
+    if (order.isReadOnly) {
+      showToast({ message: t('common.readOnly'), isError: true });
+      return false;
+    }
     if (spaces.every(({ lines }) => lines.length === 0)) {
       await showDialog({
         title: t('orders.incomplete.noLinesTitle'),

@@ -1,4 +1,6 @@
 import { CATEGORIES_BY_ROLE, PART_ROLES } from '../curtain/parts';
+import { sumDecimals } from '../decimal';
+import { isJoinedPart } from '../pricing/curtainRows';
 import type {
   CurtainLine,
   CurtainPart,
@@ -46,4 +48,18 @@ export function getMaterialCategories(
     return ['wallpaper', 'wallCloth'];
   }
   return CATEGORIES_BY_ROLE[target.part.role];
+}
+
+/** A main fabric cannot be added where joined fabrics already cover the whole width. */
+export function listAddableRoles({
+  parts,
+}: CurtainLine): CurtainPart['role'][] {
+  const isWidthCovered = sumDecimals(
+    parts.map(part => part.bandWidthShare ?? 0),
+  ).gte(1);
+  return PART_ROLES.filter(
+    role =>
+      !(role === 'main' && isWidthCovered) &&
+      !parts.some(part => part.role === role && !isJoinedPart(part)),
+  );
 }

@@ -32,7 +32,7 @@ export function OrderEditorProvider({
   const [closedSheet, setClosedSheet] = useState<OrderSheet | null>(null);
   const { data, ...edits } = useOrderEdits(order, showPayments);
   const summary = useOrderSummary({ id: order.id, data });
-  const checkLines = useLineCheck(() =>
+  const checkLines = useLineCheck(order, () =>
     scroll.scrollToTarget('incompleteLine'),
   );
 

@@ -1,5 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,8 @@ import { useStatusMove } from './useStatusMove';
 
 /** In a narrower window, equal steps would cut off their labels. */
 const MIN_EQUAL_STEPS_WIDTH_PT = 375;
+/** A move cannot be undone, so the second tap of a double tap must not make the next move. */
+const STATUS_DEBOUNCE_MS = 700;
 
 /** The order's progress. Pressing it opens the menu of status moves. */
 export function StatusStepper(): ReactElement | null {
@@ -60,6 +62,16 @@ export function NextStatusButton(): ReactElement | null {
   const { t } = useTranslation();
   const moveStatus = useStatusMove();
   const { summary, isReadOnly } = useOrderEditor();
+  const [debouncedStatus, setDebouncedStatus] = useState(summary.status);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setDebouncedStatus(summary.status),
+      STATUS_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [summary.status]);
+
   if (isReadOnly) {
     return null;
   }
@@ -70,6 +82,7 @@ export function NextStatusButton(): ReactElement | null {
       variant="accent"
       trailingIcon={ArrowRight}
       label={t(`orders.move.${nextStatus}`)}
+      isDisabled={debouncedStatus !== summary.status}
       onPress={() => moveStatus(nextStatus)}
     />
   );

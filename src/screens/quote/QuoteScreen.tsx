@@ -41,7 +41,7 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
   const summary = useOrderSummary(order);
   const quote = useQuote(summary);
-  const checkLines = useLineCheck(showIncompleteLines);
+  const checkLines = useLineCheck(order, showIncompleteLines);
   const { exportQuote, activeTarget, progress, isDisabled } = useQuoteExport(
     quote,
     () => checkLines(summary.priced),

@@ -18,6 +18,7 @@ import {
 } from '../../../testing/factories/order';
 import { buildProductSnapshot } from '../../../testing/factories/product';
 import { buildSettings } from '../../../testing/factories/settings';
+import { pressControl, typeText } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { OrderScreen } from '../OrderScreen';
 
@@ -49,11 +50,6 @@ async function renderOrder({ paidAmount, ...lines }) {
   };
 }
 
-const pressControl = async testID =>
-  fireEvent.press(await screen.findByTestId(testID));
-const typeText = async (testID, text) =>
-  fireEvent.changeText(await screen.findByTestId(testID), text);
-
 async function completeField(testID, text) {
   await typeText(testID, text);
   await fireEvent(screen.getByTestId(testID), 'blur');
@@ -70,6 +66,8 @@ beforeAll(() =>
     window: { width: 390, height: 844, scale: 1, fontScale: 1 },
   }),
 );
+
+afterEach(() => jest.useRealTimers());
 
 describe('OrderScreen', () => {
   it('stores a width typed as 2,55 as 2.55', async () => {
@@ -183,6 +181,35 @@ describe('OrderScreen', () => {
         isSizeEstimated: false,
       }),
     );
+  });
+
+  it('keeps a line estimated when one of its typed sizes is rejected', async () => {
+    const { getStoredSpace } = await renderOrder({
+      curtainLines: [{ ...CURTAIN, isSizeEstimated: true }],
+    });
+
+    await typeText('line-width', '3');
+    await completeField('line-width', '310');
+    await completeField('line-height', '2.5');
+
+    await waitFor(() =>
+      expect(getStoredSpace().curtainLines[0]).toMatchObject({
+        dropM: '2.5',
+        isSizeEstimated: true,
+      }),
+    );
+  });
+
+  it('makes one status move for a double tap', async () => {
+    jest.useFakeTimers();
+    const { recordStore } = await renderOrder({ curtainLines: [CURTAIN] });
+
+    await pressControl('order-next-status');
+    await pressControl('order-next-status');
+
+    expect(recordStore.getRecords('orderStatus')).toMatchObject([
+      { data: { status: 'confirmed' } },
+    ]);
   });
 
   it('adds a roll for trimming and still shows the calculated quantity', async () => {

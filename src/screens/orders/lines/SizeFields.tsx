@@ -54,18 +54,19 @@ export function SizeFields({
   const { hasLargeText } = useLayout();
   const { isReadOnly, applyEdit, previewEdit, commitPreview } =
     useOrderEditor();
-  const typedFieldsRef = useRef(new Set<SizeField>());
+  const committedFieldsRef = useRef(new Set<SizeField>());
   const sizes = listSizes(line);
   const fieldProps = {
     readOnly: isReadOnly,
     style: !hasLargeText && styles.field,
-    onCommit: commitPreview,
     onReject: () => previewEdit(null),
   };
 
   function previewSize(field: SizeField, sizeM: DecimalString | null): void {
-    const hasTypedAllSizes =
-      typedFieldsRef.current.add(field).size === sizes.length;
+    const hasTypedAllSizes = sizes.every(
+      size =>
+        size.field === field || committedFieldsRef.current.has(size.field),
+    );
     previewEdit(order =>
       updateLine(order, line, current => ({
         [field]: sizeM,
@@ -73,6 +74,11 @@ export function SizeFields({
         isSizeEstimated: current.isSizeEstimated && !hasTypedAllSizes,
       })),
     );
+  }
+
+  function commitSize(field: SizeField): void {
+    committedFieldsRef.current.add(field);
+    commitPreview();
   }
 
   return (
@@ -88,6 +94,7 @@ export function SizeFields({
             rule={SIZE_RULE}
             value={sizeM && padToCentimetres(sizeM)}
             onChange={value => previewSize(field, value)}
+            onCommit={() => commitSize(field)}
           />
         ))}
         {'parts' in line && hasGatheredPart(line) && (
@@ -98,6 +105,7 @@ export function SizeFields({
             suffix={t('orders.fullnessSuffix')}
             rule={FULLNESS_RULE}
             value={line.fullness}
+            onCommit={commitPreview}
             onChange={fullness =>
               fullness &&
               previewEdit(order =>

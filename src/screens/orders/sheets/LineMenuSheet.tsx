@@ -9,15 +9,14 @@ import {
   ActionSheet,
   type SheetAction,
 } from '../../../components/design-system';
-import { PART_ROLES } from '../../../domain/curtain/parts';
 import { createCurtainPart } from '../../../domain/orders/createLines';
 
+import { listAddableRoles } from '../../../domain/orders/materials';
 import {
   duplicateLine,
   insertLine,
   removeLine,
 } from '../../../domain/orders/orderEdits';
-import { isJoinedPart } from '../../../domain/pricing/curtainRows';
 import { listLines } from '../../../domain/pricing/priceOrder';
 import { useOrderEditor } from '../OrderEditorContext';
 import type { OrderSheetProps } from '../orderSheet';
@@ -36,10 +35,7 @@ export function LineMenuSheet({
 
   const addPartActions: SheetAction[] =
     kind === 'curtain'
-      ? PART_ROLES.filter(
-          role =>
-            !line.parts.some(part => part.role === role && !isJoinedPart(part)),
-        ).map(role => ({
+      ? listAddableRoles(line).map(role => ({
           testID: `line-add-${role}`,
           icon: Plus,
           label: t(`orders.line.addPart.${role}`),

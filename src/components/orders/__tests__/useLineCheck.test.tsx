@@ -1,0 +1,23 @@
+import { act } from '@testing-library/react-native';
+import { priceOrder } from '../../../domain/pricing/priceOrder';
+import { buildLocalRecord } from '../../../testing/factories/localRecord';
+import { buildOrderData } from '../../../testing/factories/order';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { useLineCheck } from '../useLineCheck';
+
+it.each([
+  ['accepts an order whose lines are complete', false, true],
+  ['refuses an order that a newer version of the app saved', true, false],
+])('%s', async (_outcome, isReadOnly, expectedResult) => {
+  const order = buildLocalRecord('order', buildOrderData(), { isReadOnly });
+  let checkLines;
+  function HookHost() {
+    checkLines = useLineCheck(order, jest.fn());
+    return null;
+  }
+  await renderWithProviders(<HookHost />);
+
+  expect(await act(() => checkLines(priceOrder(order.data)))).toBe(
+    expectedResult,
+  );
+});
