@@ -1,12 +1,11 @@
 import type { Customer } from '../domain/records';
-import { useChildRecords } from './useChildRecords';
-import { useRecord } from './useRecord';
+import { findCustomer } from '../services/customers/findCustomer';
+import { useStoreSelector } from './useStoreSelector';
 
-/** A deleted customer is returned only while they have an order, and then counts as archived. */
 export function useCustomer(
   customerId: string | null | undefined,
 ): Customer | undefined {
-  const customer = useRecord('customer', customerId);
-  const orders = useChildRecords('order', customerId ?? '');
-  return customer?.deleted && orders.length === 0 ? undefined : customer;
+  return useStoreSelector(({ recordStore }) =>
+    findCustomer(recordStore, customerId),
+  );
 }

@@ -27,12 +27,15 @@ export interface CustomerPickerProps {
   onSelect: (customerId: string) => void;
   /** Offers "No customer". */
   onClear?: () => void;
+  /** Lists no customer for an empty query. */
+  isQueryRequired?: boolean;
 }
 
 /** Finds a customer, or creates one from the typed name. It fills a tall sheet. */
 export function CustomerPicker({
   onSelect,
   onClear,
+  isQueryRequired = false,
 }: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
   const { margin } = useLayout();
@@ -87,7 +90,9 @@ export function CustomerPicker({
         </Text>
       )}
       <FlashList
-        data={searchCustomers(index, query)}
+        data={
+          isQueryRequired && !typedName ? [] : searchCustomers(index, query)
+        }
         keyExtractor={customer => customer.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

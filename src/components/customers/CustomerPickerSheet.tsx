@@ -14,6 +14,7 @@ export function CustomerPickerSheet({
   onClose,
   onSelect,
   onClear,
+  isQueryRequired,
 }: CustomerPickerSheetProps): ReactElement {
   const { t } = useTranslation();
 
@@ -36,6 +37,7 @@ export function CustomerPickerSheet({
       onClose={onClose}
     >
       <CustomerPicker
+        isQueryRequired={isQueryRequired}
         onSelect={selectCustomer}
         onClear={onClear && clearCustomer}
       />

@@ -11,9 +11,11 @@ import {
 } from '../../domain/orders/orderDestinations';
 import { sortOrdersByNewest } from '../../domain/orders/orderList';
 import type { ProductSnapshot, Scheme } from '../../domain/records';
-import { getRoomKey, type FindScheme } from '../../domain/schemes/options';
+import { selectRoomOptions } from '../../domain/schemes/options';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useSettings } from '../../hooks/useSettings';
+import { findCustomer } from '../../services/customers/findCustomer';
+import { getOrderStatus } from '../../services/orders/orderRecords';
 import { CustomerPickerSheet } from '../customers/CustomerPickerSheet';
 import { useSaveFeedback } from '../design-system';
 import { LibraryPricesSheet } from './LibraryPricesSheet';
@@ -28,6 +30,8 @@ type SavedScheme = Pick<Scheme, 'id' | 'data'>;
 interface SchemeToOrderOptions {
   /** Records the customer picked for a scheme that had none. The default writes the stored scheme. */
   assignCustomer?: (customerId: string) => Promise<unknown>;
+  /** A client is looking at the screen, so the customer picker lists nobody until a name is typed. */
+  isClientFacing?: boolean;
 }
 
 interface SchemeToOrderFlow {
@@ -42,6 +46,7 @@ interface SchemeToOrderFlow {
 /** The "To order" flow: customer, library prices, destination. A step that has nothing to ask is skipped. */
 export function useSchemeToOrder({
   assignCustomer,
+  isClientFacing,
 }: SchemeToOrderOptions = {}): SchemeToOrderFlow {
   const settings = useSettings();
   const { recordStore } = useAccountServices();
@@ -63,10 +68,8 @@ export function useSchemeToOrder({
       ...recordStore.getRecords('scheme'),
       ...recordStore.getDeletedRecords('scheme'),
     ];
-    const findScheme: FindScheme = id => recordStore.getRecord('scheme', id);
-    const roomKey = getRoomKey(scheme.data, findScheme);
-    const roomSchemes = schemes.filter(
-      ({ data }) => getRoomKey(data, findScheme) === roomKey,
+    const roomSchemes = selectRoomOptions(scheme.data, schemes, id =>
+      recordStore.getRecord('scheme', id),
     );
     const orders = sortOrdersByNewest(
       recordStore.getChildRecords('order', customerId),
@@ -74,9 +77,7 @@ export function useSchemeToOrder({
       .filter(order => !order.isReadOnly)
       .map(order => ({
         order,
-        status:
-          recordStore.getRecord('orderStatus', order.id)?.data.status ??
-          'draft',
+        status: getOrderStatus(recordStore, order.id),
       }));
     return listOrderDestinations({
       orders,
@@ -116,10 +117,8 @@ export function useSchemeToOrder({
   }
 
   function orderScheme(scheme: SavedScheme): void {
-    const { customerId } = scheme.data;
-    const customer =
-      customerId && recordStore.getRecord('customer', customerId);
-    if (customer && !customer.deleted) {
+    const customer = findCustomer(recordStore, scheme.data.customerId);
+    if (customer) {
       orderForCustomer(scheme, customer.id);
     } else {
       setCustomerStep(scheme);
@@ -130,6 +129,7 @@ export function useSchemeToOrder({
     <>
       <CustomerPickerSheet
         isVisible={customerStep !== null}
+        isQueryRequired={isClientFacing}
         onSelect={customerId =>
           customerStep && selectCustomer(customerStep, customerId)
         }

@@ -15,7 +15,7 @@ export interface OptionGroup {
 }
 
 /** Identifies the room of a scheme by its first ancestor on the same photo. */
-export function getRoomKey(data: SchemeData, findScheme: FindScheme): string {
+function getRoomKey(data: SchemeData, findScheme: FindScheme): string {
   const visitedIds = new Set<string>();
   let root = data;
   while (root.parentSchemeId && !visitedIds.has(root.parentSchemeId)) {

@@ -36,7 +36,9 @@ export function ComparisonCard({
 }: ComparisonCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { orderScheme, isOrdering, sheets } = useSchemeToOrder();
+  const { orderScheme, isOrdering, sheets } = useSchemeToOrder({
+    isClientFacing: true,
+  });
   const options = useRoomOptions(scheme.data);
   const optionLabel =
     options.length > 1 ? getOptionLabel(options.indexOf(scheme)) : undefined;

@@ -57,7 +57,11 @@ function Presentation({
   const { compareSchemes, sheet: compareSheet } = useCompareSchemes({
     arePricesHidden,
   });
-  const { orderScheme, isOrdering, sheets: orderSheets } = useSchemeToOrder();
+  const {
+    orderScheme,
+    isOrdering,
+    sheets: orderSheets,
+  } = useSchemeToOrder({ isClientFacing: true });
   const [selectedId, setSelectedId] = useState(openedScheme.id);
   const options = selectPresentedOptions(
     useRoomOptions(openedScheme.data),
