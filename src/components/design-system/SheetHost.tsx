@@ -10,6 +10,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 const SheetCountContext = createContext<Dispatch<
   SetStateAction<number>
@@ -44,7 +45,18 @@ export function SheetHost({
 
   return (
     <SheetCountContext value={setSheetCount}>
-      <PortalProvider>{children}</PortalProvider>
+      <PortalProvider>
+        {/* A sheet's `aria-modal` hides the screen from VoiceOver, but not from TalkBack. */}
+        <View
+          collapsable={false}
+          importantForAccessibility={
+            hasOpenSheet ? 'no-hide-descendants' : 'auto'
+          }
+          style={styles.screen}
+        >
+          {children}
+        </View>
+      </PortalProvider>
     </SheetCountContext>
   );
 }
@@ -60,3 +72,7 @@ export function useSheetRegistration(isOpen: boolean): void {
     return () => setSheetCount(count => count - 1);
   }, [isOpen, setSheetCount]);
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SheetHost } from '../../components/design-system';
 import { useLineCheck } from '../../components/orders/useLineCheck';
 import { useOrderSummary } from '../../components/orders/useOrderSummary';
 import { isFinalStatus } from '../../domain/orders/orderStatus';
@@ -70,7 +70,7 @@ export function OrderEditorProvider({
 
   return (
     <OrderEditorContext value={editor}>
-      <PortalProvider>
+      <SheetHost>
         {children}
         {sheet && (
           <ActiveSheet
@@ -81,7 +81,7 @@ export function OrderEditorProvider({
             }}
           />
         )}
-      </PortalProvider>
+      </SheetHost>
     </OrderEditorContext>
   );
 }
