@@ -1,5 +1,5 @@
 import { ClipOp, Picture, type SkPicture } from '@shopify/react-native-skia';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import {
@@ -65,9 +65,13 @@ export const SceneCanvas = memo(function SceneCanvasView({
     [picture, recordedPicture, emptyPicture],
   );
 
-  return (
-    <OverlayCanvas>
-      <Picture picture={picture} />
-    </OverlayCanvas>
+  // A canvas that renders again reads `picture` on the JS thread, while the UI thread may dispose it.
+  return useMemo(
+    () => (
+      <OverlayCanvas>
+        <Picture picture={picture} />
+      </OverlayCanvas>
+    ),
+    [picture],
   );
 });
