@@ -3,13 +3,18 @@ import { createRectangleQuad } from '../../domain/geometry';
 import { createInMemoryPlatformServices } from '../../testing/createInMemoryPlatformServices';
 import { buildCurtainLayer } from '../../testing/factories/curtainLayer';
 import {
-  buildHardFinishLayer,
+  buildFurnitureLayer,
+  buildFurnitureSnapshot,
+} from '../../testing/factories/furnitureLayer';
+import {
   buildPanelLayer,
   buildWallLayer,
 } from '../../testing/factories/surfaceLayers';
 import { listUndisposedSkiaObjects } from '../../testing/listUndisposedSkiaObjects';
 import { renderScenePixels } from '../../testing/renderScenePixels';
 import { composeSharedPicture } from '../export/composeSharedPicture';
+import { computeCutout } from '../furniture/computeCutout';
+import { computeForegroundMask } from '../mask/computeForegroundMask';
 import { renderOffscreen } from '../scene';
 import { loadFonts } from '../text/loadFonts';
 import { createTile } from '../texture/createTile';
@@ -18,6 +23,11 @@ const photo = renderOffscreen({ width: 40, height: 30 }, canvas =>
   canvas.drawColor(Skia.Color('gray')),
 );
 const MEDIA = { 'image.png': photo.encodeToBytes() };
+const STROKES = ['brush', 'selectObject'].map(tool => ({
+  tool,
+  points: [{ x: 0.5, y: 0.5 }],
+  radius: 0.1,
+}));
 
 it('reports an object that is not disposed', async () => {
   const typeNames = await listUndisposedSkiaObjects(() => {
@@ -33,7 +43,9 @@ it.each([
   buildCurtainLayer(),
   buildWallLayer(),
   buildPanelLayer(),
-  buildHardFinishLayer(),
+  buildFurnitureLayer({
+    productSnapshots: [buildFurnitureSnapshot({ textureKey: 'image.png' })],
+  }),
 ])('disposes every object of a masked $kind layer', async layer => {
   const scene = {
     photoKey: 'image.png',
@@ -42,6 +54,30 @@ it.each([
 
   const typeNames = await listUndisposedSkiaObjects(() =>
     renderScenePixels(scene, MEDIA),
+  );
+
+  expect(typeNames).toEqual([]);
+});
+
+it('disposes every object of a foreground mask', async () => {
+  const layer = {
+    ...buildWallLayer(),
+    isMaskAutomatic: true,
+    maskStrokes: STROKES,
+  };
+
+  const typeNames = await listUndisposedSkiaObjects(() =>
+    computeForegroundMask({ layer, photo }),
+  );
+
+  expect(typeNames).toEqual([]);
+});
+
+it('disposes every object of a cut-out', async () => {
+  const layer = buildFurnitureLayer({ params: { cutoutStrokes: STROKES } });
+
+  const typeNames = await listUndisposedSkiaObjects(() =>
+    computeCutout({ layer, photo }),
   );
 
   expect(typeNames).toEqual([]);
