@@ -47,6 +47,14 @@ export class BrowserFileSystem implements FileSystem {
     return new Uint8Array(await this.getBlob(path).arrayBuffer());
   }
 
+  readImage(path: string): Promise<Uint8Array> {
+    return this.readBytes(path);
+  }
+
+  readAssetImage(asset: BundledAsset): Promise<Uint8Array> {
+    return this.readAssetBytes(asset);
+  }
+
   async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
     await this.writeBlob(path, new Blob([new Uint8Array(bytes)]));
   }

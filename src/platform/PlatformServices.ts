@@ -50,6 +50,12 @@ export interface SecureStorage {
 }
 
 /**
+ * An image file's content, as bytes or as base64 text. A device reads files as base64, which Skia
+ * decodes natively; decoding it in JavaScript is slow without a JIT compiler.
+ */
+export type EncodedImage = Uint8Array | string;
+
+/**
  * A write, move or copy creates missing parent directories and replaces an existing file.
  * Methods reject with `fileNotFound` or `diskFull`.
  */
@@ -60,6 +66,7 @@ export interface FileSystem {
   cacheDirectory: string;
   exists(path: string): Promise<boolean>;
   readBytes(path: string): Promise<Uint8Array>;
+  readImage(path: string): Promise<EncodedImage>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Resolves the digest in lowercase hexadecimal. */
   computeSha256(path: string): Promise<string>;
@@ -73,6 +80,7 @@ export interface FileSystem {
   getUri(path: string): string;
   /** Resolves the unmodified bytes of an imported image or font. */
   readAssetBytes(asset: BundledAsset): Promise<Uint8Array>;
+  readAssetImage(asset: BundledAsset): Promise<EncodedImage>;
 }
 
 export interface TransferRequest {

@@ -13,8 +13,8 @@ export function createInMemoryImageFiles(
 ): ImageFiles {
   return {
     hasMedia: key => key in bytesByMediaKey,
-    readMediaBytes: async key => bytesByMediaKey[key],
-    readAssetBytes: asset => new InMemoryFileSystem().readAssetBytes(asset),
+    readMedia: async key => bytesByMediaKey[key],
+    readAsset: asset => new InMemoryFileSystem().readAssetBytes(asset),
   };
 }
 

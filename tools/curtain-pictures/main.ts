@@ -26,10 +26,8 @@ async function savePicture(picture: Picture): Promise<void> {
     longEdgePx,
     files: {
       hasMedia: () => true,
-      readMediaBytes: async key =>
-        key === outputPath ? photoBytes : readFile(key),
-      readAssetBytes: asset =>
-        readFile((asset as unknown as { uri: string }).uri),
+      readMedia: async key => (key === outputPath ? photoBytes : readFile(key)),
+      readAsset: asset => readFile((asset as unknown as { uri: string }).uri),
     },
   });
   await sharp(image.encodeToBytes())

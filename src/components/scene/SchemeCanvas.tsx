@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -14,7 +13,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { Scene } from '../../rendering/scene';
-import { encodeJpegAndDispose } from '../../rendering/scene/encodeJpeg';
+import { encodeJpegUriAndDispose } from '../../rendering/scene/encodeJpeg';
 import {
   MAX_OUTPUT_EDGE_PX,
   renderScene,
@@ -73,9 +72,7 @@ export function SchemeCanvas({
       longEdgePx,
       files,
     });
-    const renderedUri = `data:image/jpeg;base64,${fromByteArray(
-      encodeJpegAndDispose(image),
-    )}`;
+    const renderedUri = encodeJpegUriAndDispose(image);
     if (missingMediaKeys.length === 0) {
       setCachedRender(cacheKey, renderedUri);
     }

@@ -10,8 +10,8 @@ export function useImageFiles(): ImageFiles {
   return useMemo(
     () => ({
       hasMedia: key => mediaStore.hasImage(key),
-      readMediaBytes: key => mediaStore.readBytes(key),
-      readAssetBytes: asset => files.readAssetBytes(asset),
+      readMedia: key => mediaStore.readImage(key),
+      readAsset: asset => files.readAssetImage(asset),
     }),
     [files, mediaStore],
   );

@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { Image } from 'react-native';
 import { PlatformError } from '../PlatformError';
-import type { FileSystem } from '../PlatformServices';
+import type { EncodedImage, FileSystem } from '../PlatformServices';
 import { rethrowWriteError } from './diskSpace';
 import { convertPathToUri, convertUriToPath } from './fileUri';
 
@@ -12,9 +12,9 @@ export async function assertFileExists(path: string): Promise<void> {
   }
 }
 
-async function readBytes(path: string): Promise<Uint8Array> {
+async function readBase64(path: string): Promise<string> {
   await assertFileExists(path);
-  return toByteArray(await fs.readFile(path, 'base64'));
+  return fs.readFile(path, 'base64');
 }
 
 async function remove(path: string): Promise<void> {
@@ -29,7 +29,7 @@ async function prepareDestination(path: string): Promise<void> {
   await remove(path);
 }
 
-async function readAssetBytes(asset: BundledAsset): Promise<Uint8Array> {
+async function readAssetImage(asset: BundledAsset): Promise<EncodedImage> {
   const source = Image.resolveAssetSource(asset);
   if (!source) {
     throw new PlatformError('fileNotFound', `No bundled asset has id ${asset}`);
@@ -41,13 +41,11 @@ async function readAssetBytes(asset: BundledAsset): Promise<Uint8Array> {
   }
   // An iOS release has them as files, because Info.plist turns RCTUseAssetCatalog off.
   if (source.uri.startsWith('file://')) {
-    return readBytes(convertUriToPath(source.uri));
+    return readBase64(convertUriToPath(source.uri));
   }
   // An Android release has them as resources. The extension only selects drawable or raw.
   const extension = source.width ? 'png' : 'ttf';
-  return toByteArray(
-    await fs.readFileRes(`${source.uri}.${extension}`, 'base64'),
-  );
+  return fs.readFileRes(`${source.uri}.${extension}`, 'base64');
 }
 
 export const files: FileSystem = {
@@ -55,9 +53,16 @@ export const files: FileSystem = {
   cacheDirectory: fs.CachesDirectoryPath,
   exists: fs.exists,
   getUri: convertPathToUri,
-  readAssetBytes,
-  readBytes,
+  readAssetImage,
+  readImage: readBase64,
   remove,
+  async readBytes(path) {
+    return toByteArray(await readBase64(path));
+  },
+  async readAssetBytes(asset) {
+    const content = await readAssetImage(asset);
+    return typeof content === 'string' ? toByteArray(content) : content;
+  },
   async writeBytes(path, bytes) {
     await prepareDestination(path);
     await fs

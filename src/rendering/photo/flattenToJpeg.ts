@@ -12,7 +12,7 @@ export async function flattenToJpeg(
 ): Promise<Uint8Array> {
   const lease = new CacheLease();
   try {
-    const image = await lease.loadImage([path], () => files.readBytes(path));
+    const image = await lease.loadImage([path], () => files.readImage(path));
     if (!image) {
       throw new PlatformError(
         'unreadableImage',

@@ -9,3 +9,12 @@ export function encodeJpegAndDispose(image: SkImage): Uint8Array {
     image.dispose();
   }
 }
+
+export function encodeJpegUriAndDispose(image: SkImage): string {
+  try {
+    const base64 = image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
+    return `data:image/jpeg;base64,${base64}`;
+  } finally {
+    image.dispose();
+  }
+}

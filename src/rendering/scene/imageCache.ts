@@ -1,4 +1,5 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
+import type { EncodedImage } from '../../platform/PlatformServices';
 import { sceneCounters } from './sceneCounters';
 
 /** JSON values that identify a cached result: its name, then every input that it depends on. */
@@ -12,8 +13,11 @@ interface CacheEntry {
 
 const entries = new Map<string, CacheEntry>();
 
-function decodeImage(key: CacheKey, bytes: Uint8Array): SkImage {
-  const data = Skia.Data.fromBytes(bytes);
+function decodeImage(key: CacheKey, content: EncodedImage): SkImage {
+  const data =
+    typeof content === 'string'
+      ? Skia.Data.fromBase64(content)
+      : Skia.Data.fromBytes(content);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) {
@@ -45,11 +49,11 @@ export class CacheLease {
 
   loadImage(
     key: CacheKey,
-    readBytes: () => Promise<Uint8Array>,
+    readImage: () => Promise<EncodedImage>,
   ): Promise<SkImage> {
     return this.acquire(
       ['file', key],
-      async () => countImage(decodeImage(key, await readBytes())),
+      async () => countImage(decodeImage(key, await readImage())),
       disposeImage,
     );
   }

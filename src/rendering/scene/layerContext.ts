@@ -28,11 +28,11 @@ export async function createLayerContext(
       missingMediaKeys.add(key);
       return null;
     }
-    return lease.loadImage([key], () => files.readMediaBytes(key));
+    return lease.loadImage([key], () => files.readMedia(key));
   }
 
   function loadAsset(asset: BundledAsset): Promise<SkImage> {
-    return lease.loadImage([asset], () => files.readAssetBytes(asset));
+    return lease.loadImage([asset], () => files.readAsset(asset));
   }
 
   const photoId = 'photoKey' in scene ? scene.photoKey : scene.photoAsset;

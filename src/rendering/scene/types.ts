@@ -1,6 +1,7 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Size } from '../../domain/geometry';
 import type { Layer, MediaKey } from '../../domain/records';
+import type { EncodedImage } from '../../platform/PlatformServices';
 import type { CacheKey } from './imageCache';
 import type { PixelBuffer } from './renderOffscreen';
 
@@ -14,8 +15,8 @@ export type Scene = { layers: readonly Layer[] } & (
 export interface ImageFiles {
   /** Whether the media file is on the device. */
   hasMedia(key: MediaKey): boolean;
-  readMediaBytes(key: MediaKey): Promise<Uint8Array>;
-  readAssetBytes(asset: BundledAsset): Promise<Uint8Array>;
+  readMedia(key: MediaKey): Promise<EncodedImage>;
+  readAsset(asset: BundledAsset): Promise<EncodedImage>;
 }
 
 /** What preparing a layer can use. The scene owns every image from it: never dispose one. */

@@ -3,7 +3,10 @@ import { v4 as createUuid } from 'uuid';
 
 import type { MediaKey } from '../../domain/records';
 import { PlatformError } from '../../platform/PlatformError';
-import type { PlatformServices } from '../../platform/PlatformServices';
+import type {
+  EncodedImage,
+  PlatformServices,
+} from '../../platform/PlatformServices';
 import { ApiError } from '../api/ApiError';
 import { Emitter, type Unsubscribe } from '../Emitter';
 import { isMediaKey } from '../storage/mediaKeys';
@@ -86,6 +89,10 @@ export abstract class ImageDirectory {
   /** Rejects with `fileNotFound` when the file is not on this device. */
   readBytes(key: MediaKey): Promise<Uint8Array> {
     return this.platform.files.readBytes(this.getPath(key));
+  }
+
+  readImage(key: MediaKey): Promise<EncodedImage> {
+    return this.platform.files.readImage(this.getPath(key));
   }
 
   /** Calls `listener` when the image or its thumbnail becomes available. */

@@ -21,6 +21,14 @@ export class InMemoryFileSystem implements FileSystem {
     return bytes;
   }
 
+  readImage(path: string): Promise<Uint8Array> {
+    return this.readBytes(path);
+  }
+
+  readAssetImage(asset: BundledAsset): Promise<Uint8Array> {
+    return this.readAssetBytes(asset);
+  }
+
   async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
     this.bytesByPath.set(path, new Uint8Array(bytes));
   }

@@ -22,7 +22,7 @@ async function loadImages(
 ): Promise<QuoteAssets['images']> {
   const images = new Map<MediaKey, SkImage>();
   for (const key of keys) {
-    const image = await lease.loadImage([key], () => files.readMediaBytes(key));
+    const image = await lease.loadImage([key], () => files.readMedia(key));
     if (image) {
       images.set(key, image);
     }

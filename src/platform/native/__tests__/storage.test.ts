@@ -88,6 +88,14 @@ describe('files', () => {
     );
   });
 
+  it('returns an image as base64 text, without decoding it', async () => {
+    await files.writeBytes('/documents/a.jpg', BYTES);
+
+    expect(await files.readImage('/documents/a.jpg')).toBe(
+      Buffer.from(BYTES).toString('base64'),
+    );
+  });
+
   it('reads an asset of a debug build from Metro', async () => {
     jest
       .spyOn(Image, 'resolveAssetSource')

@@ -181,3 +181,11 @@ describe('the editor frame', () => {
     );
   });
 });
+
+it('renders a photo that a device reads as base64 text', async () => {
+  const pixels = await renderScenePixels(buildScene(), {
+    'photo.png': Buffer.from(MEDIA['photo.png']).toString('base64'),
+  });
+
+  expect(getColor(pixels, 20)).toEqual(PHOTO_COLOR);
+});
