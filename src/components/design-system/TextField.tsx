@@ -6,6 +6,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { removeUnstorableCharacters } from '../../domain/text';
 import { colors, fonts, sizes, spacing } from '../../theme/theme';
 import { FieldFrame, inputBoxStyles, type FieldFrameProps } from './FieldFrame';
 import { Text } from './Text';
@@ -79,7 +80,8 @@ export function TextField({
           {...inputProps}
           testID={testID}
           value={state.text}
-          onChangeText={text => {
+          onChangeText={typedText => {
+            const text = removeUnstorableCharacters(typedText);
             setState({ value, text });
             onChangeText(text);
           }}
