@@ -2,7 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render, type RenderResult } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayProvider } from '../components/design-system';
 import { ServicesContext } from '../context/ServicesContext';
@@ -79,5 +84,20 @@ export async function renderWithProviders(
     platform,
     sessionManager,
     onNavigate,
+  });
+}
+
+/** Calls `useHook` in a screen of a signed-in app. `result.current` is its latest value. */
+export async function renderHookWithProviders<Value>(
+  useHook: () => Value,
+  options?: RenderOptions,
+): Promise<ProvidersResult & { result: RefObject<Value | null> }> {
+  const result = createRef<Value>();
+  function HookHost(): null {
+    result.current = useHook();
+    return null;
+  }
+  return Object.assign(await renderWithProviders(<HookHost />, options), {
+    result,
   });
 }

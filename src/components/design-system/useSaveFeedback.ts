@@ -1,5 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../hooks/usePlatform';
+import { isPlatformError } from '../../platform/PlatformError';
+import { ReadOnlyRecordError } from '../../services/storage/localSave';
 import { useToast } from './ToastProvider';
 
 type RunSave = (
@@ -14,14 +17,22 @@ type RunSave = (
 export function useSaveFeedback(): RunSave {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const { crashReporter } = usePlatform();
   return useCallback(
     async (save, successMessage) => {
       try {
         if ((await save()) === false) {
           return false;
         }
-      } catch {
-        showToast({ message: t('common.saveFailed'), isError: true });
+      } catch (error) {
+        const isReadOnly = error instanceof ReadOnlyRecordError;
+        if (!isReadOnly && !isPlatformError(error, 'diskFull')) {
+          crashReporter.reportError(error);
+        }
+        showToast({
+          message: t(isReadOnly ? 'common.readOnly' : 'common.saveFailed'),
+          isError: true,
+        });
         return false;
       }
       if (successMessage) {
@@ -29,6 +40,6 @@ export function useSaveFeedback(): RunSave {
       }
       return true;
     },
-    [showToast, t],
+    [crashReporter, showToast, t],
   );
 }

@@ -18,6 +18,10 @@ export function SubmitButton({
   const { submitting } = useFormState({ subscription: { submitting: true } });
 
   function submitForm(): void {
+    // A saved form stays on screen during its closing animation.
+    if (form.getState().submitSucceeded) {
+      return;
+    }
     // The invalid field may be scrolled out of view.
     if (form.getState().hasValidationErrors) {
       showToast({ message: t('common.checkFields'), isError: true });

@@ -34,6 +34,7 @@ export function useRoomImport(
   const { defaultFullness } = useSettings();
   const photoImport = usePhotoImport();
   const runSave = useSaveFeedback();
+  const [isImportingSample, setIsImportingSample] = useState(false);
 
   function handlePhoto(photo: RoomPhoto | null): void {
     if (photo) {
@@ -66,17 +67,22 @@ export function useRoomImport(
     heightPx,
     curtain,
   }: SampleRoom): Promise<void> {
+    if (isImportingSample) {
+      return;
+    }
+    setIsImportingSample(true);
     await runSave(async () => {
       const key = await mediaStore.importBytes(
         await files.readAssetBytes(photo),
         'jpg',
       );
-      onImport({
+      await onImport({
         photo: { key, widthPx, heightPx },
         name: t(`design.sampleRooms.${id}`),
         curtain: createFittedCurtain(curtain),
       });
     });
+    setIsImportingSample(false);
   }
 
   return {

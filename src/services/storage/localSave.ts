@@ -6,6 +6,8 @@ import { collectMediaKeys } from './mediaKeys';
 import { hasUnknownEnumValue, preserveUnknownFields } from './recordSchemas';
 import type { Changes, RecordEntry, SyncRecord } from './types';
 
+export class ReadOnlyRecordError extends Error {}
+
 export interface LocalSave {
   type: RecordType;
   id: string;
@@ -55,7 +57,7 @@ function buildSavedEntry(
     return null;
   }
   if (isDataChanged && entry && hasUnknownEnumValue(type, entry.record.data)) {
-    throw new Error(
+    throw new ReadOnlyRecordError(
       `${type} ${id} is read-only: its data holds an unknown enum value`,
     );
   }

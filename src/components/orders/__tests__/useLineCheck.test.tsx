@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { priceOrder } from '../../../domain/pricing/priceOrder';
 import { buildLocalRecord } from '../../../testing/factories/localRecord';
 import { buildOrderData } from '../../../testing/factories/order';
-import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { renderHookWithProviders } from '../../../testing/renderWithProviders';
 import { useLineCheck } from '../useLineCheck';
 
 it.each([
@@ -10,14 +10,11 @@ it.each([
   ['refuses an order that a newer version of the app saved', true, false],
 ])('%s', async (_outcome, isReadOnly, expectedResult) => {
   const order = buildLocalRecord('order', buildOrderData(), { isReadOnly });
-  let checkLines;
-  function HookHost() {
-    checkLines = useLineCheck(order, jest.fn());
-    return null;
-  }
-  await renderWithProviders(<HookHost />);
+  const { result } = await renderHookWithProviders(() =>
+    useLineCheck(order, jest.fn()),
+  );
 
-  expect(await act(() => checkLines(priceOrder(order.data)))).toBe(
+  expect(await act(() => result.current(priceOrder(order.data)))).toBe(
     expectedResult,
   );
 });

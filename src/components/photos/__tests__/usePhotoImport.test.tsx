@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import sharp from 'sharp';
-import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { renderHookWithProviders } from '../../../testing/renderWithProviders';
 import { usePhotoImport } from '../usePhotoImport';
 
 const CORRUPT_BYTES = new Uint8Array([1, 2, 3]);
@@ -14,19 +14,20 @@ function encodeTransparentImage(format) {
 }
 
 async function renderPhotoImport(bytesByPickedPath) {
-  let photoImport;
-  function HookHost() {
-    photoImport = usePhotoImport();
-    return null;
-  }
-  const { platform, services } = await renderWithProviders(<HookHost />);
+  const { result, platform, services } = await renderHookWithProviders(
+    usePhotoImport,
+  );
   for (const [path, bytes] of Object.entries(bytesByPickedPath)) {
     await platform.files.writeBytes(path, bytes);
   }
   jest
     .spyOn(platform.photoPicker, 'pickPhotos')
     .mockResolvedValue(Object.keys(bytesByPickedPath));
-  return { photoImport, platform, mediaStore: services.mediaStore };
+  return {
+    photoImport: result.current,
+    platform,
+    mediaStore: services.mediaStore,
+  };
 }
 
 it.each([
