@@ -13,6 +13,7 @@ import {
   FormSheet,
   FormTextField,
 } from '../../components/forms';
+import { selectChangedFields } from '../../domain/changedFields';
 import { getToday } from '../../domain/dates';
 import type {
   CalendarDate,
@@ -84,7 +85,11 @@ export function FollowUpSheet({
       nextAt: nextAt || null,
     };
     return storedFollowUp
-      ? recordStore.updateRecord('followUp', storedFollowUp.id, data)
+      ? recordStore.updateRecord(
+          'followUp',
+          storedFollowUp.id,
+          selectChangedFields(storedFollowUp.data, data),
+        )
       : recordStore.createRecord('followUp', data);
   }
 

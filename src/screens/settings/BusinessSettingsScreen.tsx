@@ -13,10 +13,9 @@ import {
   trimToNull,
 } from '../../domain/validation';
 import { useMediaHold } from '../../hooks/useMediaHold';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
-import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme/theme';
 import { BusinessLogo } from './BusinessLogo';
+import { useSettingsForm } from './useSettingsForm';
 
 const BUSINESS_SCHEMA = object({
   businessName: createTextSchema({ maxLength: TEXT_LIMITS.name }),
@@ -26,8 +25,8 @@ const BUSINESS_SCHEMA = object({
 
 export function BusinessSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { businessName, logoKey, contact, terms } = useSettings();
-  const { saveSettings } = useSaveSettings();
+  const { initialSettings, saveChanges } = useSettingsForm();
+  const { businessName, logoKey, contact, terms } = initialSettings;
 
   return (
     <FormScreen
@@ -42,7 +41,7 @@ export function BusinessSettingsScreen(): ReactElement {
       }}
       successMessage={t('settings.saved')}
       onSave={values =>
-        saveSettings({
+        saveChanges({
           businessName: values.businessName.trim(),
           logoKey: values.logoKey || null,
           contact: trimToNull(values.contact),

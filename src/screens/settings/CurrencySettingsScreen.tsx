@@ -13,8 +13,7 @@ import { joinTextParts } from '../../components/orders/useRowText';
 import { convertToPercent } from '../../domain/decimal';
 import { createDecimalSchema } from '../../domain/validation';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettingsForm } from './useSettingsForm';
 
 const CURRENCY_SCHEMA = object({
   taxPercent: createDecimalSchema({ minimum: '0', maximum: '100' }),
@@ -22,8 +21,8 @@ const CURRENCY_SCHEMA = object({
 
 export function CurrencySettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { currency, taxRate } = useSettings();
-  const { saveSettings } = useSaveSettings();
+  const { initialSettings, saveChanges } = useSettingsForm();
+  const { currency, taxRate } = initialSettings;
   const deviceCurrency = usePlatform().locale.currencyCode;
   const nameByCode: Record<string, string> = t('settings.currencyNames', {
     returnObjects: true,
@@ -38,7 +37,7 @@ export function CurrencySettingsScreen(): ReactElement {
       initialValues={{ currency, taxPercent: convertToPercent(taxRate) }}
       successMessage={t('settings.saved')}
       onSave={values =>
-        saveSettings({
+        saveChanges({
           currency: values.currency,
           taxRate: Big(values.taxPercent || 0)
             .div(100)

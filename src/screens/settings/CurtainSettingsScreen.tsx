@@ -5,8 +5,7 @@ import { object } from 'yup';
 import { Banner } from '../../components/design-system';
 import { FormDecimalField, FormScreen } from '../../components/forms';
 import { createDecimalSchema, FULLNESS_RULE } from '../../domain/validation';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettingsForm } from './useSettingsForm';
 
 const ALLOWANCE_SCHEMA = createDecimalSchema({
   minimum: '0',
@@ -24,8 +23,8 @@ const CURTAIN_SCHEMA = object({
 
 export function CurtainSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { defaultFullness, allowances } = useSettings();
-  const { saveSettings } = useSaveSettings();
+  const { initialSettings, saveChanges } = useSettingsForm();
+  const { defaultFullness, allowances } = initialSettings;
 
   return (
     <FormScreen
@@ -34,7 +33,7 @@ export function CurtainSettingsScreen(): ReactElement {
       schema={CURTAIN_SCHEMA}
       initialValues={{ defaultFullness, allowances }}
       successMessage={t('settings.saved')}
-      onSave={saveSettings}
+      onSave={saveChanges}
     >
       <FormDecimalField
         testID="default-fullness"
