@@ -68,6 +68,13 @@ export class MediaStore extends ImageDirectory {
     });
   }
 
+  /** Removes the previously shared or printed files, and resolves the directory for the next ones. */
+  async resetExportDirectory(): Promise<string> {
+    const exportDirectory = `${this.paths.cacheDirectory}/export`;
+    await this.platform.files.remove(exportDirectory);
+    return exportDirectory;
+  }
+
   async erase(): Promise<void> {
     await this.platform.files.remove(this.paths.imageDirectory);
     await this.platform.files.remove(this.paths.cacheDirectory);

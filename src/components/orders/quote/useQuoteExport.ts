@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountServices } from '../../../hooks/useAccountServices';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { encodeQuotePage } from '../../../rendering/quote/drawQuotePage';
 import { layOutQuote } from '../../../rendering/quote/layOutQuote';
@@ -30,6 +31,7 @@ export function useQuoteExport(
 ): QuoteExport {
   const { t } = useTranslation();
   const { files, share, printer } = usePlatform();
+  const { mediaStore } = useAccountServices();
   const { showToast } = useToast();
   const [activeTarget, setActiveTarget] = useState<ExportTarget | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
@@ -39,8 +41,7 @@ export function useQuoteExport(
     target: ExportTarget,
     assets: QuoteAssets,
   ): Promise<string[]> {
-    const outputDirectory = `${files.cacheDirectory}/quote`;
-    await files.remove(outputDirectory);
+    const outputDirectory = await mediaStore.resetExportDirectory();
 
     const pages = layOutQuote(quote.content, assets);
     const hasOnePage = pages.length === 1;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components/design-system';
 import { useSchemeRenderer } from '../../../components/scene/useSchemeRenderer';
 import type { SchemeData } from '../../../domain/records';
+import { useAccountServices } from '../../../hooks/useAccountServices';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useSettings } from '../../../hooks/useSettings';
 import {
@@ -32,6 +33,7 @@ export function useSharePicture(scheme: SchemeData): PictureSharing {
   const platform = usePlatform();
   const { businessName } = useSettings();
   const { renderImage } = useSchemeRenderer();
+  const { mediaStore } = useAccountServices();
   const { showToast } = useToast();
   const [isSharing, setIsSharing] = useState(false);
 
@@ -60,9 +62,8 @@ export function useSharePicture(scheme: SchemeData): PictureSharing {
   async function sharePicture(layout: PictureLayout): Promise<void> {
     setIsSharing(true);
     try {
-      const outputDirectory = `${platform.files.cacheDirectory}/scheme`;
+      const outputDirectory = await mediaStore.resetExportDirectory();
       const path = `${outputDirectory}/${createFileName(scheme.name)}`;
-      await platform.files.remove(outputDirectory);
       await platform.files.writeBytes(path, await encodePicture(layout));
       await platform.share.shareFiles({
         title: scheme.name,

@@ -142,3 +142,16 @@ describe('library images', () => {
     expect(download).toHaveBeenCalledTimes(1);
   });
 });
+
+it('erases an exported quote with the account', async () => {
+  const { mediaStore, platform } = await createTestAccountServices();
+  const exportDirectory = await mediaStore.resetExportDirectory();
+  await platform.files.writeBytes(
+    `${exportDirectory}/Quote.png`,
+    new Uint8Array([1]),
+  );
+
+  await mediaStore.erase();
+
+  expect(await platform.files.listFileNames(exportDirectory)).toEqual([]);
+});
