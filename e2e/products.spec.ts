@@ -61,7 +61,7 @@ test('a photographed product gets a texture without being straightened', async (
   expect(Number(product.textureWidthM)).toBeLessThan(0.3);
 });
 
-test('furniture from the photo library keeps its PNG and gets a real size', async ({
+test('furniture from the photo library keeps its PNG and gets a real width', async ({
   page,
   device,
   account,
@@ -88,7 +88,6 @@ test('furniture from the photo library keeps its PNG and gets a real size', asyn
     unit: 'piece',
     textureKey: expect.stringMatching(/\.png$/),
     textureWidthM: '2.2',
-    textureHeightM: '1.1',
   });
 });
 

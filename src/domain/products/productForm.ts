@@ -130,13 +130,11 @@ export function changeCategory(
   return result;
 }
 
-function resizeCutout(
-  cutout: ProductTexture,
-  widthM: DecimalString,
-): ProductTexture {
+/** Only a finished cut-out has a height. The editor cuts out a plain photo, by default the cover. */
+function resizeCutout({ cutout, imageKeys }: ProductImages, widthM: DecimalString): ProductTexture {
   const { textureKey, textureWidthM, textureHeightM } = cutout;
   return {
-    textureKey,
+    textureKey: textureKey ?? imageKeys.at(0) ?? null,
     textureWidthM: widthM,
     textureHeightM:
       textureWidthM && textureHeightM
@@ -168,7 +166,7 @@ export function convertToProductData(values: ProductFormValues): ProductData {
     notes: trimToNull(values.notes),
     imageKeys: images.imageKeys,
     ...(isCutoutCategory(category)
-      ? resizeCutout(images.cutout, values.cutoutWidthM)
+      ? resizeCutout(images, values.cutoutWidthM)
       : images.tile),
   };
 }

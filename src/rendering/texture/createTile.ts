@@ -13,6 +13,7 @@ import {
 import {
   calculateMeanColor,
   flattenIllumination,
+  measureColorVariation,
   readResizedPixels,
   removeShading,
 } from './illumination';
@@ -21,6 +22,8 @@ import { straightenSwatch } from './straightenSwatch';
 const COARSE_EDGE_PX = 128;
 /** Below this correlation on both axes, the swatch has no pattern to preserve. */
 const MIN_PATTERN_CORRELATION = 0.5;
+/** From this variation, the swatch is a print or a check even if the photo shows no full repeat. */
+const MIN_PATTERN_COLOR_VARIATION = 0.025;
 
 // Mixing two unrelated textures lowers their contrast, which the division restores.
 const CROSS_FADE_SHADER = `
@@ -82,7 +85,7 @@ async function makeSeamless(swatch: SkImage): Promise<SkImage> {
     scaleToLongEdge(pixels, COARSE_EDGE_PX),
   );
   const meanColor = calculateMeanColor(coarsePixels);
-  let hasPattern = false;
+  let hasPattern = measureColorVariation(tile) >= MIN_PATTERN_COLOR_VARIATION;
   for (const axis of ['width', 'height'] as const) {
     await yieldToEventLoop();
     const period = await findPeriod(pixels, coarsePixels, axis);

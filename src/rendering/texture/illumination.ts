@@ -43,11 +43,15 @@ uniform shader tile;
 uniform shader blurredTile;
 uniform float3 meanColor;
 
-const float BLACK_OFFSET = 0.02;
+const float BLACK_OFFSET = 0.06;
+
+float getBrightness(float3 color) {
+  return color.r + color.g + color.b + BLACK_OFFSET;
+}
 
 half4 main(float2 position) {
-  float3 gain = (meanColor + BLACK_OFFSET) / (blurredTile.eval(position).rgb + BLACK_OFFSET);
-  return half4((tile.eval(position).rgb + BLACK_OFFSET) * gain - BLACK_OFFSET, 1.0);
+  float gain = getBrightness(meanColor) / getBrightness(blurredTile.eval(position).rgb);
+  return half4(tile.eval(position).rgb * gain, 1.0);
 }`;
 
 export function readResizedPixels(image: SkImage, size: Size): PixelBuffer {
@@ -72,6 +76,25 @@ export function calculateMeanColor({
     }
     return sum / (255 * width * height);
   });
+}
+
+/** Returns each channel's fraction of the sum, which shading does not change. */
+function calculateChromaticity(color: number[]): number[] {
+  const sum = color[0] + color[1] + color[2] + 3 * BLACK_OFFSET;
+  return color.map(level => (level + BLACK_OFFSET) / sum);
+}
+
+/** Returns the root mean square distance of broad areas from the swatch's mean chromaticity. */
+export function measureColorVariation(swatch: SkImage): number {
+  const pixels = readResizedPixels(swatch, ANALYSIS_SIZE);
+  const { data, width, height } = pixels;
+  const mean = calculateChromaticity(calculateMeanColor(pixels).map(level => 255 * level));
+  let squareSum = 0;
+  for (let offset = 0; offset < data.length; offset += 4) {
+    const [red, green, blue] = calculateChromaticity([data[offset], data[offset + 1], data[offset + 2]]);
+    squareSum += (red - mean[0]) ** 2 + (green - mean[1]) ** 2 + (blue - mean[2]) ** 2;
+  }
+  return Math.sqrt(squareSum / (width * height));
 }
 
 /** Projects each log channel on the orthogonal terms of `FLATTEN_SHADER`. Returns RGB weights per term. */

@@ -1,7 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import {
   CATEGORY_RULES,
-  isCutoutCategory,
 } from '../../domain/products/categories';
 import {
   DEFAULT_SWATCH_CORNERS,
@@ -46,39 +45,17 @@ export async function storeTile(
   };
 }
 
-/**
- * Derives what a design needs and the user did not set: a tile from the cover, or a cut-out and
- * its height. Returns `data` unchanged when that image is not on this device.
- */
-export async function completeTexture(
-  mediaStore: MediaStore,
-  data: ProductData,
-): Promise<ProductData> {
-  const isCutout = isCutoutCategory(data.category);
-  const isComplete = data.textureKey && (!isCutout || data.textureHeightM);
-  const photoKey = data.textureKey ?? data.imageKeys.at(0);
-  if (isComplete || !photoKey || !mediaStore.hasImage(photoKey)) {
+/** Gives a product without a texture a tile from its cover, if that image is on this device. */
+export async function completeTexture(mediaStore: MediaStore, data: ProductData): Promise<ProductData> {
+  const coverKey = data.imageKeys.at(0);
+  if (data.textureKey || !coverKey || !mediaStore.hasImage(coverKey)) {
     return data;
   }
-
-  const widthM =
-    data.textureWidthM ?? CATEGORY_RULES[data.category].defaultPhotoWidthM;
   const lease = new CacheLease();
   try {
-    const photo = await loadProductPhoto(lease, mediaStore, photoKey);
-    if (isCutout) {
-      const heightM = (Number(widthM) * photo.height()) / photo.width();
-      return {
-        ...data,
-        textureKey: photoKey,
-        textureWidthM: widthM,
-        textureHeightM: roundTextureSize(heightM),
-      };
-    }
-    const tile = await createTile(photo, {
-      corners: DEFAULT_SWATCH_CORNERS,
-      isSeamless: true,
-    });
+    const photo = await loadProductPhoto(lease, mediaStore, coverKey);
+    const tile = await createTile(photo, { corners: DEFAULT_SWATCH_CORNERS, isSeamless: true });
+    const widthM = CATEGORY_RULES[data.category].defaultPhotoWidthM;
     return { ...data, ...(await storeTile(mediaStore, tile, widthM)) };
   } finally {
     lease.release();

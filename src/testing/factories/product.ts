@@ -1,5 +1,5 @@
 import { v4 as createId } from 'uuid';
-import type { ProductData, ProductSnapshot } from '../../domain/records';
+import type { LibraryItem, ProductData, ProductSnapshot } from '../../domain/records';
 
 const FABRIC = {
   name: 'Oatmeal linen',
@@ -21,4 +21,9 @@ export function buildProductSnapshot(
   overrides: Partial<ProductSnapshot> = {},
 ): ProductSnapshot {
   return { ...FABRIC, productId: createId(), ...overrides };
+}
+
+export function buildLibraryItem(overrides: Partial<LibraryItem> = {}): LibraryItem {
+  const { price: _price, ...material } = FABRIC;
+  return { ...material, id: createId(), slug: 'oatmeal-linen', imageKey: `${'a'.repeat(64)}.jpg`, tags: [], ...overrides };
 }

@@ -18,7 +18,7 @@ export function ProductFacts({
   const { t } = useTranslation();
   const { formatMetres } = useFormat();
   const textureSize = useTextureSizeText(data);
-  const { category } = data;
+  const { category, textureWidthM } = data;
   return (
     <ListGroup>
       {ROLL_FIELDS.filter(field => Number(data[field]) > 0).map(field => (
@@ -47,6 +47,7 @@ export function ProductFacts({
           value={textureSize}
         />
       ) : null}
+      {textureWidthM && !textureSize ? <ListRow title={t('products.fields.cutoutWidthM')} value={formatMetres(textureWidthM)} /> : null}
       <ListRow
         title={t('products.detail.pricedPer')}
         value={t(`common.unit.${data.unit}`)}

@@ -7,10 +7,12 @@ import { getCell, type ImportOptions } from './importOptions';
 import type { PriceListRow } from './parsePriceList';
 import { parseCategory } from './vocabulary';
 
+const TOTAL_PATTERN = /^(sub|grand)?[ -]?totals?:?$/i;
+
 export type RowRefusal =
   | CellRefusal
   | { code: 'repeated'; firstRowNumber: number }
-  | { code: 'extraCells' | 'severalMatches' | 'readOnly' };
+  | { code: 'extraCells' | 'total' | 'severalMatches' | 'readOnly' };
 
 export interface AcceptedRow {
   rowNumber: number;
@@ -82,6 +84,9 @@ export class ImportPlanner {
     if (row.cells.slice(headers.length).some(Boolean)) {
       return { code: 'extraCells' };
     }
+    if (TOTAL_PATTERN.test(getCell(row, mapping, 'name'))) {
+ return { code: 'total' };
+ }
 
     const rowCategory = parseCategory(getCell(row, mapping, 'category'));
     const key = createMatchKey({
