@@ -27,8 +27,8 @@ test('acceptance 1: a wallpaper added to an empty account appears in the grid', 
   await page.getByTestId('add-product-manual').click();
   await selectOption(page, 'product-category', 'wallpaper');
   await fillNameAndPrice(page, 'Willow bough', '120');
-  await page.getByTestId('product-rollWidthM').fill('0.53');
-  await page.getByTestId('product-rollLengthM').fill('10');
+  await expect(page.getByTestId('product-rollWidthM')).toHaveValue('0.53');
+  await expect(page.getByTestId('product-rollLengthM')).toHaveValue('10');
   await page.getByTestId('product-form-submit').click();
 
   await expect(getProductCards(page)).toHaveText('Willow bough$120.00 / roll');

@@ -12,21 +12,11 @@ import {
   seedEditorRoom,
   seedFabric,
 } from '../support/seedEditorRoom';
+import { printResult } from './printResult';
 
 const IDLE_DURATION_MS = 3000;
 const OPEN_COUNT = 30;
 const MAX_TAP_COUNT = 14;
-
-function printResult(name: string, value: number, maximum: number): void {
-  console.log(
-    JSON.stringify({
-      name,
-      value,
-      target: `At most ${maximum}`,
-      passed: value <= maximum,
-    }),
-  );
-}
 
 /** Runs in the page before the app. It counts through React's DevTools hook, WebGL and the DOM. */
 function installCounters(): void {

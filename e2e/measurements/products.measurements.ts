@@ -31,10 +31,21 @@ test('a grid of 5,000 products', async ({ page, device, account }) => {
     await page.waitForTimeout(2000);
     await expect(cards.locator('img').first()).toBeAttached();
     tileCounts.push(await cards.count());
-    imageWidths.push(...(await cards.locator('img').evaluateAll(images => images.map(image => image.naturalWidth))));
-    console.log('DBG', (await cards.allTextContents())[0]);
+    imageWidths.push(
+      ...(await cards
+        .locator('img')
+        .evaluateAll(images => images.map(image => image.naturalWidth))),
+    );
   }
 
-  printResult('Mounted tiles in a grid of 5,000 products', Math.max(...tileCounts), MAX_MOUNTED_TILE_COUNT);
-  printResult('Widest image that the grid decodes, px', Math.max(...imageWidths), THUMBNAIL_EDGE_PX);
+  printResult(
+    'Mounted tiles in a grid of 5,000 products',
+    Math.max(...tileCounts),
+    MAX_MOUNTED_TILE_COUNT,
+  );
+  printResult(
+    'Widest image that the grid decodes, px',
+    Math.max(...imageWidths),
+    THUMBNAIL_EDGE_PX,
+  );
 });

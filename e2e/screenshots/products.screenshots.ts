@@ -19,6 +19,15 @@ async function pressAndCapture(page, testID, name) {
   await captureScreenshot(page, name);
 }
 
+async function captureGrid(page, name) {
+  const grid = page.getByTestId('product-grid').last();
+  await expect(grid.locator('img').first()).toBeAttached();
+  await expect(
+    grid.getByTestId('media-image').filter({ hasNot: page.locator('img') }),
+  ).toHaveCount(0);
+  await captureScreenshot(page, name);
+}
+
 async function goBack(page) {
   await page.getByTestId('header-back').filter({ visible: true }).click();
 }
@@ -73,7 +82,8 @@ test('the catalogue of a shop', async ({ page, device, account }) => {
   await expect(page.getByTestId('sync-status-badge')).toHaveText('Synced', {
     timeout: SYNC_TIMEOUT_MS,
   });
-  await pressAndCapture(page, 'tab-products', 'products');
+  await page.getByTestId('tab-products').click();
+  await captureGrid(page, 'products');
   await pressAndCapture(page, 'products-add', 'products-add');
   await pressAndCapture(page, 'add-product-duplicate', 'products-duplicate');
   await page.getByTestId('duplicate-picker-close').click();
@@ -96,6 +106,7 @@ test('the public library', async ({ page, device, account }) => {
   await page.getByTestId('tab-products').click();
   await pressAndCapture(page, 'products-source-library', 'library-failed');
   await device.setCondition('offline');
+  await expect(page.getByTestId('library-offline')).toBeVisible();
   await captureScreenshot(page, 'library-offline');
   let isDelayed = true;
   await page.route(libraryUrl, async route => {
@@ -103,15 +114,12 @@ test('the public library', async ({ page, device, account }) => {
     await route.continue();
   });
   await device.setCondition('offline', false);
+  await expect(page.getByTestId('library-loading')).toBeVisible();
   await captureScreenshot(page, 'library-loading');
   isDelayed = false;
-  await expect(getLibraryCards(page).first().locator('img')).toBeAttached();
-  await captureScreenshot(page, 'library');
-  await pressAndCapture(
-    page,
-    'products-category-furniture',
-    'library-furniture',
-  );
+  await captureGrid(page, 'library');
+  await page.getByTestId('products-category-furniture').click();
+  await captureGrid(page, 'library-furniture');
   await getLibraryCards(page).first().click();
   await captureScreenshot(page, 'library-item');
   await pressAndCapture(page, 'library-item-add', 'library-item-add');
@@ -127,7 +135,8 @@ test('the public library', async ({ page, device, account }) => {
   );
   await waitForEditorFrame(page);
   await pressAndCapture(page, 'tool-tab-fabric', 'product-strip');
-  await pressAndCapture(page, 'curtain-fabrics-search', 'product-strip-search');
+  await page.getByTestId('curtain-fabrics-search').click();
+  await captureGrid(page, 'product-strip-search');
   await page.getByTestId('product-picker-add').click();
   await pressAndCapture(page, 'add-product-manual', 'product-strip-add');
 });

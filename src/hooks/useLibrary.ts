@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import type { LibraryItem } from '../domain/records';
 import {
   downloadLibraryItems,
@@ -23,13 +23,7 @@ interface Library {
 export function useLibrary(): Library {
   const services = useAccountServices();
   const { network } = usePlatform();
-  const subscribeToNetwork = useCallback(
-    (listener: () => void) => network.subscribe(listener),
-    [network],
-  );
-  const isOnline = useSyncExternalStore(subscribeToNetwork, () =>
-    network.isOnline(),
-  );
+  const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
   const items = useStoreSelector(getStoredLibraryItems) ?? NO_ITEMS;
   const { isSuccess, isError, isFetching, refetch } = useQuery({
     queryKey: ['library', services.user.id],

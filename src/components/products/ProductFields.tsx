@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useField, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -21,6 +21,12 @@ import {
   FormTextField,
 } from '../forms';
 
+const CATEGORY_FIELDS = [
+  ...ROLL_FIELDS,
+  'fixedHeight',
+  'cutoutWidthM',
+] as const;
+
 interface ProductFieldsProps {
   categories: readonly ProductCategory[];
 }
@@ -37,6 +43,15 @@ export function ProductFields({
   const priceRef = useRef<TextFieldRef>(null);
   const { units } = CATEGORY_RULES[category];
   const rollFields = ROLL_FIELDS.filter(field => hasRollField(category, field));
+
+  // react-final-form resets an unregistered field to its initial value when its control mounts.
+  useEffect(() => {
+    const unregisterFunctions = CATEGORY_FIELDS.map(field =>
+      form.registerField(field, () => {}, {}),
+    );
+    return () =>
+      unregisterFunctions.forEach(unregisterField => unregisterField());
+  }, [form]);
 
   function selectCategory(nextCategory: ProductCategory): void {
     const values = changeCategory(form.getState().values, nextCategory);

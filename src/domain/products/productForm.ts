@@ -131,7 +131,10 @@ export function changeCategory(
 }
 
 /** Only a finished cut-out has a height. The editor cuts out a plain photo, by default the cover. */
-function resizeCutout({ cutout, imageKeys }: ProductImages, widthM: DecimalString): ProductTexture {
+function resizeCutout(
+  { cutout, imageKeys }: ProductImages,
+  widthM: DecimalString,
+): ProductTexture {
   const { textureKey, textureWidthM, textureHeightM } = cutout;
   return {
     textureKey: textureKey ?? imageKeys.at(0) ?? null,

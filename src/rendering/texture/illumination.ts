@@ -88,11 +88,18 @@ function calculateChromaticity(color: number[]): number[] {
 export function measureColorVariation(swatch: SkImage): number {
   const pixels = readResizedPixels(swatch, ANALYSIS_SIZE);
   const { data, width, height } = pixels;
-  const mean = calculateChromaticity(calculateMeanColor(pixels).map(level => 255 * level));
+  const mean = calculateChromaticity(
+    calculateMeanColor(pixels).map(level => 255 * level),
+  );
   let squareSum = 0;
   for (let offset = 0; offset < data.length; offset += 4) {
-    const [red, green, blue] = calculateChromaticity([data[offset], data[offset + 1], data[offset + 2]]);
-    squareSum += (red - mean[0]) ** 2 + (green - mean[1]) ** 2 + (blue - mean[2]) ** 2;
+    const [red, green, blue] = calculateChromaticity([
+      data[offset],
+      data[offset + 1],
+      data[offset + 2],
+    ]);
+    squareSum +=
+      (red - mean[0]) ** 2 + (green - mean[1]) ** 2 + (blue - mean[2]) ** 2;
   }
   return Math.sqrt(squareSum / (width * height));
 }

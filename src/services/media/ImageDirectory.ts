@@ -13,6 +13,7 @@ import { isMediaKey } from '../storage/mediaKeys';
 
 const THUMBNAIL_EDGE_PX = 512;
 const THUMBNAIL_JPEG_QUALITY = 82;
+const THUMBNAIL_BATCH_MS = 750;
 
 export type ImageSize = 'thumbnail' | 'full';
 
@@ -33,7 +34,7 @@ export abstract class ImageDirectory {
   // One at a time: a decoded 2,400 px photo takes 17 MB.
   private readonly thumbnailMutex = new Mutex();
   private readonly keysWithoutThumbnail = new Set<MediaKey>();
-  private thumbnailRequestCount = 0;
+  private thumbnailBatchStartMs = 0;
   private storedKeys = new Set<MediaKey>();
   private thumbnailNames = new Set<string>();
 
@@ -102,9 +103,14 @@ export abstract class ImageDirectory {
     );
   }
 
-  /** The latest request runs first, because it is for a tile that is still visible. Never rejects. */
+  /**
+   * The latest batch of requests runs first, because its tiles are still visible. A batch keeps
+   * its order, so a grid fills from the top. Never rejects.
+   */
   createThumbnail(key: MediaKey): Promise<void> {
-    this.thumbnailRequestCount += 1;
+    if (Date.now() - this.thumbnailBatchStartMs > THUMBNAIL_BATCH_MS) {
+      this.thumbnailBatchStartMs = Date.now();
+    }
     return this.thumbnailMutex.runExclusive(async () => {
       if (this.hasImage(key) && !this.getUri(key, 'thumbnail')) {
         await this.writeThumbnail(key).catch(error =>
@@ -112,7 +118,7 @@ export abstract class ImageDirectory {
         );
         this.keyEmitter.emit(key);
       }
-    }, this.thumbnailRequestCount);
+    }, this.thumbnailBatchStartMs);
   }
 
   /** Stores the file that `downloadFile` writes, if its digest matches `key`. */

@@ -1,7 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import {
-  CATEGORY_RULES,
-} from '../../domain/products/categories';
+import { CATEGORY_RULES } from '../../domain/products/categories';
 import {
   DEFAULT_SWATCH_CORNERS,
   roundTextureSize,
@@ -46,7 +44,10 @@ export async function storeTile(
 }
 
 /** Gives a product without a texture a tile from its cover, if that image is on this device. */
-export async function completeTexture(mediaStore: MediaStore, data: ProductData): Promise<ProductData> {
+export async function completeTexture(
+  mediaStore: MediaStore,
+  data: ProductData,
+): Promise<ProductData> {
   const coverKey = data.imageKeys.at(0);
   if (data.textureKey || !coverKey || !mediaStore.hasImage(coverKey)) {
     return data;
@@ -54,7 +55,10 @@ export async function completeTexture(mediaStore: MediaStore, data: ProductData)
   const lease = new CacheLease();
   try {
     const photo = await loadProductPhoto(lease, mediaStore, coverKey);
-    const tile = await createTile(photo, { corners: DEFAULT_SWATCH_CORNERS, isSeamless: true });
+    const tile = await createTile(photo, {
+      corners: DEFAULT_SWATCH_CORNERS,
+      isSeamless: true,
+    });
     const widthM = CATEGORY_RULES[data.category].defaultPhotoWidthM;
     return { ...data, ...(await storeTile(mediaStore, tile, widthM)) };
   } finally {

@@ -1,5 +1,9 @@
 import { v4 as createId } from 'uuid';
-import type { LibraryItem, ProductData, ProductSnapshot } from '../../domain/records';
+import type {
+  LibraryItem,
+  ProductData,
+  ProductSnapshot,
+} from '../../domain/records';
 
 const FABRIC = {
   name: 'Oatmeal linen',
@@ -23,7 +27,16 @@ export function buildProductSnapshot(
   return { ...FABRIC, productId: createId(), ...overrides };
 }
 
-export function buildLibraryItem(overrides: Partial<LibraryItem> = {}): LibraryItem {
+export function buildLibraryItem(
+  overrides: Partial<LibraryItem> = {},
+): LibraryItem {
   const { price: _price, ...material } = FABRIC;
-  return { ...material, id: createId(), slug: 'oatmeal-linen', imageKey: `${'a'.repeat(64)}.jpg`, tags: [], ...overrides };
+  return {
+    ...material,
+    id: createId(),
+    slug: 'oatmeal-linen',
+    imageKey: `${'a'.repeat(64)}.jpg`,
+    tags: [],
+    ...overrides,
+  };
 }

@@ -47,7 +47,12 @@ export function ProductFacts({
           value={textureSize}
         />
       ) : null}
-      {textureWidthM && !textureSize ? <ListRow title={t('products.fields.cutoutWidthM')} value={formatMetres(textureWidthM)} /> : null}
+      {textureWidthM && !textureSize ? (
+        <ListRow
+          title={t('products.fields.cutoutWidthM')}
+          value={formatMetres(textureWidthM)}
+        />
+      ) : null}
       <ListRow
         title={t('products.detail.pricedPer')}
         value={t(`common.unit.${data.unit}`)}

@@ -1,9 +1,17 @@
 import { buildLocalRecord } from '../../../testing/factories/localRecord';
-import { buildLibraryItem, buildProductData } from '../../../testing/factories/product';
+import {
+  buildLibraryItem,
+  buildProductData,
+} from '../../../testing/factories/product';
 import { buildSchemeData } from '../../../testing/factories/scheme';
 import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
 import { searchItems } from '../../search';
-import { createCatalogueIndex, listChoices, selectSchemesUsing, sortProducts } from '../catalogue';
+import {
+  createCatalogueIndex,
+  listChoices,
+  selectSchemesUsing,
+  sortProducts,
+} from '../catalogue';
 
 function buildProduct(overrides) {
   return buildLocalRecord('product', buildProductData(overrides));
@@ -17,13 +25,20 @@ function buildSchemeUsing(productId) {
 it.each(['BOUCLE', 'bc-41'])('finds a product by the query "%s"', query => {
   const boucle = buildProduct({ name: 'Ivory bouclé', model: 'BC-410' });
 
-  expect(searchItems(createCatalogueIndex([buildProduct({}), boucle]), query)).toEqual([boucle]);
+  expect(
+    searchItems(createCatalogueIndex([buildProduct({}), boucle]), query),
+  ).toEqual([boucle]);
 });
 
 it('finds a library item by a tag', () => {
   const taggedItem = buildLibraryItem({ tags: ['botanical'] });
 
-  expect(searchItems(createCatalogueIndex([buildLibraryItem(), taggedItem]), 'botanic')).toEqual([taggedItem]);
+  expect(
+    searchItems(
+      createCatalogueIndex([buildLibraryItem(), taggedItem]),
+      'botanic',
+    ),
+  ).toEqual([taggedItem]);
 });
 
 it('sorts prices as numbers', () => {
@@ -31,14 +46,22 @@ it('sorts prices as numbers', () => {
 
   const sortedProducts = sortProducts(products, 'lowestPrice');
 
-  expect(sortedProducts.map(product => product.data.price)).toEqual(['9.50', '48', '100']);
+  expect(sortedProducts.map(product => product.data.price)).toEqual([
+    '9.50',
+    '48',
+    '100',
+  ]);
 });
 
 it('lists a copied library item once, as the product', () => {
   const [copiedItem, otherItem] = [buildLibraryItem(), buildLibraryItem()];
   const copy = buildProduct({ libraryItemId: copiedItem.id });
 
-  const choices = listChoices({ products: [copy], libraryItems: [otherItem, copiedItem], categories: ['curtainFabric'] });
+  const choices = listChoices({
+    products: [copy],
+    libraryItems: [otherItem, copiedItem],
+    categories: ['curtainFabric'],
+  });
 
   expect(choices).toEqual([copy, otherItem]);
 });
@@ -47,7 +70,10 @@ it('counts a scheme that used the library item before it was copied', () => {
   const { id: libraryItemId } = buildLibraryItem();
   const scheme = buildSchemeUsing(libraryItemId);
 
-  const schemes = selectSchemesUsing(buildProduct({ libraryItemId }), [scheme, buildSchemeUsing('another-product')]);
+  const schemes = selectSchemesUsing(buildProduct({ libraryItemId }), [
+    scheme,
+    buildSchemeUsing('another-product'),
+  ]);
 
   expect(schemes).toEqual([scheme]);
 });

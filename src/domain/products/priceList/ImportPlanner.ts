@@ -85,8 +85,8 @@ export class ImportPlanner {
       return { code: 'extraCells' };
     }
     if (TOTAL_PATTERN.test(getCell(row, mapping, 'name'))) {
- return { code: 'total' };
- }
+      return { code: 'total' };
+    }
 
     const rowCategory = parseCategory(getCell(row, mapping, 'category'));
     const key = createMatchKey({

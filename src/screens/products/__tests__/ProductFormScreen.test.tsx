@@ -7,8 +7,14 @@ import { ProductFormScreen } from '../form/ProductFormScreen';
 async function openForm() {
   const services = await createTestAccountServices();
   const { recordStore } = services;
-  const { id: productId } = await recordStore.createRecord('product', buildProductData({ rollWidthM: null }));
-  await renderWithProviders(<ProductFormScreen route={{ params: { productId } }} />, { services });
+  const { id: productId } = await recordStore.createRecord(
+    'product',
+    buildProductData({ rollWidthM: null }),
+  );
+  await renderWithProviders(
+    <ProductFormScreen route={{ params: { productId } }} />,
+    { services },
+  );
   return { recordStore, productId };
 }
 
@@ -19,12 +25,17 @@ async function submitRollWidth(text) {
 
 it('keeps a price that synced while the roll width was being entered', async () => {
   const { recordStore, productId } = await openForm();
-  await act(() => recordStore.updateRecord('product', productId, { price: '55' }));
+  await act(() =>
+    recordStore.updateRecord('product', productId, { price: '55' }),
+  );
 
   await submitRollWidth('1,37');
 
   await screen.findByText('Product saved');
-  expect(recordStore.getRecord('product', productId).data).toMatchObject({ price: '55', rollWidthM: '1.37' });
+  expect(recordStore.getRecord('product', productId).data).toMatchObject({
+    price: '55',
+    rollWidthM: '1.37',
+  });
 });
 
 it('says that sizes are in metres when the roll width is 140', async () => {
@@ -32,5 +43,7 @@ it('says that sizes are in metres when the roll width is 140', async () => {
 
   await submitRollWidth('140');
 
-  expect(screen.getByTestId('product-rollWidthM-error')).toHaveTextContent(/Sizes are in metres/);
+  expect(screen.getByTestId('product-rollWidthM-error')).toHaveTextContent(
+    /Sizes are in metres/,
+  );
 });

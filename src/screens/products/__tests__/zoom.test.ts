@@ -9,5 +9,7 @@ it('keeps the content under the focus in position', () => {
 });
 
 it('stops a pan at the edge of the content', () => {
-  expect(panZoom({ ...NO_ZOOM, scale: 2 }, { x: 999, y: -999 }, FRAME)).toEqual({ scale: 2, x: 200, y: -150 });
+  expect(panZoom({ ...NO_ZOOM, scale: 2 }, { x: 999, y: -999 }, FRAME)).toEqual(
+    { scale: 2, x: 200, y: -150 },
+  );
 });

@@ -6,14 +6,14 @@ import { useField, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  Button,
+  ButtonRow,
   FieldFrame,
-  Icon,
   ListGroup,
   ListRow,
   OptionTile,
 } from '../../../components/design-system';
 import { MediaImage } from '../../../components/media/MediaImage';
-import { LoadingOverlay } from '../../../components/products/LoadingOverlay';
 import { TextureSheet } from '../../../components/products/texture/TextureSheet';
 import { useProductPhotos } from '../../../components/products/useProductPhotos';
 import { useTextureSizeText } from '../../../components/products/useTextureSizeText';
@@ -81,27 +81,29 @@ export function ImagesField(): ReactElement {
               />
             </OptionTile>
           ))}
-          {remainingCount > 0 && (
-            <>
-              <OptionTile
-                testID="product-take-photo"
-                label={t('products.images.camera')}
-                isDisabled={isImporting}
-                onPress={takePhoto}
-              >
-                <Icon icon={Camera} />
-              </OptionTile>
-              <OptionTile
-                testID="product-choose-photos"
-                label={t('products.images.choose')}
-                isDisabled={isImporting}
-                onPress={choosePhotos}
-              >
-                {isImporting ? <LoadingOverlay /> : <Icon icon={ImagePlus} />}
-              </OptionTile>
-            </>
-          )}
         </View>
+        {remainingCount > 0 && (
+          <ButtonRow>
+            <Button
+              testID="product-take-photo"
+              variant="secondary"
+              size="small"
+              icon={Camera}
+              label={t('products.images.camera')}
+              isDisabled={isImporting}
+              onPress={takePhoto}
+            />
+            <Button
+              testID="product-choose-photos"
+              variant="secondary"
+              size="small"
+              icon={ImagePlus}
+              label={t('products.images.choose')}
+              isLoading={isImporting}
+              onPress={choosePhotos}
+            />
+          </ButtonRow>
+        )}
       </FieldFrame>
       {!isCutout && tilePhotoKey !== undefined && (
         <ListGroup>
@@ -156,6 +158,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.sm,
     marginHorizontal: -spacing.xs,
+    marginBottom: spacing.xs,
   },
   swatch: {
     width: sizes.touchTarget,

@@ -36,16 +36,18 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactElement {
   }
 
   function renderRow({ action, data }: AcceptedRow): ReactElement {
-    const details = [
-      t(`products.import.counts.${action}`),
-      data.model,
+    const identity = [t(`products.import.counts.${action}`), data.model];
+    const material = [
       t(`common.category.${data.category}`),
       data.rollWidthM && formatMetres(data.rollWidthM),
     ];
+    const lines = [identity, material].map(details =>
+      details.filter(Boolean).join(' · '),
+    );
     return (
       <ListRow
         title={data.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={lines.join('\n')}
         value={formatUnitPrice(data.price, data.unit)}
       />
     );

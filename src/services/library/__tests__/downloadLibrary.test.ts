@@ -1,9 +1,16 @@
 import { createTestAccountServices } from '../../../testing/createTestAccountServices';
 import { buildLibraryItem } from '../../../testing/factories/product';
 import { ApiError } from '../../api/ApiError';
-import { downloadLibraryImages, downloadLibraryItems, getStoredLibraryItems } from '../downloadLibrary';
+import {
+  downloadLibraryImages,
+  downloadLibraryItems,
+  getStoredLibraryItems,
+} from '../downloadLibrary';
 
-const ITEMS = [buildLibraryItem({ imageKey: 'linen.jpg', textureKey: 'weave.jpg' }), buildLibraryItem({ imageKey: 'sofa.webp' })];
+const ITEMS = [
+  buildLibraryItem({ imageKey: 'linen.jpg', textureKey: 'weave.jpg' }),
+  buildLibraryItem({ imageKey: 'sofa.webp' }),
+];
 const PAGES = [
   { items: [ITEMS[0]], total: 2, nextOffset: 1 },
   { items: [ITEMS[1]], total: 2, nextOffset: null },
@@ -11,7 +18,9 @@ const PAGES = [
 
 async function openDownloadedLibrary() {
   const services = await createTestAccountServices();
-  jest.spyOn(services.api, 'getLibraryPage').mockImplementation(async ({ offset }) => PAGES[offset]);
+  jest
+    .spyOn(services.api, 'getLibraryPage')
+    .mockImplementation(async ({ offset }) => PAGES[offset]);
   await downloadLibraryItems(services);
   return services;
 }
@@ -26,7 +35,9 @@ it('has the items of every page after a restart', async () => {
 
 it('keeps the stored items when a later page fails', async () => {
   const services = await openDownloadedLibrary();
-  services.api.getLibraryPage.mockResolvedValueOnce(PAGES[0]).mockRejectedValueOnce(new ApiError(null, 'network'));
+  services.api.getLibraryPage
+    .mockResolvedValueOnce(PAGES[0])
+    .mockRejectedValueOnce(new ApiError(null, 'network'));
 
   await expect(downloadLibraryItems(services)).rejects.toThrow(ApiError);
 
@@ -42,5 +53,9 @@ it('requests every image and texture, even after one is not found', async () => 
 
   await downloadLibraryImages(services);
 
-  expect(downloadImage.mock.calls.flat()).toEqual(['linen.jpg', 'weave.jpg', 'sofa.webp']);
+  expect(downloadImage.mock.calls.flat()).toEqual([
+    'linen.jpg',
+    'weave.jpg',
+    'sofa.webp',
+  ]);
 });

@@ -15,7 +15,11 @@ async function readFile(content) {
 
 async function planFile(content, products = []) {
   const { priceList } = await readFile(content);
-  return planImport({ priceList, products, options: createImportOptions(priceList, 'curtainFabric', '.') });
+  return planImport({
+    priceList,
+    products,
+    options: createImportOptions(priceList, 'curtainFabric', '.'),
+  });
 }
 
 async function readProducts(content, products = []) {
@@ -35,21 +39,34 @@ describe('reading', () => {
     ['tabs', 'Name\tPrice\tWidth\nBouclé\t1250.5\t1.4'],
     ['a currency sign', 'Name,Price,Width\nBouclé,"£1,250.5",1.4'],
     ['a currency code', 'Name;Price;Width\nBouclé;1\u00a0250,5 EUR;1,4'],
-    ['a title and empty rows', 'Prices, spring\n;;\nName;Price;Width\n\nBouclé;1250,5;1,4\n;;'],
+    [
+      'a title and empty rows',
+      'Prices, spring\n;;\nName;Price;Width\n\nBouclé;1250,5;1,4\n;;',
+    ],
     ['padded cells', ' NAME , price ,width\n Bouclé , 1250.5 , 1.4 '],
-    ['centimetres in the header', 'Name,Price per m,Width (cm)\nBouclé,1250.5,140'],
+    [
+      'centimetres in the header',
+      'Name,Price per m,Width (cm)\nBouclé,1250.5,140',
+    ],
     ['centimetres in the cell', 'Name,Price,Width\nBouclé,1250.5,140 cm'],
     ['floating-point noise', 'Name,Price,Width\nBouclé,1250.4999999999998,1.4'],
   ])('reads a file with %s', async (_description, content) => {
-    expect(await readProducts(content)).toMatchObject([{ name: 'Bouclé', price: '1250.5', rollWidthM: '1.4' }]);
+    expect(await readProducts(content)).toMatchObject([
+      { name: 'Bouclé', price: '1250.5', rollWidthM: '1.4' },
+    ]);
   });
 
   it('reads any price as a German spreadsheet formats it', async () => {
-    const { format } = new Intl.NumberFormat('de-DE', { style: 'currency', currency: 'EUR' });
+    const { format } = new Intl.NumberFormat('de-DE', {
+      style: 'currency',
+      currency: 'EUR',
+    });
 
     await fc.assert(
       fc.asyncProperty(fc.nat(), async cents => {
-        const [product] = await readProducts(`Name;Price\nLinen;${format(cents / 100)}`);
+        const [product] = await readProducts(
+          `Name;Price\nLinen;${format(cents / 100)}`,
+        );
         expect(product.price).toBe((cents / 100).toFixed(2));
       }),
       { seed: 1 },
@@ -57,11 +74,17 @@ describe('reading', () => {
   });
 
   it('decides "1.200" from the other prices of the file', async () => {
-    expect(await readProducts('Name;Price\nSofa;1.200\nLinen;48,50')).toMatchObject([{ price: '1200' }, { price: '48.50' }]);
+    expect(
+      await readProducts('Name;Price\nSofa;1.200\nLinen;48,50'),
+    ).toMatchObject([{ price: '1200' }, { price: '48.50' }]);
   });
 
   it('uses the default category only for a row without a known one', async () => {
-    expect(await readProducts('Name,Price,Category\nWillow,120,Wallpapers\nLinen,48,Spring range')).toMatchObject([
+    expect(
+      await readProducts(
+        'Name,Price,Category\nWillow,120,Wallpapers\nLinen,48,Spring range',
+      ),
+    ).toMatchObject([
       { category: 'wallpaper', unit: 'roll' },
       { category: 'curtainFabric', unit: 'm' },
     ]);
@@ -74,13 +97,19 @@ describe('reading', () => {
   });
 
   it('accepts 20,000 rows', async () => {
-    const { priceList } = await readFile(`Name,Price${'\nLinen,48'.repeat(20_000)}`);
+    const { priceList } = await readFile(
+      `Name,Price${'\nLinen,48'.repeat(20_000)}`,
+    );
 
     expect(priceList.rows).toHaveLength(20_000);
   });
 
   it.each([
-    ['Windows-1252 text', 'notUtf8', Buffer.from('Name,Price\nBouclé,48', 'latin1')],
+    [
+      'Windows-1252 text',
+      'notUtf8',
+      Buffer.from('Name,Price\nBouclé,48', 'latin1'),
+    ],
     ['UTF-16 text', 'notUtf8', Buffer.from('Name,Price\nLinen,48', 'utf16le')],
     ['no content', 'empty', ''],
     ['only a header', 'empty', 'Name,Price\n'],
@@ -98,27 +127,43 @@ describe('planning', () => {
     ['Velvet,V-1,,,', { field: 'price', error: { code: 'required' } }],
     ['Velvet,V-1,POA,,', { field: 'price', error: { code: 'notNumber' } }],
     ['Velvet,V-1,-5,,', { field: 'price', error: { code: 'tooSmall' } }],
-    ['Velvet,V-1,72,140,', { field: 'rollWidthM', error: { code: 'notMetres' } }],
+    [
+      'Velvet,V-1,72,140,',
+      { field: 'rollWidthM', error: { code: 'notMetres' } },
+    ],
     ['Velvet,V-1,72,,yard', { code: 'wrongUnit' }],
     ['Velvet,V-1,1,200,1.4,m', { code: 'extraCells' }],
     ['Total,,48,,', { code: 'total' }],
     ['Velvet,l-1,72,,', { code: 'repeated', firstRowNumber: 2 }],
   ])('refuses the row "%s"', async (line, refusal) => {
-    const plan = await planFile(`Name,Model,Price,Width,Unit\nLinen,L-1,48,,\n\n${line}`);
+    const plan = await planFile(
+      `Name,Model,Price,Width,Unit\nLinen,L-1,48,,\n\n${line}`,
+    );
 
     expect(plan.refusedRows).toMatchObject([{ rowNumber: 4, refusal }]);
   });
 
   it('updates the product with the same model and keeps what the row leaves empty', async () => {
-    const product = buildProduct({ model: 'LN-204', category: 'sheer', notes: 'Dry clean' });
+    const product = buildProduct({
+      model: 'LN-204',
+      category: 'sheer',
+      notes: 'Dry clean',
+    });
 
-    expect(await readProducts('SKU,Price,Notes\nLN-204,52,', [product])).toEqual([{ ...product.data, price: '52' }]);
+    expect(
+      await readProducts('SKU,Price,Notes\nLN-204,52,', [product]),
+    ).toEqual([{ ...product.data, price: '52' }]);
   });
 
   it('refuses a model that two products share', async () => {
-    const plan = await planFile('Model,Price\nLN-204,52', [buildProduct(), buildProduct()]);
+    const plan = await planFile('Model,Price\nLN-204,52', [
+      buildProduct(),
+      buildProduct(),
+    ]);
 
-    expect(plan.refusedRows).toMatchObject([{ refusal: { code: 'severalMatches' } }]);
+    expect(plan.refusedRows).toMatchObject([
+      { refusal: { code: 'severalMatches' } },
+    ]);
   });
 });
 
@@ -135,12 +180,18 @@ describe('saving', () => {
 
   it('keeps an edit that was made after the preview', async () => {
     const { recordStore } = await openStores();
-    const product = await recordStore.createRecord('product', buildProductData());
+    const product = await recordStore.createRecord(
+      'product',
+      buildProductData(),
+    );
     const plan = await planFile('Model,Price\nLN-204,52', [product]);
     await recordStore.updateRecord('product', product.id, { name: 'Flax' });
 
     await applyImportPlan(recordStore, plan);
 
-    expect(recordStore.getRecord('product', product.id).data).toMatchObject({ name: 'Flax', price: '52' });
+    expect(recordStore.getRecord('product', product.id).data).toMatchObject({
+      name: 'Flax',
+      price: '52',
+    });
   });
 });
