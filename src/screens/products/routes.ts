@@ -7,5 +7,9 @@ export const productRoutes = {
   PriceListImport: PriceListImportScreen,
   ProductDetail: ProductDetailScreen,
   ProductForm: ProductFormScreen,
-  ProductImages: ProductImagesScreen,
+  // The iOS swipe-back gesture would compete with panning a zoomed image.
+  ProductImages: {
+    screen: ProductImagesScreen,
+    options: { gestureEnabled: false },
+  },
 };

@@ -25,7 +25,7 @@ export function loadProductPhoto(
   key: MediaKey,
 ): Promise<SkImage> {
   return lease.loadImage(['productPhoto', key], () =>
-    mediaStore.readBytes(key),
+    mediaStore.readImage(key),
   );
 }
 
