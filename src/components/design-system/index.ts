@@ -46,4 +46,5 @@ export { Text } from './Text';
 export { TextField, type TextFieldRef } from './TextField';
 export { useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
+export { UnavailableScreen } from './UnavailableScreen';
 export { useSaveFeedback } from './useSaveFeedback';

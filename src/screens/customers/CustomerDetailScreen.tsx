@@ -5,7 +5,11 @@ import {
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, Screen } from '../../components/design-system';
+import {
+  Header,
+  Screen,
+  UnavailableScreen,
+} from '../../components/design-system';
 import { useCustomer } from '../../hooks/useCustomer';
 import { CustomerDetail } from './CustomerDetail';
 import { CustomerMenu } from './CustomerMenu';
@@ -19,15 +23,12 @@ export function CustomerDetailScreen({
 
   if (!customer) {
     return (
-      <Screen testID="customer-screen">
-        <Header onBack={navigation.goBack} />
-        <EmptyState
-          testID="customer-missing"
-          icon={UserX}
-          title={t('customers.detail.missingTitle')}
-          message={t('customers.detail.missingMessage')}
-        />
-      </Screen>
+      <UnavailableScreen
+        testID="customer-missing"
+        icon={UserX}
+        title={t('customers.detail.missingTitle')}
+        message={t('customers.detail.missingMessage')}
+      />
     );
   }
   return (

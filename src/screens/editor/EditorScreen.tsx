@@ -3,10 +3,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  EmptyState,
-  Header,
-  Screen,
   ScreenStatusBar,
+  UnavailableScreen,
 } from '../../components/design-system';
 import { useSchemeRenderer } from '../../components/scene/useSchemeRenderer';
 import type { ProductSnapshot } from '../../domain/records';
@@ -43,15 +41,12 @@ function SchemeEditor({
   if (!session || isReadOnly) {
     const reason = isReadOnly ? 'readOnly' : 'notFound';
     return (
-      <Screen testID="editor-unavailable">
-        <Header title={t('editor.title')} />
-        <EmptyState
-          testID={`editor-${reason}`}
-          icon={ImageOff}
-          title={t(`editor.${reason}.title`)}
-          message={t(`editor.${reason}.message`)}
-        />
-      </Screen>
+      <UnavailableScreen
+        testID={`editor-${reason}`}
+        icon={ImageOff}
+        title={t(`editor.${reason}.title`)}
+        message={t(`editor.${reason}.message`)}
+      />
     );
   }
   return (

@@ -13,7 +13,7 @@ import {
   Screen,
   ScreenScrollView,
 } from '../../components/design-system';
-import { MissingOrder } from '../../components/orders/MissingOrder';
+import { MissingOrderScreen } from '../../components/orders/MissingOrderScreen';
 import { useLayout } from '../../hooks/useLayout';
 import { useRecord } from '../../hooks/useRecord';
 import { sizes, spacing } from '../../theme/theme';
@@ -36,7 +36,7 @@ export function OrderScreen({
   const { isWide } = useLayout();
   const order = useRecord('order', route.params.orderId);
   if (!order || order.deleted) {
-    return <MissingOrder />;
+    return <MissingOrderScreen />;
   }
 
   return (

@@ -16,7 +16,7 @@ import {
   Screen,
   ScreenFooter,
 } from '../../components/design-system';
-import { MissingOrder } from '../../components/orders/MissingOrder';
+import { MissingOrderScreen } from '../../components/orders/MissingOrderScreen';
 import { QuotePreview } from '../../components/orders/quote/QuotePreview';
 import { useQuote } from '../../components/orders/quote/useQuote';
 import { useQuoteExport } from '../../components/orders/quote/useQuoteExport';
@@ -32,7 +32,7 @@ export function QuoteScreen({
   return order && !order.deleted ? (
     <OrderQuote order={order} />
   ) : (
-    <MissingOrder />
+    <MissingOrderScreen />
   );
 }
 

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, Screen } from '../../components/design-system';
+import { UnavailableScreen } from '../../components/design-system';
 
 /** Replaces a screen whose scheme was deleted, or was saved by a newer version of the app. */
 export function MissingSchemeScreen({
@@ -11,18 +10,14 @@ export function MissingSchemeScreen({
   isReadOnly?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Screen testID="missing-scheme-screen">
-      <Header onBack={navigation.goBack} />
-      <EmptyState
-        testID="scheme-missing"
-        icon={ImageOff}
-        title={t(
-          isReadOnly ? 'schemes.missing.newerTitle' : 'schemes.missing.title',
-        )}
-        message={t(isReadOnly ? 'common.readOnly' : 'schemes.missing.message')}
-      />
-    </Screen>
+    <UnavailableScreen
+      testID="scheme-missing"
+      icon={ImageOff}
+      title={t(
+        isReadOnly ? 'schemes.missing.newerTitle' : 'schemes.missing.title',
+      )}
+      message={t(isReadOnly ? 'common.readOnly' : 'schemes.missing.message')}
+    />
   );
 }

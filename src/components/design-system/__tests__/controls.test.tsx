@@ -5,7 +5,14 @@ import {
   renderHookWithProviders,
   renderWithProviders,
 } from '../../../testing/renderWithProviders';
-import { Button, DecimalField, Slider, useDialog, useToast } from '..';
+import {
+  Button,
+  DecimalField,
+  Slider,
+  UnavailableScreen,
+  useDialog,
+  useToast,
+} from '..';
 
 describe('Button', () => {
   it.each(['isDisabled', 'isLoading'])('is disabled by %s', async flag => {
@@ -122,5 +129,23 @@ describe('showToast', () => {
     await fireEvent.press(button);
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('UnavailableScreen', () => {
+  it('leads back', async () => {
+    const { onNavigate } = await renderWithProviders(
+      <UnavailableScreen
+        testID="missing"
+        title="Not here"
+        message="It was deleted."
+      />,
+    );
+
+    await pressControl('header-back');
+
+    expect(onNavigate).toHaveBeenCalledWith(
+      expect.objectContaining({ type: 'GO_BACK' }),
+    );
   });
 });
