@@ -20,7 +20,8 @@ WINDOWS_BY_ACTION: dict[Action, timedelta] = {
     "sign_up": timedelta(minutes=15),
     "verify_password": timedelta(minutes=15),
     "request_reset_code": timedelta(hours=1),
-    "verify_reset_code": timedelta(hours=1),
+    # At 10 guesses an hour, a six-digit code is guessed within a year with probability 8%.
+    "verify_reset_code": timedelta(days=1),
 }
 
 

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select, update
@@ -80,6 +81,15 @@ def test_reset_confirmations_are_limited(http_client):
     ]
 
     assert get_error(responses[-1]) == RATE_LIMITED
+
+
+def test_reset_confirmations_stay_limited_for_a_day(http_client):
+    for _ in range(EMAIL_LIMIT):
+        post_reset_confirmation(http_client, "mara@example.com", "000000")
+
+    response = post_reset_confirmation(http_client, "mara@example.com", "000000")
+
+    assert timedelta(seconds=int(response.headers["Retry-After"])) > timedelta(hours=23)
 
 
 def test_password_attempts_on_account_deletion_are_limited(api_client):
