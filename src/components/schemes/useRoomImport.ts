@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createCurtainLayer } from '../../domain/curtain/createCurtainLayer';
 import type { Quad } from '../../domain/geometry';
