@@ -1,4 +1,4 @@
-import areDeepEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 
 /**
  * Returns the fields that a form changed, so that saving it keeps what another device changed
@@ -10,7 +10,7 @@ export function selectChangedFields<Data extends object>(
 ): Partial<Data> {
   const changedEntries = Object.entries(editedData).filter(
     ([field, value]) =>
-      !areDeepEqual(value ?? null, initialData[field as keyof Data] ?? null),
+      !isDeepEqual(value ?? null, initialData[field as keyof Data] ?? null),
   );
   return Object.fromEntries(changedEntries) as Partial<Data>;
 }

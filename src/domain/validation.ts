@@ -33,11 +33,11 @@ export interface DecimalRule {
 const MAX_AMOUNT = '9999999999';
 const DEFAULT_MAX_DECIMAL_PLACES = 3;
 
-export const SIZE_RULE: DecimalRule = {
+export const SIZE_RULE = {
   minimum: '0.1',
   maximum: '20',
   isMetres: true,
-};
+} satisfies DecimalRule;
 export const FULLNESS_RULE: DecimalRule = {
   minimum: '1',
   maximum: '3',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinSpaceNames } from '../../domain/orders/summarizeOrder';
 import type { Order, OrderStatus } from '../../domain/records';
+import { joinTextParts } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecord';
 import { spacing, type Tone } from '../../theme/theme';
@@ -12,7 +13,6 @@ import { Badge, Card, Text } from '../design-system';
 import { PendingBadge } from '../media/PendingBadge';
 import { getBalanceFigures } from './balanceFigures';
 import { useOrderSummary } from './useOrderSummary';
-import { joinTextParts } from './useRowText';
 
 const STATUS_TONES: Record<OrderStatus, Tone> = {
   draft: 'neutral',

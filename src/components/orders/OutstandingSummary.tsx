@@ -6,12 +6,12 @@ import {
   listDueOrders,
   sumOutstandingByCurrency,
 } from '../../domain/orders/orderList';
+import { joinTextParts } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { spacing } from '../../theme/theme';
 import { Text } from '../design-system';
 import type { OrderEntry } from './useOrderEntries';
-import { joinTextParts } from './useRowText';
 
 /** What customers owe on the listed orders. */
 export function OutstandingSummary({

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { PricedRow } from '../../domain/pricing/pricedRow';
 import type { TaggedLine } from '../../domain/pricing/priceOrder';
+import { joinTextParts } from '../../domain/text';
 import { useFormat, type Formatter } from '../../hooks/useFormat';
+
+export { joinTextParts };
 
 export interface RowText {
   /** "Main · Oatmeal linen" */
@@ -15,12 +18,6 @@ export interface RowText {
   describeRow: (row: PricedRow, currency?: string) => string;
   /** "3.30 × 2.42 m", or null for a line that has no sizes. */
   formatLineSize: (line: TaggedLine) => string | null;
-}
-
-export function joinTextParts(
-  parts: readonly (string | null | undefined)[],
-): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function createRowText(t: TFunction, format: Formatter): RowText {

@@ -1,8 +1,8 @@
 import { toCalendarDate } from '../../domain/dates';
 import type { Scheme } from '../../domain/records';
+import { joinTextParts } from '../../domain/text';
 import { useCustomer } from '../../hooks/useCustomer';
 import { useFormat } from '../../hooks/useFormat';
-import { joinTextParts } from '../orders/useRowText';
 
 /** "Mara Ellis · Today" */
 export function useSchemeCaption({ data, updatedAt }: Scheme): string {

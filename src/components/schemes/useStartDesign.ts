@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type { ProductSnapshot, Scheme, SchemeData } from '../../domain/records';
 import { createSchemeData, reuseSchemeData } from '../../domain/schemes/derive';
 import { useAccountServices } from '../../hooks/useAccountServices';
@@ -31,7 +31,7 @@ export function useStartDesign(): DesignStarter {
     data: SchemeData,
     initialProduct?: ProductSnapshot,
   ): Promise<void> {
-    const schemeId = createId();
+    const schemeId = createUuid();
     if (
       await runSave(() =>
         draftStore.saveDraft({ schemeId, data, loadedData: null }),

@@ -1,4 +1,4 @@
-import areDeeplyEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import {
   clamp,
   estimateAspectRatio,
@@ -6,9 +6,10 @@ import {
   type Size,
 } from '../geometry';
 import type { DecimalString, Layer, SchemeData } from '../records';
+import { SIZE_RULE } from '../validation';
 
-const MIN_SIZE_M = 0.1;
-const MAX_SIZE_M = 20;
+const MIN_SIZE_M = Number(SIZE_RULE.minimum);
+const MAX_SIZE_M = Number(SIZE_RULE.maximum);
 
 export function getPhotoSize(scheme: SchemeData): Size {
   return { width: scheme.photoWidthPx, height: scheme.photoHeightPx };
@@ -88,7 +89,7 @@ export function copyMeasuredSizes(
   const measured = source.isHeightMeasured
     ? setMeasuredSize(withWidth, 'height', source.heightM)
     : withWidth;
-  if (areDeeplyEqual(measured, target)) {
+  if (isDeepEqual(measured, target)) {
     return null;
   }
   const photoSize = getPhotoSize(scheme);

@@ -16,14 +16,13 @@ import type {
   WallLine,
 } from '../records';
 import { calculateSurfaceUsage } from '../usage';
+import { SIZE_RULE } from '../validation';
 import { convertCurtainLayer } from './convertCurtainLayer';
 import { createItemLine, createWallLine, getLayerFields } from './createLines';
 import { sumByProduct } from './sumByProduct';
 import { measureSurfaceRegions } from './surfaceRegions';
 
 const FLOOR_WASTE_SHARE = '0.1';
-const MIN_SIZE_M = '0.1';
-const MAX_SIZE_M = '20';
 // Drops floating-point error, which would otherwise round 100 m² up to 100.1.
 const AREA_FRACTION_DIGITS = 6;
 
@@ -35,7 +34,10 @@ export function scaleSize(
   const scaledM = Big(sizeM)
     .times(share ?? 1)
     .round(3);
-  return getMinimum(getMaximum(scaledM, MIN_SIZE_M), MAX_SIZE_M).toFixed();
+  return getMinimum(
+    getMaximum(scaledM, SIZE_RULE.minimum),
+    SIZE_RULE.maximum,
+  ).toFixed();
 }
 
 function convertWallLayer(layer: WallLayer): WallLine[] {

@@ -2,6 +2,7 @@ import { clamp } from '../geometry';
 import { getVisibleLayers } from '../layers';
 import type { SpaceLines } from '../pricing/priceOrder';
 import type { Layer, MediaKey, Scheme, Space } from '../records';
+import { truncateText } from '../text';
 import { TEXT_LIMITS } from '../validation';
 import { createSpace } from './createOrder';
 
@@ -32,7 +33,7 @@ export function createSchemeSpace({
   const { name, layers, thumbKey } = scheme.data;
   return {
     // A scheme's name can exceed the limit by its " (copy)" suffix.
-    ...createSpace([...name].slice(0, TEXT_LIMITS.name).join('')),
+    ...createSpace(truncateText(name, TEXT_LIMITS.name)),
     ...lines,
     schemeId: scheme.id,
     imageKey: imageKey ?? thumbKey,

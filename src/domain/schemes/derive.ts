@@ -1,6 +1,7 @@
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { mapQuad } from '../geometry';
 import type { Layer, MediaKey, SchemeData } from '../records';
+import { truncateText } from '../text';
 import { TEXT_LIMITS } from '../validation';
 
 export interface RoomPhoto {
@@ -60,8 +61,7 @@ export function createOptionName(
   for (let number = 2; ; number += 1) {
     const suffix = ` ${number}`;
     const candidate =
-      [...baseName].slice(0, TEXT_LIMITS.name - suffix.length).join('') +
-      suffix;
+      truncateText(baseName, TEXT_LIMITS.name - suffix.length) + suffix;
     if (!existingNames.includes(candidate)) {
       return candidate;
     }
@@ -72,7 +72,7 @@ export function createOptionName(
 function detachFromRoom<L extends Layer>(layer: L): L {
   return {
     ...layer,
-    id: createId(),
+    id: createUuid(),
     points: [...layer.corners],
     isWidthMeasured: false,
     isHeightMeasured: false,

@@ -19,8 +19,8 @@ import {
 import { PendingBadge } from '../../components/media/PendingBadge';
 import { OrderRow } from '../../components/orders/OrderRow';
 import { useStartOrder } from '../../components/orders/useStartOrder';
+import { sortOrdersByNewest } from '../../domain/orders/orderList';
 import type { Customer, FollowUp } from '../../domain/records';
-import { sortByKey } from '../../domain/sorting';
 import { useChildRecords } from '../../hooks/useChildRecords';
 import { sizes, spacing } from '../../theme/theme';
 import { CustomerContact } from './CustomerContact';
@@ -134,11 +134,9 @@ export function CustomerDetail({
         {orders.length === 0 && (
           <Text color="textSecondary">{t('customers.detail.noOrders')}</Text>
         )}
-        {sortByKey(orders, order => order.data.createdOn, 'descending').map(
-          order => (
-            <OrderRow key={order.id} order={order} />
-          ),
-        )}
+        {sortOrdersByNewest(orders).map(order => (
+          <OrderRow key={order.id} order={order} />
+        ))}
       </Section>
       <CustomerSchemes customerId={customer.id} />
       <FollowUpTimeline

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { object } from 'yup';
 import type { TextFieldRef } from '../../components/design-system';
 import {
@@ -45,7 +45,7 @@ export function CustomerFormScreen({
   const [initialData] = useState(
     storedCustomer?.data ?? createCustomerData(''),
   );
-  const [customerId] = useState(() => route.params.customerId ?? createId());
+  const [customerId] = useState(() => route.params.customerId ?? createUuid());
   const phoneRef = useRef<TextFieldRef>(null);
   const addressRef = useRef<TextFieldRef>(null);
 

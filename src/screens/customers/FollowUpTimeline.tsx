@@ -15,6 +15,7 @@ import {
   sortFollowUps,
 } from '../../domain/customers/followUps';
 import type { FollowUp } from '../../domain/records';
+import { joinTextParts } from '../../domain/text';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useChildRecords } from '../../hooks/useChildRecords';
 import { useFormat } from '../../hooks/useFormat';
@@ -85,9 +86,12 @@ export function FollowUpTimeline({
           <TimelineEntry
             key={followUp.id}
             testID="follow-up-entry"
-            caption={`${t(
-              `customers.followUps.stage.${followUp.data.stage}`,
-            )} · ${formatRelativeDate(followUp.data.at)}`}
+            caption={joinTextParts([
+              t(`customers.followUps.stage.${followUp.data.stage}`, {
+                defaultValue: followUp.data.stage,
+              }),
+              formatRelativeDate(followUp.data.at),
+            ])}
             text={followUp.data.text}
             isLast={index === followUps.length - 1}
             onPress={() => onEdit(followUp)}

@@ -12,7 +12,6 @@ interface CustomerActions {
 
 export function useCustomerActions({
   id,
-  deleted,
   data: { name, archived },
 }: Customer): CustomerActions {
   const { t } = useTranslation();
@@ -28,12 +27,10 @@ export function useCustomerActions({
   }
 
   function restoreCustomer(): Promise<boolean> {
-    return runSave(async () => {
-      if (deleted) {
-        await recordStore.restoreRecord('customer', id);
-      }
-      await recordStore.updateRecord('customer', id, { archived: false });
-    }, t('customers.actions.restoredToast', { name }));
+    return runSave(
+      () => recordStore.updateRecord('customer', id, { archived: false }),
+      t('customers.actions.restoredToast', { name }),
+    );
   }
 
   async function refuseDeletion(orderCount: number): Promise<void> {

@@ -14,7 +14,7 @@ import { colors } from '../../theme/theme';
 import { EditorCanvas } from './canvas/EditorCanvas';
 import { EditorChrome } from './chrome/EditorChrome';
 import { LayerMenu } from './chrome/LayerMenu';
-import { useSchemeActions } from './chrome/useSchemeActions';
+import { useEditorActions } from './chrome/useEditorActions';
 import { useViewOptions } from './chrome/useViewOptions';
 import { CanvasProvider } from './context/CanvasProvider';
 import { EditorContext, type Editor } from './context/EditorContext';
@@ -71,7 +71,7 @@ export function EditorWorkspace({
     [commands, schemeId, scheme, photoSize, activeToolId, isMaskPending],
   );
 
-  const actions = useSchemeActions(session, state, hasChanges);
+  const actions = useEditorActions(session, state, hasChanges);
   const viewOptions = useViewOptions(editorState);
   const layout = useEditorLayout({
     isSheetOpen: mode.type !== 'browse',

@@ -13,10 +13,10 @@ import {
   useSaveFeedback,
 } from '../../components/design-system';
 import { PendingBadge } from '../../components/media/PendingBadge';
-import { joinTextParts } from '../../components/orders/useRowText';
 import { sortByKey } from '../../domain/sorting';
 import { formatFullDate } from '../../domain/dates';
 import type { Payment } from '../../domain/records';
+import { joinTextParts } from '../../domain/text';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { spacing } from '../../theme/theme';
 import { useOrderEditor } from './OrderEditorContext';

@@ -21,13 +21,13 @@ import {
   CHARGE_SCHEMA,
   ChargeFields,
 } from '../../components/orders/ChargeFields';
-import { joinTextParts } from '../../components/orders/useRowText';
 import { removeById, upsertById } from '../../domain/orders/orderEdits';
 import type { Charge } from '../../domain/records';
 import {
   createBlankCharge,
   MAX_SETTINGS_CHARGE_COUNT,
 } from '../../domain/settings/charges';
+import { joinTextParts } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useSettings } from '../../hooks/useSettings';

@@ -9,8 +9,8 @@ import {
   FormScreen,
   FormSelectField,
 } from '../../components/forms';
-import { joinTextParts } from '../../components/orders/useRowText';
 import { convertToPercent } from '../../domain/decimal';
+import { joinTextParts } from '../../domain/text';
 import { createDecimalSchema } from '../../domain/validation';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSettingsForm } from './useSettingsForm';

@@ -1,4 +1,5 @@
 import type { Scheme, SchemeData } from '../../domain/records';
+import { sortByKey } from '../../domain/sorting';
 import { Emitter } from '../Emitter';
 import type { AccountDatabase } from './AccountDatabase';
 import { buildSaveChanges } from './localSave';
@@ -71,12 +72,11 @@ export class DraftStore {
 
   /** Most recently saved first. */
   getDrafts(): SchemeDraft[] {
-    this.sortedDrafts ??= this.database
-      .getLocalValues<SchemeDraft>(DRAFT_KEY_PREFIX)
-      .sort(
-        (first, second) =>
-          Date.parse(second.savedAt) - Date.parse(first.savedAt),
-      );
+    this.sortedDrafts ??= sortByKey(
+      this.database.getLocalValues<SchemeDraft>(DRAFT_KEY_PREFIX),
+      draft => draft.savedAt,
+      'descending',
+    );
     return this.sortedDrafts;
   }
 

@@ -1,3 +1,4 @@
+import { sortByKey } from '../../domain/sorting';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { AccountDatabase } from './AccountDatabase';
 import { buildSaveChanges } from './localSave';
@@ -39,12 +40,11 @@ export class SupersededEditStore {
 
   /** Most recently replaced first. */
   getEdits(): SupersededEdit[] {
-    this.sortedEdits ??= this.database
-      .getLocalValues<SupersededEdit>(KEY_PREFIX)
-      .sort(
-        (first, second) =>
-          Date.parse(second.supersededAt) - Date.parse(first.supersededAt),
-      );
+    this.sortedEdits ??= sortByKey(
+      this.database.getLocalValues<SupersededEdit>(KEY_PREFIX),
+      edit => edit.supersededAt,
+      'descending',
+    );
     return this.sortedEdits;
   }
 

@@ -1,4 +1,4 @@
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type { CustomerData, FollowUpData } from '../../domain/records';
 
 export function buildCustomerData(
@@ -16,7 +16,7 @@ export function buildFollowUpData(
   overrides: Partial<FollowUpData> = {},
 ): FollowUpData {
   return {
-    customerId: createId(),
+    customerId: createUuid(),
     stage: 'preSale',
     text: 'Bring linen samples',
     at: '2027-01-04',

@@ -1,4 +1,4 @@
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type {
   LocalRecord,
   RecordDataByType,
@@ -12,7 +12,7 @@ export function buildLocalRecord<Type extends RecordType>(
 ): LocalRecord<Type> {
   return {
     type,
-    id: createId(),
+    id: createUuid(),
     updatedAt: '2027-01-04T10:00:00.000Z',
     deleted: false,
     isPending: false,

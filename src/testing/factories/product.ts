@@ -1,4 +1,4 @@
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type {
   LibraryItem,
   ProductData,
@@ -24,7 +24,7 @@ export function buildProductData(
 export function buildProductSnapshot(
   overrides: Partial<ProductSnapshot> = {},
 ): ProductSnapshot {
-  return { ...FABRIC, productId: createId(), ...overrides };
+  return { ...FABRIC, productId: createUuid(), ...overrides };
 }
 
 export function buildLibraryItem(
@@ -33,7 +33,7 @@ export function buildLibraryItem(
   const { price: _price, ...material } = FABRIC;
   return {
     ...material,
-    id: createId(),
+    id: createUuid(),
     slug: 'oatmeal-linen',
     imageKey: `${'a'.repeat(64)}.jpg`,
     tags: [],

@@ -29,18 +29,15 @@ import {
   buildHardFinishLayer,
   buildWallLayer,
 } from '../../../testing/factories/surfaceLayers';
-import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { renderHookWithProviders } from '../../../testing/renderWithProviders';
 import { createQuoteContent } from '../quote/createQuoteContent';
 
 let format;
 let assets;
 
 beforeAll(async () => {
-  function FormatProbe() {
-    format = useFormat();
-    return null;
-  }
-  const { platform } = await renderWithProviders(<FormatProbe />);
+  const { result, platform } = await renderHookWithProviders(useFormat);
+  format = result.current;
   assets = { fonts: await loadFonts(platform), images: new Map() };
 });
 

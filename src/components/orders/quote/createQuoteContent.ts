@@ -11,6 +11,7 @@ import type {
   PricedSpace,
 } from '../../../domain/pricing/priceOrder';
 import type { DecimalString, SettingsData } from '../../../domain/records';
+import { joinTextParts } from '../../../domain/text';
 import type { Formatter } from '../../../hooks/useFormat';
 import type {
   QuoteContent,
@@ -20,7 +21,7 @@ import type {
   QuoteSpace,
 } from '../../../rendering/quote/quoteContent';
 import { getBalanceFigures } from '../balanceFigures';
-import { createRowText, joinTextParts } from '../useRowText';
+import { createRowText } from '../useRowText';
 
 interface QuoteSource {
   summary: OrderSummary;

@@ -4,6 +4,7 @@ import { createTestAccountServices } from '../../../testing/createTestAccountSer
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import { buildProductSnapshot } from '../../../testing/factories/product';
 import { buildSchemeData } from '../../../testing/factories/scheme';
+import { pressControl } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { EditorCanvas } from '../canvas/EditorCanvas';
 import { EditorScreen } from '../EditorScreen';
@@ -50,7 +51,7 @@ async function renderEditor({
 
 async function pressControls(...testIDs) {
   for (const testID of testIDs) {
-    await fireEvent.press(await screen.findByTestId(testID));
+    await pressControl(testID);
   }
 }
 

@@ -13,14 +13,14 @@ import { ToOrderButton } from './EstimateControls';
 import { LayersPanel } from './LayersPanel';
 import { ToolBar } from './ToolBar';
 import { TopBar } from './TopBar';
-import type { SchemeActions } from './useSchemeActions';
+import type { EditorActions } from './useEditorActions';
 import type { ViewOptions } from './useViewOptions';
 import { ViewButtons } from './ViewButtons';
 
 interface EditorChromeProps {
   editorState: EditorState;
   layout: EditorLayout;
-  actions: SchemeActions;
+  actions: EditorActions;
   viewOptions: ViewOptions;
 }
 

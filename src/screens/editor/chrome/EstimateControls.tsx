@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components/design-system';
-import { joinTextParts } from '../../../components/orders/useRowText';
 import { useSchemeEstimate } from '../../../components/schemes/useSchemeEstimate';
+import { joinTextParts } from '../../../domain/text';
 import { useEditor } from '../context/EditorContext';
 
 interface ToOrderButtonProps {

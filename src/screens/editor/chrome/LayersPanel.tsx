@@ -13,9 +13,9 @@ import {
   Touchable,
 } from '../../../components/design-system';
 import { MediaImage } from '../../../components/media/MediaImage';
-import { joinTextParts } from '../../../components/orders/useRowText';
 import { sortLayers } from '../../../domain/layers';
 import type { Layer } from '../../../domain/records';
+import { joinTextParts } from '../../../domain/text';
 import { colors, radii, sizes, spacing } from '../../../theme/theme';
 import { useEditor } from '../context/EditorContext';
 import { getToolForLayer } from '../tools/editorTools';

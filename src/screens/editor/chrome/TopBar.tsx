@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Text } from '../../../components/design-system';
-import { joinTextParts } from '../../../components/orders/useRowText';
+import { joinTextParts } from '../../../domain/text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useRecord } from '../../../hooks/useRecord';
 import { colors, spacing } from '../../../theme/theme';
@@ -17,13 +17,13 @@ import { useEditor } from '../context/EditorContext';
 import type { EditorState } from '../state/editorReducer';
 import { TOP_BAR_HEIGHT } from '../useEditorLayout';
 import { EstimateSummary, ToOrderButton } from './EstimateControls';
-import type { SchemeActions } from './useSchemeActions';
+import type { EditorActions } from './useEditorActions';
 import type { ViewOptions } from './useViewOptions';
 import { ViewButtons } from './ViewButtons';
 
 interface TopBarProps {
   editorState: EditorState;
-  actions: SchemeActions;
+  actions: EditorActions;
   viewOptions: ViewOptions;
 }
 
@@ -108,7 +108,7 @@ export function TopBar({
             variant="surface"
             size="small"
             label={t('common.save')}
-            onPress={actions.save}
+            onPress={actions.saveScheme}
           />
           {isLandscape && (
             <ToOrderButton

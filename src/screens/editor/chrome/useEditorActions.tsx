@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import areDeeplyEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Presentation from 'lucide-react-native/icons/presentation';
@@ -18,11 +18,11 @@ import { useRoomOptions } from '../../../hooks/useRoomOptions';
 import type { EditorSession, SessionState } from '../state/EditorSession';
 import { SaveSchemeSheet } from './SaveSchemeSheet';
 
-export interface SchemeActions {
+export interface EditorActions {
   isSaved: boolean;
   isOrdering: boolean;
   /** The first save asks for a name and a customer. */
-  save: () => void;
+  saveScheme: () => void;
   present: () => void;
   order: () => void;
   openMenu: () => void;
@@ -31,11 +31,11 @@ export interface SchemeActions {
 }
 
 /** The actions on the scheme as a whole. Each one that opens another screen saves first. */
-export function useSchemeActions(
+export function useEditorActions(
   session: EditorSession,
   state: SessionState,
   hasChanges: boolean,
-): SchemeActions {
+): EditorActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runSave = useSaveFeedback();
@@ -59,7 +59,7 @@ export function useSchemeActions(
   const isStored = state.loadedData !== null;
   const closeSheet = (): void => setOpenSheet(null);
 
-  function save(): void {
+  function saveScheme(): void {
     if (isStored) {
       runSave(() => session.save(), t('editor.save.success'));
     } else {
@@ -125,7 +125,7 @@ export function useSchemeActions(
       icon: RotateCcw,
       label: t('editor.discard.action'),
       isDestructive: true,
-      isDisabled: areDeeplyEqual(scheme.layers, state.openedLayers ?? []),
+      isDisabled: isDeepEqual(scheme.layers, state.openedLayers ?? []),
       onPress: discardChanges,
     },
   ];
@@ -164,7 +164,7 @@ export function useSchemeActions(
   return {
     isSaved: isStored && !hasChanges,
     isOrdering: isSavingForOrder || isOrdering,
-    save,
+    saveScheme,
     present,
     order,
     openMenu: () => setOpenSheet('menu'),

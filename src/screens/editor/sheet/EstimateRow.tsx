@@ -2,12 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/design-system';
-import {
-  joinTextParts,
-  useRowText,
-} from '../../../components/orders/useRowText';
+import { useRowText } from '../../../components/orders/useRowText';
 import { estimateLayer } from '../../../domain/pricing/estimate';
 import type { PricedRow } from '../../../domain/pricing/pricedRow';
+import { joinTextParts } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSettings } from '../../../hooks/useSettings';

@@ -1,4 +1,4 @@
-import areDeeplyEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import {
   attachSnapshots,
   estimateLayerSize,
@@ -70,7 +70,7 @@ function setLayers(state: EditorState, layers: Layer[]): EditorState {
 }
 
 function pushUndoStep(state: EditorState, layers: Layer[]): EditorState {
-  if (areDeeplyEqual(layers, state.scheme.layers)) {
+  if (isDeepEqual(layers, state.scheme.layers)) {
     return state;
   }
   return {
@@ -100,7 +100,7 @@ function applyLayerUpdate(
 ): Layer[] {
   return scheme.layers.map(layer => {
     const updatedLayer = layer.id === layerId ? update(layer) : layer;
-    return areDeeplyEqual(updatedLayer, layer)
+    return isDeepEqual(updatedLayer, layer)
       ? layer
       : updateDerivedFields(scheme, updatedLayer);
   });

@@ -8,13 +8,11 @@ import {
   Section,
   Text,
 } from '../../../components/design-system';
-import {
-  joinTextParts,
-  useRowText,
-} from '../../../components/orders/useRowText';
+import { useRowText } from '../../../components/orders/useRowText';
 import { useSchemeToOrder } from '../../../components/orders/useSchemeToOrder';
 import { useSchemeEstimate } from '../../../components/schemes/useSchemeEstimate';
 import type { Scheme } from '../../../domain/records';
+import { joinTextParts } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/theme';
 import { ProductRow } from '../ProductRow';

@@ -8,13 +8,13 @@ import {
   Text,
   Touchable,
 } from '../../../components/design-system';
-import { joinTextParts } from '../../../components/orders/useRowText';
 import { SchemePicture } from '../../../components/schemes/SchemePicture';
 import { useSchemeCaption } from '../../../components/schemes/useSchemeCaption';
 import {
   getOptionLabel,
   type OptionGroup,
 } from '../../../domain/schemes/options';
+import { joinTextParts } from '../../../domain/text';
 import { useLayout } from '../../../hooks/useLayout';
 import { radii, spacing } from '../../../theme/theme';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../../components/design-system';
-import { joinTextParts } from '../../../components/orders/useRowText';
 import { SchemePicture } from '../../../components/schemes/SchemePicture';
 import { useSchemeEstimate } from '../../../components/schemes/useSchemeEstimate';
 import type { Scheme } from '../../../domain/records';
 import { getOptionLabel } from '../../../domain/schemes/options';
+import { joinTextParts } from '../../../domain/text';
 import { useLayout } from '../../../hooks/useLayout';
 import { colors, radii, spacing } from '../../../theme/theme';
 

@@ -12,10 +12,8 @@ import { useAccountServices } from '../../../hooks/useAccountServices';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import type { SupersededEdit } from '../../../services/storage/SupersededEditStore';
 import { PagedListGroup } from './PagedListGroup';
-import {
-  useRecordDescription,
-  useTimestampFormat,
-} from './useRecordDescription';
+import { useRecordDescription } from './useRecordDescription';
+import { useTimestampFormat } from './useTimestampFormat';
 
 export function SupersededEdits(): ReactElement | null {
   const { t } = useTranslation();

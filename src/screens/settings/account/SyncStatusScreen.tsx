@@ -24,7 +24,7 @@ import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { sizes, spacing } from '../../../theme/theme';
 import { PendingRecords } from './PendingRecords';
 import { SupersededEdits } from './SupersededEdits';
-import { useTimestampFormat } from './useRecordDescription';
+import { useTimestampFormat } from './useTimestampFormat';
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../../hooks/useAccountServices';
-import { useFormat } from '../../../hooks/useFormat';
 import type { RecordStore } from '../../../services/storage/RecordStore';
 import type { SyncRecord } from '../../../services/storage/types';
+import { useTimestampFormat } from './useTimestampFormat';
 
 interface RecordDescription {
   name: string;
@@ -50,20 +49,6 @@ function getRecordName(
     'customer',
     getCustomerId(record, recordStore) ?? '',
   )?.data.name;
-}
-
-/** Returns a function that formats an ISO timestamp as "Today, 14:05". */
-export function useTimestampFormat(): (timestamp: string) => string {
-  const { t } = useTranslation();
-  const { formatRelativeDate, locale } = useFormat();
-  return timestamp =>
-    t('sync.dateAndTime', {
-      date: formatRelativeDate(moment(timestamp).format(moment.HTML5_FMT.DATE)),
-      time: new Date(timestamp).toLocaleTimeString(locale, {
-        hour: 'numeric',
-        minute: '2-digit',
-      }),
-    });
 }
 
 export function useRecordDescription(record: SyncRecord): RecordDescription {
