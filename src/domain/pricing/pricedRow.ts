@@ -32,6 +32,7 @@ export type RowBlocker =
 
 /** A caution about a row that does have an amount. */
 export type RowWarning =
+  | 'belowCalculatedQuantity'
   | 'fabricTooShort'
   | 'noTrimmingMargin'
   | 'wallHigherThanCloth';
@@ -89,6 +90,17 @@ function findBlocker({ source, usage }: RowInput): RowBlocker | null {
   return source.unitPrice ? null : 'missingPrice';
 }
 
+function findWarning({ source, usage }: RowInput): RowWarning | null {
+  if ('blocker' in usage) {
+    return null;
+  }
+  // A typed quantity stays as it is when the sizes grow afterwards.
+  const isBelowCalculated = Big(source.quantityOverride ?? usage.quantity).lt(
+    usage.quantity,
+  );
+  return isBelowCalculated ? 'belowCalculatedQuantity' : usage.warning ?? null;
+}
+
 export function priceRow(input: RowInput): PricedRow {
   const { source, role, name, unit, usage, currency } = input;
   const calculated = 'blocker' in usage ? null : usage;
@@ -112,7 +124,7 @@ export function priceRow(input: RowInput): PricedRow {
         : null,
     working: calculated?.working ?? null,
     blocker,
-    warning: calculated?.warning ?? null,
+    warning: findWarning(input),
   };
 }
 

@@ -229,6 +229,16 @@ describe('OrderScreen', () => {
     ).toBeTruthy();
   });
 
+  it('offers the calculated quantity once the sizes outgrow an edited one', async () => {
+    const parts = [{ ...CURTAIN.parts[0], quantityOverride: '16' }];
+    await renderOrder({ curtainLines: [{ ...CURTAIN, parts }] });
+
+    await completeField('line-width', '4');
+    await pressControl('row-notice-action');
+
+    expect(await screen.findByText('18.0 m · 6 widths of 3.00 m')).toBeTruthy();
+  });
+
   it('undoes the removal of a line', async () => {
     await renderOrder({ curtainLines: [CURTAIN] });
 

@@ -74,6 +74,12 @@ export function MaterialNotice({
         onPress: openMaterialSheet,
       };
       break;
+    case 'belowCalculatedQuantity':
+      action = {
+        label: t('orders.notice.useCalculatedQuantity'),
+        onPress: () => saveChanges({ quantityOverride: null }),
+      };
+      break;
     case 'fabricTooShort':
       action = {
         label: t('orders.row.cutInWidths'),
