@@ -21,6 +21,7 @@ interface RoomPicture {
 const SHARED_PARAMS: Partial<CurtainParams> = {
   poleFinish: 'brass',
   fullness: '2.3',
+  brightness: 0.85,
   lining: { finish: 'matte' },
   sheer: {
     productId: PRODUCTS_BY_SLUG['white-voile'].productId,

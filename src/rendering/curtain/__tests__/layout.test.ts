@@ -81,7 +81,9 @@ describe('for any style, shape and size', () => {
   it('selects only templates that are loaded', async () => {
     await assertLayout(({ sheer, main, valance }, layer) =>
       [...sheer, ...main, ...valance].every(piece =>
-        listCandidateTemplates(layer).includes(piece.template),
+        listCandidateTemplates(layer).some(
+          ({ name }) => name === piece.template.name,
+        ),
       ),
     );
   });
