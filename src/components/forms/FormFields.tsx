@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useField } from 'react-final-form';
 import {
   ChipGroup,
@@ -9,7 +9,6 @@ import {
   SwitchRow,
   TextField,
 } from '../design-system';
-import type { ComponentProps } from 'react';
 import type { SelectFieldProps } from '../design-system/SelectField';
 
 /** The props of a control without those that the form supplies. */
