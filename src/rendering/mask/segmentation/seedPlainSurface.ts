@@ -10,7 +10,6 @@ import {
   createSeeds,
   fillPixels,
   FOREGROUND,
-  markPixels,
   UNLABELED,
   type Seeds,
 } from './labels';
