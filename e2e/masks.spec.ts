@@ -101,6 +101,7 @@ test('a tap, a brush, an eraser and a shape correct a curtain’s mask, which sy
     page,
     'tool-curtain',
     'tool-tab-fit',
+    'curtain-section-more',
     'layer-keep-in-front',
   );
   await expectAccessible(page);

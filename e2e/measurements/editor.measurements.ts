@@ -1,12 +1,17 @@
 import type { Page } from '@playwright/test';
+import type { AccountSeeder } from '../../dev/AccountSeeder';
+import type { SchemeData } from '../../src/domain/records';
 import { buildCustomerData } from '../../src/testing/factories/customer';
+import { buildEightLayers } from '../../src/testing/factories/eightLayers';
 import { buildSettings } from '../../src/testing/factories/settings';
 import { expect, ROOM_PHOTO_PATH, test } from '../support';
 import {
   holdHandleAt,
   openSchemeInEditor,
+  tapPhoto,
   waitForEditorFrame,
 } from '../support/editor';
+import { seedSofaPhoto } from '../support/furniture';
 import {
   getSwatchPath,
   seedEditorRoom,
@@ -16,6 +21,7 @@ import { printResult } from './printResult';
 
 const IDLE_DURATION_MS = 3000;
 const OPEN_COUNT = 30;
+const OPEN_TIMEOUT_MS = 30_000;
 const MAX_TAP_COUNT = 14;
 
 /** Runs in the page before the app. It counts through React's DevTools hook, WebGL and the DOM. */
@@ -64,10 +70,18 @@ async function countDuring(
   return page.evaluate(name => window.counters[name], counter);
 }
 
+async function seedFurnishedRoom(account: AccountSeeder): Promise<SchemeData> {
+  const layers = buildEightLayers(
+    await seedFabric(account, getSwatchPath('linen')),
+    await seedSofaPhoto(account),
+  );
+  return (await seedEditorRoom(account, { layers })).scheme;
+}
+
 test.beforeEach(({ page }) => page.addInitScript(installCounters));
 
 test('dragging a corner', async ({ page, device, account }) => {
-  const { scheme } = await seedEditorRoom(account);
+  const scheme = await seedFurnishedRoom(account);
   await device.launchApp(account);
   await openSchemeInEditor(page, scheme.name);
   // A sync would commit its status badge during the measurement.
@@ -95,8 +109,31 @@ test('dragging a corner', async ({ page, device, account }) => {
   printResult('Editor redraws while idle', idleRedrawCount, 0);
 });
 
+test('dragging furniture', async ({ page, device, account }) => {
+  const scheme = await seedFurnishedRoom(account);
+  await device.launchApp(account);
+  await openSchemeInEditor(page, scheme.name);
+  await device.setCondition('offline');
+  await tapPhoto(page, { x: 0.5, y: 0.78 });
+  await page.waitForTimeout(IDLE_DURATION_MS);
+  const handleBox = (await page
+    .getByTestId('furniture-rotate-handle')
+    .boundingBox())!;
+
+  const commitCount = await countDuring(page, 'commits', async () => {
+    await page.mouse.move(handleBox.x - 20, handleBox.y + 50);
+    await page.mouse.down();
+    await page.mouse.move(handleBox.x - 60, handleBox.y, { steps: 5 });
+  });
+  await page.mouse.up();
+
+  await expect(page.getByTestId('editor-undo')).toBeEnabled();
+  printResult('React commits while furniture is dragged', commitCount, 0);
+});
+
 test('opening and closing the editor', async ({ page, device, account }) => {
-  const { scheme } = await seedEditorRoom(account);
+  test.setTimeout(OPEN_COUNT * OPEN_TIMEOUT_MS);
+  const scheme = await seedFurnishedRoom(account);
   await device.launchApp(account);
   await openSchemeInEditor(page, scheme.name);
   await page.getByTestId('editor-back').click();

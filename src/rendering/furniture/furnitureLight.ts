@@ -1,7 +1,6 @@
-import { calculateBounds } from '../../domain/geometry';
 import type { FurnitureLayer } from '../../domain/records';
 import { estimateRoomLight } from '../curtain/analysis/estimateRoomLight';
-import { samplePhoto } from '../curtain/analysis/photoSampling';
+import { createWallSampler } from '../curtain/analysis/photoSampling';
 import type { PixelBuffer } from '../scene';
 
 const GAMMA = 2.2;
@@ -21,15 +20,10 @@ export function estimateFurnitureLight(
   layer: FurnitureLayer,
   photoPixels: PixelBuffer,
 ): FurnitureLight {
-  const bounds = calculateBounds(layer.corners);
   const sizeM = { width: Number(layer.widthM), height: Number(layer.heightM) };
   const { illuminant, blackLevel } = estimateRoomLight(
     photoPixels,
-    (xM, yM) =>
-      samplePhoto(photoPixels, {
-        x: bounds.x + (bounds.width * xM) / sizeM.width,
-        y: bounds.y + (bounds.height * yM) / sizeM.height,
-      }),
+    createWallSampler(photoPixels, layer),
     sizeM,
   );
   return {

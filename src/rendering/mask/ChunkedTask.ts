@@ -4,6 +4,20 @@ const ITEMS_PER_CHUNK = 1024;
 /** Shorter than a frame at 60 Hz. */
 const TIME_SLICE_MS = 12;
 
+/** Returns the position after the chunk. */
+function visitChunk<Item>(
+  items: ArrayLike<Item>,
+  startPosition: number,
+  visit: (item: Item) => void,
+): number {
+  const endPosition = startPosition + ITEMS_PER_CHUNK;
+  let position = startPosition;
+  while (position < endPosition && position < items.length) {
+    visit(items[position++]);
+  }
+  return position;
+}
+
 /** Runs long loops on the JS thread in time slices. A loop rejects once `signal` is aborted. */
 export class ChunkedTask {
   private readonly signal?: AbortSignal;
@@ -19,14 +33,8 @@ export class ChunkedTask {
     visit: (item: Item) => void,
   ): Promise<void> {
     let position = 0;
-    function visitChunk(): void {
-      const endPosition = position + ITEMS_PER_CHUNK;
-      while (position < endPosition && position < items.length) {
-        visit(items[position++]);
-      }
-    }
     while (position < items.length) {
-      visitChunk();
+      position = visitChunk(items, position, visit);
       await this.yieldIfDue();
     }
   }

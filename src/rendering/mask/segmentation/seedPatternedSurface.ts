@@ -1,5 +1,4 @@
 import { calculateBounds, clamp } from '../../../domain/geometry';
-import { getMedian } from '../../surface/lighting/percentile';
 import {
   assignColorBins,
   createHistogram,
@@ -8,6 +7,7 @@ import {
   type BinRadii,
 } from './colorHistogram';
 import type { Component } from './connectivity';
+import { findFloorHighlights } from './findFloorHighlights';
 import { fillPixels, FOREGROUND, markPixels, type Seeds } from './labels';
 import { measureOutline } from './measureOutline';
 import {
@@ -29,11 +29,6 @@ const MIN_OBJECT_SIZE_PX = 100;
 /** Perimeter squared over area. The ground around motifs is far more ragged than an object. */
 const MAX_OBJECT_RAGGEDNESS = 200;
 const MIN_OBJECT_CONTRAST = 0.2;
-/** A floor patch that is this much brighter than the floor is sunlight or a window's reflection. */
-const MIN_FLOOR_HIGHLIGHT_EXPOSURE = 0.4;
-/** The camera bleaches a highlight, but unlike a white rug it keeps this share of the floor's colour. */
-const MIN_FLOOR_HIGHLIGHT_WARMTH_SHARE = 0.2;
-const DAYLIGHT_WARMTH_SHIFT = 0.6;
 /** Perspective and light let the repeats of one patch differ this much. */
 const PATCH_TOLERANCES = [
   ['tint', 0.08],
@@ -178,22 +173,6 @@ async function findUniquePatches(
   return uniquePatches.flat();
 }
 
-function createFloorHighlightTest({
-  indices,
-  luma,
-  warmth,
-}: PixelGraph): (index: number) => boolean {
-  const samples = samplePixels(indices);
-  const minLuma =
-    getMedian(samples.map(index => luma[index])) + MIN_FLOOR_HIGHLIGHT_EXPOSURE;
-  const floorWarmth = getMedian(samples.map(index => warmth[index]));
-  const minWarmth = Math.min(
-    floorWarmth * MIN_FLOOR_HIGHLIGHT_WARMTH_SHARE,
-    floorWarmth - DAYLIGHT_WARMTH_SHIFT,
-  );
-  return index => luma[index] > minLuma && warmth[index] >= minWarmth;
-}
-
 /**
  * Seeds wallpaper, brick or tiles. A pattern repeats its colours and its smooth `patches` over the
  * whole area, whereas those of an object are local.
@@ -207,7 +186,10 @@ export async function seedPatternedSurface(
   const grid = createGrid(graph);
   const bins = await assignColorBins(graph);
   const colorSpread = await measureColorSpread(graph, grid, bins);
-  const isHighlight = isFloor ? createFloorHighlightTest(graph) : () => false;
+  const isHighlight = markPixels(
+    graph.pixelCount,
+    isFloor ? await findFloorHighlights(graph) : [],
+  );
   const uniqueIndices = await findUniquePatches(
     graph,
     grid,
@@ -215,12 +197,12 @@ export async function seedPatternedSurface(
   );
   const objectIndices = await task.filter(
     uniqueIndices,
-    index => !isHighlight(index),
+    index => !isHighlight[index],
   );
 
   const isObject = markPixels(graph.pixelCount, objectIndices);
   const isPattern = (index: number): boolean =>
-    isHighlight(index) ||
+    isHighlight[index] === 1 ||
     (!isObject[index] && colorSpread[bins[index]] >= MIN_PATTERN_SPREAD);
   const seeds = await seedFromSamples(graph, bins, {
     foreground: await task.filter(indices, index => !isPattern(index)),

@@ -12,6 +12,7 @@ import {
   FOREGROUND,
   type Labels,
 } from './labels';
+import { measureOutline } from './measureOutline';
 import {
   getSmoothnessLimit,
   isOnBorder,
@@ -31,6 +32,7 @@ const MIN_LARGE_PATCH_SHARE = 0.06;
 const MIN_PLAIN_SHARE = 0.25;
 const MAX_MOTIF_SHARE = 0.01;
 
+const MIN_OBJECT_CONTRAST = 0.3;
 const MIN_MOTIF_COUNT = 25;
 const MAX_SPECK_SIZE_PX = 12;
 /** Half the width of the thickest leaf or chair leg that the surface shows again behind. */
@@ -64,6 +66,25 @@ async function hasMotifs(graph: PixelGraph, labels: Labels): Promise<boolean> {
   return islands.length >= MIN_MOTIF_COUNT;
 }
 
+async function labelPattern(
+  graph: PixelGraph,
+  patches: readonly Component[],
+  isFloor: boolean,
+): Promise<Labels> {
+  const labels = await propagateLabels(
+    graph,
+    await seedPatternedSurface(graph, patches, isFloor),
+  );
+  // A rare colour with no outline is grain, or a gradual change of light.
+  for (const object of await findObjects(graph, labels)) {
+    if (measureOutline(graph, object).contrast < MIN_OBJECT_CONTRAST) {
+      fillPixels(labels, object, BACKGROUND);
+    }
+    await graph.task.yieldIfDue();
+  }
+  return labels;
+}
+
 async function labelPixels(
   graph: PixelGraph,
   isFloor: boolean,
@@ -77,10 +98,8 @@ async function labelPixels(
     (sum, patch) => sum + patch.length,
     0,
   );
-  const labelPattern = async (): Promise<Labels> =>
-    propagateLabels(graph, await seedPatternedSurface(graph, patches, isFloor));
   if (isFloor || plainAreaPx <= MIN_PLAIN_SHARE * areaPx) {
-    return labelPattern();
+    return labelPattern(graph, patches, isFloor);
   }
 
   const labels = await propagateLabels(
@@ -89,7 +108,7 @@ async function labelPixels(
   );
   if (await hasMotifs(graph, labels)) {
     // The plain model has found the ground, and the pattern model adds the motifs.
-    const patternLabels = await labelPattern();
+    const patternLabels = await labelPattern(graph, patches, isFloor);
     fillPixels(
       labels,
       await findLabeledPixels(graph, patternLabels, BACKGROUND),

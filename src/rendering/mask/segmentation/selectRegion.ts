@@ -177,8 +177,13 @@ async function growRegion(
   graph: PixelGraph,
   bins: Uint16Array,
   strokeIndices: number[],
-  { touchedIndices, backdropIndices }: PatchClasses,
+  isSelectable: PixelTest,
 ): Promise<GrownRegion> {
+  const { touchedIndices, backdropIndices } = await classifyPatches(
+    graph,
+    strokeIndices,
+    isSelectable,
+  );
   const { pixelCount } = graph;
   const isBackdrop = markPixels(
     pixelCount,
@@ -195,7 +200,7 @@ async function growRegion(
   );
   const hasLocalColor = await createLocalColorTest(graph, bins, startIndices);
   const isCandidate: PixelTest = index =>
-    !isBackdrop[index] && hasObjectColor(index);
+    !isBackdrop[index] && isSelectable(index) && hasObjectColor(index);
 
   const certainIndices = await floodFill(
     graph,
@@ -258,16 +263,11 @@ export async function selectRegion(
 ): Promise<Labels> {
   const isSelectable: PixelTest = index => currentLabels[index] !== label;
   const bins = await assignColorBins(graph);
-  const patchClasses = await classifyPatches(
-    graph,
-    strokeIndices,
-    isSelectable,
-  );
   const { certainIndices, possibleIndices } = await growRegion(
     graph,
     bins,
     strokeIndices,
-    patchClasses,
+    isSelectable,
   );
   const enclosedParts =
     label === FOREGROUND
