@@ -100,9 +100,8 @@ test('a tap, a brush, an eraser and a shape correct a curtain’s mask, which sy
   await pressControls(
     page,
     'tool-curtain',
-    'tool-tab-fit',
-    'curtain-section-more',
-    'layer-keep-in-front',
+    'tool-sheet-menu',
+    'layer-menu-keep-in-front',
   );
   await expectAccessible(page);
 

@@ -26,6 +26,8 @@ export const colors = {
   editorControl: '#2B2826',
   editorText: '#F2EFEB',
   editorTextSecondary: '#C9BEB2',
+  /** A colour that rooms rarely contain, so a mask shows on any photo. */
+  maskTint: '#FF2E93',
   scrim: 'rgba(23, 21, 20, 0.45)',
   overlayDark: 'rgba(23, 21, 20, 0.82)',
   overlayLight: 'rgba(255, 255, 255, 0.92)',

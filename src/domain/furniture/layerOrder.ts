@@ -2,6 +2,16 @@ import { calculateBounds } from '../geometry';
 import { sortLayers } from '../layers';
 import type { Layer } from '../records';
 
+const MIN_RUG_ASPECT_RATIO = 2.2;
+
+/** Whether the layer is an accessory that lies flat, and so belongs under other furniture. */
+export function isRug(layer: Layer): boolean {
+  return (
+    layer.productSnapshots[0]?.category === 'accessory' &&
+    Number(layer.widthM) > MIN_RUG_ASPECT_RATIO * Number(layer.heightM)
+  );
+}
+
 function doBoundsOverlap(firstLayer: Layer, secondLayer: Layer): boolean {
   const first = calculateBounds(firstLayer.points);
   const second = calculateBounds(secondLayer.points);

@@ -11,9 +11,9 @@ import type { Layer, SchemeData } from '../records';
 
 const CAMERA_HEIGHT_M = 1.35;
 /** A standing piece is nearer than the far wall, and so this much larger. */
-const FLOOR_MAGNIFICATION = 1.3;
-/** In its picture, the front of a piece and its shadow lie this far below its centre. */
-const FOOTPRINT_DROP_M = 0.25;
+const FLOOR_MAGNIFICATION = 1.4;
+/** In its picture, the front of a piece and its shadow lie this share of its width below its centre. */
+const FOOTPRINT_DROP_SHARE = 0.18;
 const LOWEST_BASE_Y = 0.97;
 const MAX_PHOTO_SHARE = 0.85;
 const HANGING_HEIGHT_M = 1.5;
@@ -73,7 +73,7 @@ export function calculateStartingCorners(
     ? wall.baseY - HANGING_HEIGHT_M * wall.scalePerMetre + height / 2
     : wall.baseY +
       CAMERA_HEIGHT_M * wall.scalePerMetre * (FLOOR_MAGNIFICATION - 1) +
-      FOOTPRINT_DROP_M * scalePerMetre;
+      FOOTPRINT_DROP_SHARE * sizeM.width * scalePerMetre;
   const pieceCount = layers.filter(({ kind }) => kind === 'furniture').length;
   const centerX = CENTER_X_POSITIONS[pieceCount % CENTER_X_POSITIONS.length];
   return createRectangleQuad({

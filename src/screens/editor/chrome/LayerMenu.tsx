@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -50,6 +51,15 @@ export function LayerMenu({ layerId, onClose }: LayerMenuProps): ReactElement {
         icon: Copy,
         label: t('common.duplicate'),
         onPress: () => editor.duplicateLayer(id),
+      },
+      {
+        testID: 'layer-menu-keep-in-front',
+        icon: BringToFront,
+        label: t('editor.keepInFront'),
+        onPress: () => {
+          editor.selectLayer(id);
+          editor.openMaskMode();
+        },
       },
       {
         testID: 'layer-rename',

@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { isRug } from '../../../domain/furniture/layerOrder';
 import {
   attachSnapshots,
   estimateLayerSize,
@@ -200,7 +201,11 @@ export function reduceEditorState(
       return addLayer(
         state,
         action.layer,
-        findInsertionIndex(scheme.layers, action.layer.kind),
+        // A rug goes where a curtain would: before the surfaces and behind all furniture.
+        findInsertionIndex(
+          scheme.layers,
+          isRug(action.layer) ? 'curtain' : action.layer.kind,
+        ),
       );
     case 'updateLayer':
       return pushUndoStep(

@@ -1,5 +1,9 @@
 import { sortLayers } from '../../../../domain/layers';
 import { buildCurtainLayer } from '../../../../testing/factories/curtainLayer';
+import {
+  buildFurnitureLayer,
+  buildFurnitureSnapshot,
+} from '../../../../testing/factories/furnitureLayer';
 import { buildSchemeData } from '../../../../testing/factories/scheme';
 import { buildWallLayer } from '../../../../testing/factories/surfaceLayers';
 import {
@@ -157,4 +161,20 @@ describe('history', () => {
       ).scheme,
     ).toEqual(scheme);
   });
+});
+
+it('adds a rug under the furniture', () => {
+  const sofa = buildFurnitureLayer();
+  const rug = buildFurnitureLayer({
+    productSnapshots: [
+      buildFurnitureSnapshot({ category: 'accessory', textureWidthM: '3' }),
+    ],
+  });
+
+  const { scheme } = reduceEditorState(
+    createEditorState(buildSchemeData({ layers: [sofa] })),
+    { type: 'addLayer', layer: rug },
+  );
+
+  expect(scheme.layers.map(({ id }) => id)).toEqual([rug.id, sofa.id]);
 });

@@ -8,7 +8,7 @@ import { ImageOverlay } from './ImageOverlay';
 import { MaskEditor } from './MaskEditor';
 import { FOREGROUND_TARGET } from './maskTargets';
 
-const TINT_OPACITY = 0.55;
+const TINT_OPACITY = 0.45;
 
 /** "Keep in front": marks the parts of the photo that the selected layer does not cover. */
 export function MaskControls(): ReactElement {
@@ -21,7 +21,7 @@ export function MaskControls(): ReactElement {
         testID="mask-tint"
         mediaKey={layer.maskKey}
         bounds={photoBounds}
-        tintColor={colors.accent}
+        tintColor={colors.maskTint}
         opacity={TINT_OPACITY}
       />
       <MaskEditor

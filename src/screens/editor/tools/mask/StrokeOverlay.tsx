@@ -96,7 +96,7 @@ export function StrokeOverlay({
               style="stroke"
               strokeCap="round"
               strokeWidth={VERTEX_DIAMETER_PT - 2 * POLYGON_LINE_WIDTH_PT}
-              color={colors.accent}
+              color={colors.maskTint}
             />
           </>
         )}

@@ -133,7 +133,7 @@ export function StrokeSurface({
       <StrokeOverlay
         imageBounds={imageBounds}
         draftStrokes={draftStrokes}
-        strokeColor={isAdditiveTool(tool) ? colors.accent : colors.surface}
+        strokeColor={isAdditiveTool(tool) ? colors.maskTint : colors.surface}
         polygonVertices={polygonVertices}
       />
       {/* Between the taps of a polygon, a drag pans the view. */}

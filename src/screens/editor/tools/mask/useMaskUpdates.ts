@@ -22,7 +22,7 @@ async function computeAndStoreMask(
   await yieldToEventLoop();
   const lease = new CacheLease();
   const loadImage = (key: MediaKey) =>
-    lease.loadImage([key], () => mediaStore.readBytes(key));
+    lease.loadImage([key], () => mediaStore.readImage(key));
   try {
     const { bytes, aspectRatio } = await target.compute({
       layer,
