@@ -19,7 +19,7 @@ interface RoomLight {
 }
 
 /** Prefix sums of radiance × cos(angle) and radiance × sin(angle), from -π/2 to π/2. */
-export interface Environment {
+interface Environment {
   cosineSums: Float64Array;
   sineSums: Float64Array;
 }

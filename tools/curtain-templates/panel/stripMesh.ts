@@ -16,7 +16,7 @@ const SOURCE_FOLD_COUNT =
 /** The valleys at which the renderer crops a strip. */
 const CUT_FOLDS = [0, 2, 5, 8, 12, 14, 17, 20];
 
-export interface Strip {
+interface Strip {
   heading: Heading;
   /** The span of one fold. */
   pitchM: number;
