@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { downloadLibraryItems } from '../../../services/library/downloadLibrary';
 import { createTestAccountServices } from '../../../testing/createTestAccountServices';
 import {
   buildLibraryItem,
@@ -9,10 +10,12 @@ import { ProductStrip } from '../ProductStrip';
 
 const ITEM = buildLibraryItem();
 
-async function renderStrip(services, props) {
+async function renderOfflineStrip(services, props) {
   jest
     .spyOn(services.api, 'getLibraryPage')
     .mockResolvedValue({ items: [ITEM], total: 1 });
+  await downloadLibraryItems(services);
+  services.platform.network.setOnline(false);
   await renderWithProviders(
     <ProductStrip
       testID="strip"
@@ -26,7 +29,7 @@ async function renderStrip(services, props) {
 
 it('explains a library item whose image cannot be downloaded, and selects nothing', async () => {
   const onSelect = jest.fn();
-  await renderStrip(await createTestAccountServices(), { onSelect });
+  await renderOfflineStrip(await createTestAccountServices(), { onSelect });
 
   await fireEvent.press(await screen.findByTestId(`product-option-${ITEM.id}`));
 
@@ -43,7 +46,7 @@ it('marks the copy when the layer names its library item', async () => {
     buildProductData({ libraryItemId: ITEM.id }),
   );
 
-  await renderStrip(services, { selectedProductId: ITEM.id });
+  await renderOfflineStrip(services, { selectedProductId: ITEM.id });
 
   expect(await screen.findByTestId(`product-option-${copy.id}`)).toBeChecked();
 });

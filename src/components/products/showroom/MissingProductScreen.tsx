@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, Screen } from '../../design-system';
+import { UnavailableScreen } from '../../design-system';
 
 /** Replaces a screen whose product was deleted, or was saved by a newer version of the app. */
 export function MissingProductScreen({
@@ -11,23 +10,19 @@ export function MissingProductScreen({
   reason: 'deleted' | 'readOnly';
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isDeleted = reason === 'deleted';
   return (
-    <Screen testID="missing-product-screen">
-      <Header onBack={navigation.goBack} />
-      <EmptyState
-        testID="product-missing"
-        icon={SwatchBook}
-        title={t(
-          isDeleted
-            ? 'products.detail.missingTitle'
-            : 'products.detail.newerTitle',
-        )}
-        message={t(
-          isDeleted ? 'products.detail.missingMessage' : 'common.readOnly',
-        )}
-      />
-    </Screen>
+    <UnavailableScreen
+      testID="product-missing"
+      icon={SwatchBook}
+      title={t(
+        isDeleted
+          ? 'products.detail.missingTitle'
+          : 'products.detail.newerTitle',
+      )}
+      message={t(
+        isDeleted ? 'products.detail.missingMessage' : 'common.readOnly',
+      )}
+    />
   );
 }

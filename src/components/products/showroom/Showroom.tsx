@@ -10,6 +10,7 @@ import {
   type CatalogueEntry,
 } from '../../../domain/products/catalogue';
 import type { ProductSnapshot } from '../../../domain/records';
+import { joinTextParts } from '../../../domain/text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useRecords } from '../../../hooks/useRecords';
 import { sizes, spacing } from '../../../theme/theme';
@@ -99,9 +100,10 @@ export function Showroom({
             )}
             <View style={styles.summary}>
               <Text variant="caption" color="textSecondary">
-                {[t(`common.category.${data.category}`), data.model]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {joinTextParts([
+                  t(`common.category.${data.category}`),
+                  data.model,
+                ])}
               </Text>
               <Text testID="showroom-name" role="heading" variant="display">
                 {data.name}

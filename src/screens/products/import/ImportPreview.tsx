@@ -6,6 +6,7 @@ import type {
   AcceptedRow,
   ImportPlan,
 } from '../../../domain/products/priceList/ImportPlanner';
+import { joinTextParts } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/theme';
 import { RowSection } from './RowSection';
@@ -41,9 +42,7 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactElement {
       t(`common.category.${data.category}`),
       data.rollWidthM && formatMetres(data.rollWidthM),
     ];
-    const lines = [identity, material].map(details =>
-      details.filter(Boolean).join(' · '),
-    );
+    const lines = [joinTextParts(identity), joinTextParts(material)];
     return (
       <ListRow
         title={data.name}

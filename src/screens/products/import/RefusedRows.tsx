@@ -6,6 +6,7 @@ import type {
   RefusedRow,
   RowRefusal,
 } from '../../../domain/products/priceList/ImportPlanner';
+import { joinTextParts } from '../../../domain/text';
 import { useValidationMessage } from '../../../hooks/useValidationMessage';
 import { RowSection } from './RowSection';
 
@@ -62,9 +63,10 @@ export function RefusedRows({
   }
 
   function renderRow({ rowNumber, label, refusal }: RefusedRow): ReactElement {
-    const title = [t('products.import.row', { rowNumber }), label]
-      .filter(Boolean)
-      .join(' · ');
+    const title = joinTextParts([
+      t('products.import.row', { rowNumber }),
+      label,
+    ]);
     return (
       <ListRow
         testID="import-refused-row"
