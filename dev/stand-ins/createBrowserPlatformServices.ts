@@ -16,11 +16,14 @@ import { getBrowserLocale } from './getBrowserLocale';
 import { selectFiles } from './selectFiles';
 import { recordSystemAction, type SystemAction } from './systemActions';
 
+const CONDITION_POLL_INTERVAL_MS = 200;
+
 function createNetworkStatus(): NetworkStatus {
   const network = new SettableNetworkStatus();
   const updateStatus = () =>
     network.setOnline(navigator.onLine && !hasCondition('offline'));
-  cookieStore.addEventListener('change', updateStatus);
+  // A `cookieStore` listener that is added at start-up misses changes in Chromium.
+  setInterval(updateStatus, CONDITION_POLL_INTERVAL_MS);
   window.addEventListener('online', updateStatus);
   window.addEventListener('offline', updateStatus);
   updateStatus();
