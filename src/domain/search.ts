@@ -33,15 +33,23 @@ export function searchItems<Item>(
   if (firstTerm === undefined) {
     return items;
   }
-  if (otherTerms.length === 0) {
-    return items.filter((_item, index) => texts[index].includes(firstTerm));
+  // Plain loops: without a JIT compiler, a callback for each item adds a third to the time.
+  const matches: Item[] = [];
+  const itemCount = texts.length;
+  for (let index = 0; index < itemCount; index++) {
+    const text = texts[index];
+    if (text.includes(firstTerm) && containsAll(text, otherTerms)) {
+      matches.push(items[index]);
+    }
   }
-  return items.filter(
-    (_item, index) =>
-      texts[index].includes(firstTerm) && containsAll(texts[index], otherTerms),
-  );
+  return matches;
 }
 
 function containsAll(text: string, terms: readonly string[]): boolean {
-  return terms.every(term => text.includes(term));
+  for (let index = 0; index < terms.length; index++) {
+    if (!text.includes(terms[index])) {
+      return false;
+    }
+  }
+  return true;
 }

@@ -5,6 +5,7 @@ import type {
   ProductData,
   Unit,
 } from '../records';
+import { truncateText } from '../text';
 import { TEXT_LIMITS, trimToNull } from '../validation';
 import {
   canHaveFixedHeight,
@@ -94,13 +95,10 @@ export function createDuplicateValues(
   data: ProductData,
   nameSuffix: string,
 ): ProductFormValues {
-  const nameCharacters = [...data.name].slice(
-    0,
-    TEXT_LIMITS.name - nameSuffix.length,
-  );
+  const maxLength = TEXT_LIMITS.name - nameSuffix.length;
   return {
     ...convertToFormValues(data),
-    name: nameCharacters.join('') + nameSuffix,
+    name: truncateText(data.name, maxLength) + nameSuffix,
     model: '',
   };
 }

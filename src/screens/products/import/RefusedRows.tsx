@@ -6,17 +6,15 @@ import type {
   RefusedRow,
   RowRefusal,
 } from '../../../domain/products/priceList/ImportPlanner';
-import { joinTextParts } from '../../../domain/text';
+import { joinTextParts, truncateText } from '../../../domain/text';
 import { useValidationMessage } from '../../../hooks/useValidationMessage';
 import { RowSection } from './RowSection';
 
 const MAX_QUOTED_LENGTH = 24;
 
-function truncateText(text: string): string {
-  const characters = [...text];
-  return characters.length > MAX_QUOTED_LENGTH
-    ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…`
-    : text;
+function abbreviateCell(text: string): string {
+  const truncatedText = truncateText(text, MAX_QUOTED_LENGTH);
+  return truncatedText === text ? text : `${truncatedText}…`;
 }
 
 export function RefusedRows({
@@ -35,13 +33,13 @@ export function RefusedRows({
           ? t('products.import.refusals.missingValue', { field })
           : t('products.import.refusals.invalidValue', {
               field,
-              text: truncateText(refusal.text),
+              text: abbreviateCell(refusal.text),
               reason: formatValidationError(refusal.error),
             });
       }
       case 'wrongUnit':
         return t('products.import.refusals.wrongUnit', {
-          text: truncateText(refusal.text),
+          text: abbreviateCell(refusal.text),
           category: t(`common.category.${refusal.category}`),
           units: CATEGORY_RULES[refusal.category].units
             .map(unit => t(`common.unit.${unit}`))
@@ -49,7 +47,7 @@ export function RefusedRows({
         });
       case 'notYesOrNo':
         return t('products.import.refusals.notYesOrNo', {
-          text: truncateText(refusal.text),
+          text: abbreviateCell(refusal.text),
         });
       case 'repeated':
         return t('products.import.refusals.repeated', {
