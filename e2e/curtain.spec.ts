@@ -56,6 +56,13 @@ async function expectSavedLayers(
     .toMatchObject(expectedLayers);
 }
 
+/** The library downloads in the background after sign-in. */
+async function waitForLibrary(page: Page): Promise<void> {
+  await page.getByTestId('tool-tab-fabric').click();
+  await expect(page.getByTestId('curtain-fabrics')).toContainText('Oatmeal');
+  await page.getByTestId('tool-tab-style').click();
+}
+
 let curtain: CurtainLayer;
 let blueFabric: ProductSnapshot;
 
@@ -82,6 +89,8 @@ test('a look sets the style and library fabrics in one tap', async ({
   page,
   account,
 }) => {
+  await waitForLibrary(page);
+
   await page.getByTestId('curtain-look-velvetSwag').click();
 
   await expect(page.getByTestId('tool-sheet-subtitle')).toContainText('sheer');

@@ -1,5 +1,9 @@
 import type { SizedTemplate } from '../../../assets/curtain-templates/types';
 import type { CurtainProfile } from '../../../domain/curtain/profile';
+import {
+  MIN_SLICE_HEIGHT_M,
+  OUTER_ROWS_PER_METRE,
+} from '../shader/placementStage';
 import { placeTemplate, type MainPiece } from './clothPiece';
 
 /** The y of the lowest point of the template's bottom fold. */
@@ -10,7 +14,33 @@ const RAISED_LENGTH_M = 0.36;
 /** The template's own bottom edge must stay inside the crop. */
 const HEM_MARGIN_M = 0.03;
 
-/** Anchors the template at the blind's bottom fold, and crops it at the outline's top. */
+/**
+ * The template's slices span its face. The first is redefined to skip the rows that a blind of
+ * `lengthM` does not need; a blind longer than the template stretches the face instead.
+ */
+function shortenFace(
+  { sliceHeightsM, sliceRows }: SizedTemplate,
+  lengthM: number,
+): Pick<SizedTemplate, 'sliceHeightsM' | 'sliceRows'> {
+  'worklet';
+  const headrailM = sliceHeightsM[0];
+  const faceRowsPerMetre =
+    (sliceRows[3] - sliceRows[0]) / (sliceHeightsM[3] - headrailM);
+  const foldsTopM = sliceHeightsM[3] + lengthM - TEMPLATE_LENGTH_M;
+  const topM = headrailM + MIN_SLICE_HEIGHT_M;
+  const bottomM = Math.max(foldsTopM, topM);
+  const bottomRow = sliceRows[3] + (bottomM - foldsTopM) * OUTER_ROWS_PER_METRE;
+  const topRow = Math.max(
+    bottomRow - (bottomM - topM) * faceRowsPerMetre,
+    sliceRows[0],
+  );
+  return {
+    sliceHeightsM: [headrailM, topM, bottomM, bottomM],
+    sliceRows: [sliceRows[0], topRow, bottomRow, bottomRow],
+  };
+}
+
+/** Anchors the template's headrail at the top of the blind, and its folds at the bottom. */
 export function layOutRomanBlind(
   template: SizedTemplate,
   { widthM, heightM }: CurtainProfile,
@@ -19,14 +49,10 @@ export function layOutRomanBlind(
   'worklet';
   const travelM = Math.max(heightM - RAISED_LENGTH_M, 0);
   const lengthM = heightM - opening * travelM;
-  const sliceHeightsM = template.sliceHeightsM.map(
-    y => y + lengthM - TEMPLATE_LENGTH_M,
-  );
-  // A blind longer than the template stretches its first slice.
-  sliceHeightsM[0] = Math.min(sliceHeightsM[0], 0);
+  const { sliceHeightsM, sliceRows } = shortenFace(template, lengthM);
 
   return {
-    template,
+    template: { ...template, sliceRows },
     leadingXM: 0,
     outerXM: widthM,
     isPanel: false,

@@ -3,6 +3,10 @@ import {
   MAX_OUTLINE_POINT_COUNT,
 } from '../../../domain/curtain/profile';
 
+/** A template's row density above its first slice height and below its last. */
+export const OUTER_ROWS_PER_METRE = 400;
+export const MIN_SLICE_HEIGHT_M = 0.002;
+
 /** Finds the template texel behind a canvas position. */
 export const PLACEMENT_STAGE = `
 uniform shader shadowMap;
@@ -27,8 +31,8 @@ uniform float maxLengthM;
 uniform float3 cameraM;
 
 const float ARCH_SPAN_SHARE = ${ARCH_SPAN_SHARE};
-const float OUTER_ROWS_PER_METRE = 400;
-const float MIN_SLICE_HEIGHT_M = 0.002;
+const float OUTER_ROWS_PER_METRE = ${OUTER_ROWS_PER_METRE};
+const float MIN_SLICE_HEIGHT_M = ${MIN_SLICE_HEIGHT_M};
 const float SHADOW_MAP_SCALE = 0.25;
 const float FLARE_DROP_M = 2.5;
 const float SWAY_AMPLITUDE_M = 0.005;

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import {
-  joinTextParts,
-  useRowText,
-} from '../../../../components/orders/useRowText';
+import { useRowText } from '../../../../components/orders/useRowText';
 import { estimateLayer } from '../../../../domain/pricing/estimate';
 import type { CurtainLayer } from '../../../../domain/records';
+import { joinTextParts } from '../../../../domain/text';
 import { useSettings } from '../../../../hooks/useSettings';
 
 /** "Pinch pleat · 16.4 m main · 7.8 m sheer" */
