@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip, LiveDecimalField } from '../../../../components/design-system';
 import type {
   DecimalString,
@@ -61,7 +61,11 @@ export function PieceSizeChips(): ReactElement {
             pieceWidthM === layer.params.pieceWidthM &&
             pieceLengthM === layer.params.pieceLengthM
           }
-          onPress={() => updateParams({ pieceWidthM, pieceLengthM })}
+          onPress={() => {
+            // A focused size field keeps showing its typed text.
+            Keyboard.dismiss();
+            updateParams({ pieceWidthM, pieceLengthM });
+          }}
         />
       ))}
     </ScrollRow>
@@ -81,7 +85,7 @@ export function PieceSizeFields(): ReactElement {
           value={toCentimetres(layer.params[field])}
           rule={PIECE_SIZE_CM_RULE}
           suffix={t('surface.centimetreUnit')}
-          onCommit={lengthCm => {
+          onChange={lengthCm => {
             if (lengthCm) {
               updateParams({ [field]: Big(lengthCm).div(100).toNumber() });
             }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../../../components/design-system';
-import { joinTextParts } from '../../../../components/orders/useRowText';
+import { joinTextParts } from '../../../../domain/text';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import { EstimateRow, ToolSheet } from '../../sheet';
@@ -41,9 +41,12 @@ export function SurfaceControls({
   const tabs = [...toolTabs, blendTab, areaTab];
   const tab = tabs.find(({ value }) => value === activeTab) ?? tabs[0];
 
-  // A phone shows the quantities in the subtitle instead.
+  // A phone shows the quantities in the subtitle. Under sliders, a tablet has space for one product.
+  const productCount = layer.productIds.length;
   const showsEstimate =
-    isTablet && layer.productIds.length > 0 && tab !== areaTab;
+    isTablet &&
+    tab !== areaTab &&
+    (tab.aside ? productCount === 1 : productCount > 0);
   const aside = showsEstimate ? (
     <>
       {tab.aside}

@@ -1,8 +1,6 @@
-import {
-  joinTextParts,
-  useRowText,
-} from '../../../../components/orders/useRowText';
+import { useRowText } from '../../../../components/orders/useRowText';
 import { estimateLayer } from '../../../../domain/pricing/estimate';
+import { joinTextParts } from '../../../../domain/text';
 import { useSettings } from '../../../../hooks/useSettings';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 
