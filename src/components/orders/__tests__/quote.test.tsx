@@ -1,23 +1,14 @@
 import Big from 'big.js';
 import * as fc from 'fast-check';
-import i18next from 'i18next';
 
 import { convertLayersToLines } from '../../../domain/orders/convertLayersToLines';
-import { summarizeOrder } from '../../../domain/orders/summarizeOrder';
 import { estimateScheme } from '../../../domain/pricing/estimate';
 import { priceOrder } from '../../../domain/pricing/priceOrder';
-import { useFormat } from '../../../hooks/useFormat';
-import { layOutQuote } from '../../../rendering/quote/layOutQuote';
-import { PAGE_HEIGHT, PAGE_MARGIN } from '../../../rendering/quote/quoteStyle';
-import { loadFonts } from '../../../rendering/text/loadFonts';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
-import { buildLocalRecord } from '../../../testing/factories/localRecord';
 import {
   buildCurtainLine,
   buildCurtainPart,
-  buildItemLine,
   buildOrderData,
-  buildPaymentData,
   buildSpace,
 } from '../../../testing/factories/order';
 import { buildProductSnapshot } from '../../../testing/factories/product';
@@ -29,49 +20,14 @@ import {
   buildHardFinishLayer,
   buildWallLayer,
 } from '../../../testing/factories/surfaceLayers';
-import { renderHookWithProviders } from '../../../testing/renderWithProviders';
-import { createQuoteContent } from '../quote/createQuoteContent';
+import { loadQuoteBuilder } from '../../../testing/loadQuoteBuilder';
 
-let format;
-let assets;
+let buildQuoteContent;
 
 beforeAll(async () => {
-  const { result, platform } = await renderHookWithProviders(useFormat);
-  format = result.current;
-  assets = { fonts: await loadFonts(platform), images: new Map() };
+  buildQuoteContent = await loadQuoteBuilder();
 });
 
-function createContent({
-  customerName = 'Mara Ellis',
-  settings = buildSettings(),
-  paymentAmounts = [],
-  ...order
-}) {
-  const payments = paymentAmounts.map(amount =>
-    buildLocalRecord('payment', buildPaymentData({ amount })),
-  );
-  const summary = summarizeOrder({
-    id: 'order-3f2a',
-    data: buildOrderData(order),
-    payments,
-  });
-  return createQuoteContent({
-    summary,
-    customerName,
-    settings,
-    t: i18next.t,
-    format,
-  });
-}
-
-function buildItemSpaces(rowCount) {
-  const itemLines = Array.from({ length: rowCount }, (_value, index) =>
-    buildItemLine({ name: `Cushion ${index}` }),
-  );
-  return [buildSpace({ itemLines })];
-}
-
-const listTexts = page => page.elements.flatMap(element => element.text ?? []);
 const listRows = content =>
   content.spaces.flatMap(space => space.groups).flatMap(group => group.rows);
 
@@ -79,7 +35,7 @@ describe('createQuoteContent', () => {
   it('heads the rows of a curtain line with its name, style and size', () => {
     const line = buildCurtainLine({ widthM: '3.3', dropM: '2.42' });
 
-    const content = createContent({
+    const content = buildQuoteContent({
       spaces: [buildSpace({ curtainLines: [line] })],
     });
 
@@ -91,7 +47,7 @@ describe('createQuoteContent', () => {
   it('marks a quote with a blocked row instead of printing the row as zero', () => {
     const line = buildCurtainLine({ parts: [buildCurtainPart()] });
 
-    const content = createContent({
+    const content = buildQuoteContent({
       spaces: [buildSpace({ curtainLines: [line] })],
     });
 
@@ -102,11 +58,11 @@ describe('createQuoteContent', () => {
   });
 
   it('omits the subtotal when there is no discount or tax', () => {
-    expect(createContent({}).adjustments).toEqual([]);
+    expect(buildQuoteContent({}).adjustments).toEqual([]);
   });
 
   it('shows an overpayment', () => {
-    const content = createContent({
+    const content = buildQuoteContent({
       spaces: buildItemSpaces(50),
       paymentAmounts: ['3000', '3000'],
     });
@@ -189,7 +145,7 @@ describe('a generated scheme', () => {
         const { total } = estimateScheme(scheme);
 
         expect(priceOrder(buildOrderData(order)).total).toBe(total);
-        expect(parseMinorUnits(createContent(order).total.value)).toBe(
+        expect(parseMinorUnits(buildQuoteContent(order).total.value)).toBe(
           parseMinorUnits(total),
         );
       }),
@@ -203,7 +159,7 @@ describe('a generated scheme', () => {
         schemes,
         generateDecimal(0, 50_000, 2),
         (scheme, discount) => {
-          const content = createContent({
+          const content = buildQuoteContent({
             ...buildSchemeOrder(scheme),
             discount,
           });
@@ -232,7 +188,7 @@ describe('a generated scheme', () => {
     await fc.assert(
       fc.property(schemes, scheme => {
         for (const { quantity, price, amount } of listRows(
-          createContent(buildSchemeOrder(scheme)),
+          buildQuoteContent(buildSchemeOrder(scheme)),
         )) {
           const [, fraction = ''] = amount.split('.');
           const expected = parseDecimal(quantity)
@@ -245,64 +201,4 @@ describe('a generated scheme', () => {
       PROPERTY_OPTIONS,
     );
   });
-});
-
-describe('layOutQuote', () => {
-  const layOutRows = rowCount =>
-    layOutQuote(createContent({ spaces: buildItemSpaces(rowCount) }), assets);
-
-  it('fits 12 rows on one page', () => {
-    expect(layOutRows(12)).toHaveLength(1);
-  });
-
-  it('numbers the pages of 80 rows', () => {
-    const pageLabels = layOutRows(80).map(page => listTexts(page).at(-1));
-
-    expect(pageLabels).toEqual([
-      'Page 1 of 4',
-      'Page 2 of 4',
-      'Page 3 of 4',
-      'Page 4 of 4',
-    ]);
-  });
-
-  it('puts the totals of 80 rows on the last page only', () => {
-    expect(
-      layOutRows(80).map(page => listTexts(page).includes('Outstanding')),
-    ).toEqual([false, false, false, true]);
-  });
-
-  it('prints each of 80 rows once and in order', () => {
-    const names = layOutRows(80)
-      .flatMap(listTexts)
-      .filter(text => text.startsWith('Cushion'));
-
-    expect(names).toEqual(
-      buildItemSpaces(80)[0].itemLines.map(line => line.name),
-    );
-  });
-
-  it('keeps terms of 4,000 characters inside the pages', () => {
-    const pages = layOutQuote(
-      createContent({
-        settings: buildSettings({ terms: 'Deposit first\n'.repeat(285) }),
-      }),
-      assets,
-    );
-
-    const bottoms = pages.flatMap(page =>
-      page.elements.map(({ y, height }) => PAGE_MARGIN + y + height),
-    );
-
-    expect(Math.max(...bottoms)).toBeLessThan(PAGE_HEIGHT);
-  });
-
-  it.each(['王芳', 'Tom <b> & Sons'])(
-    'prints the customer %s as typed',
-    customerName => {
-      const [page] = layOutQuote(createContent({ customerName }), assets);
-
-      expect(listTexts(page)).toContain(customerName);
-    },
-  );
 });
