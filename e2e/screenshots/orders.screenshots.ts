@@ -121,6 +121,27 @@ test('lines that need attention', async ({ page, device, account }) => {
   await captureScreenshot(page, 'order-incomplete-line');
 });
 
+test('an edited quantity, and a deletion by another device', async ({
+  page,
+  device,
+  account,
+}) => {
+  const { buildRoom, linen } = await uploadSampleRoom(account);
+  const parts = [buildCurtainPart({ product: linen, quantityOverride: '12' })];
+  await seedSettings(account);
+  await seedOrder(account, {
+    spaces: [buildRoom({ curtainLines: [buildCurtainLine({ parts })] })],
+  });
+  await device.launchApp(account);
+  await openOrder(page);
+  await captureScreenshot(page, 'order-edited-quantity');
+
+  const [order] = await account.fetchRecords('order');
+  await account.saveRecords([{ ...order, type: 'order', deleted: true }]);
+  await page.getByTestId('missing-order').waitFor();
+  await captureScreenshot(page, 'order-missing');
+});
+
 test('the order list and final states', async ({ page, device, account }) => {
   const { buildRoom } = await uploadSampleRoom(account);
   await seedSettings(account);

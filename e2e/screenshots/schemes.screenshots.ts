@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { seedDemoShop } from '../../dev/demo/seedDemoShop';
+import { buildCustomerData } from '../../src/testing/factories/customer';
 import { buildProductData } from '../../src/testing/factories/product';
 import { captureScreenshot, expect, test } from '../support';
 import { seedCurtainScheme } from '../support/schemes';
@@ -110,4 +111,19 @@ test('a conflict, a changed product and a deleted scheme with a long name', asyn
   await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('schemes-view-deleted').click();
   await captureScreenshot(page, 'schemes-deleted-pending');
+});
+
+test('a client chooses a scheme that has no customer', async ({
+  page,
+  device,
+  account,
+}) => {
+  await account.saveRecord('customer', buildCustomerData());
+  await seedCurtainScheme(account);
+  await device.launchApp(account);
+  await page.getByTestId('tab-schemes').click();
+  await page.getByTestId('scheme-card').click();
+  await page.getByTestId('scheme-present').click();
+  await page.getByTestId('presentation-choose').click();
+  await captureScreenshot(page, 'scheme-presentation-customer');
 });

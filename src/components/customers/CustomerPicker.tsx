@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { Users } from 'lucide-react-native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -17,6 +18,7 @@ import { spacing } from '../../theme/theme';
 import {
   Avatar,
   Button,
+  EmptyState,
   ListRow,
   SearchField,
   Text,
@@ -52,6 +54,7 @@ export function CustomerPicker({
     [customers],
   );
   const typedName = query.trim();
+  const isListHidden = isQueryRequired && !typedName;
 
   async function createCustomer(): Promise<void> {
     setIsCreating(true);
@@ -90,12 +93,20 @@ export function CustomerPicker({
         </Text>
       )}
       <FlashList
-        data={
-          isQueryRequired && !typedName ? [] : searchCustomers(index, query)
-        }
+        data={isListHidden ? [] : searchCustomers(index, query)}
         keyExtractor={customer => customer.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          isListHidden ? (
+            <EmptyState
+              testID="customer-picker-hidden"
+              icon={Users}
+              title={t('customers.picker.hiddenTitle')}
+              message={t('customers.picker.hiddenMessage')}
+            />
+          ) : null
+        }
         ListHeaderComponent={
           onClear && (
             <ListRow
