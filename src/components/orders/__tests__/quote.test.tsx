@@ -8,6 +8,7 @@ import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import {
   buildCurtainLine,
   buildCurtainPart,
+  buildItemLine,
   buildOrderData,
   buildSpace,
 } from '../../../testing/factories/order';
@@ -63,7 +64,9 @@ describe('createQuoteContent', () => {
 
   it('shows an overpayment', () => {
     const content = buildQuoteContent({
-      spaces: buildItemSpaces(50),
+      spaces: [
+        buildSpace({ itemLines: [buildItemLine({ unitPrice: '5000' })] }),
+      ],
       paymentAmounts: ['3000', '3000'],
     });
 
