@@ -7,8 +7,6 @@ import type { TaggedLine } from '../../domain/pricing/priceOrder';
 import { joinTextParts } from '../../domain/text';
 import { useFormat, type Formatter } from '../../hooks/useFormat';
 
-export { joinTextParts };
-
 export interface RowText {
   /** "Main · Oatmeal linen" */
   getRowTitle: (row: PricedRow) => string;
