@@ -10,6 +10,7 @@ const deviceNames = (process.env.DEVICES ?? 'phone,tablet').split(
 export default defineConfig<DeviceOptions>({
   ...baseConfig,
   testMatch: '*.screenshots.ts',
+  timeout: 300_000,
   projects: deviceNames.map(deviceName => ({
     name: deviceName,
     use: { deviceName },

@@ -25,7 +25,13 @@ textarea {
 
 /* react-native-safe-area-context reads the insets from the padding of this element. */
 body > div[style*='safe-area-inset'] {
-  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+  padding: var(--inset-top) var(--inset-side) var(--inset-bottom) !important;
+}
+
+/* See applyFontScale.ts. */
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
 }
 
 .date-picker {

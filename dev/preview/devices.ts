@@ -1,7 +1,9 @@
 export interface DeviceProfile {
   label: string;
   viewport: { width: number; height: number };
-  insets: { top: number; bottom: number };
+  insets: { top: number; bottom: number; side?: number };
+  /** The system text size, as a multiple of the default. */
+  fontScale?: number;
 }
 
 export const DEVICE_PROFILES = {
@@ -14,6 +16,22 @@ export const DEVICE_PROFILES = {
     label: 'Small phone',
     viewport: { width: 360, height: 740 },
     insets: { top: 24, bottom: 24 },
+  },
+  'narrow-phone': {
+    label: 'Narrow phone',
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+  },
+  'landscape-phone': {
+    label: 'Landscape phone',
+    viewport: { width: 844, height: 390 },
+    insets: { top: 0, bottom: 21, side: 47 },
+  },
+  'large-text-phone': {
+    label: 'Phone, 200% text',
+    viewport: { width: 390, height: 844 },
+    insets: { top: 47, bottom: 34 },
+    fontScale: 2,
   },
   tablet: {
     label: 'Tablet',

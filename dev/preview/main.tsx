@@ -3,18 +3,29 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createRoot } from 'react-dom/client';
 import { createBrowserPlatformServices } from '../stand-ins/createBrowserPlatformServices';
-import { DEVICE_PROFILES, type DeviceName } from './devices';
+import { applyFontScale } from './applyFontScale';
+import {
+  DEVICE_PROFILES,
+  type DeviceName,
+  type DeviceProfile,
+} from './devices';
 import { storeSession } from './storeSession';
 
 const query = new URLSearchParams(location.search);
 
 const CJK_UNICODE_RANGE = 'U+2E80-9FFF, U+FF00-FFEF';
 
-function applySafeAreaInsets(): void {
+function applyDeviceProfile(root: HTMLElement): void {
   const deviceName = query.get('device') ?? 'phone';
-  const { top, bottom } = DEVICE_PROFILES[deviceName as DeviceName].insets;
+  const { insets, fontScale }: DeviceProfile =
+    DEVICE_PROFILES[deviceName as DeviceName];
+  const { top, bottom, side = 0 } = insets;
   document.body.style.setProperty('--inset-top', `${top}px`);
   document.body.style.setProperty('--inset-bottom', `${bottom}px`);
+  document.body.style.setProperty('--inset-side', `${side}px`);
+  if (fontScale) {
+    applyFontScale(root, fontScale);
+  }
 }
 
 /** Loads the app's fonts, and gives each the CJK fallback that a device takes from its system. */
@@ -39,7 +50,8 @@ async function signInFromQuery(): Promise<void> {
 }
 
 async function startPreview(): Promise<void> {
-  applySafeAreaInsets();
+  const root = document.getElementById('root')!;
+  applyDeviceProfile(root);
   const [platform] = await Promise.all([
     createBrowserPlatformServices(),
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
@@ -49,7 +61,7 @@ async function startPreview(): Promise<void> {
 
   // Skia reads global.CanvasKit at import time, so App is imported after LoadSkiaWeb resolves.
   const { App } = await import('../../App');
-  createRoot(document.getElementById('root')!).render(
+  createRoot(root).render(
     <App platform={platform} config={{ apiUrl: `${location.origin}/api` }} />,
   );
 }

@@ -2,11 +2,14 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test, type Page } from '@playwright/test';
 import { BUILD_DIRECTORY } from '../../dev/scripts/environment';
+import { expectAccessible } from './expectAccessible';
 
 const CAPTURE_INTERVAL_MS = 250;
 const MAX_CAPTURE_COUNT = 6;
+// axe takes as long as a capture, so it checks one device.
+const ACCESSIBILITY_PROJECT_NAME = 'phone';
 
-/** Writes build/screenshots/<project>/<name>.png once two consecutive captures are equal. */
+/** Writes build/screenshots/<project>/<name>.png once two consecutive captures are equal, and checks accessibility. */
 export async function captureScreenshot(
   page: Page,
   name: string,
@@ -20,11 +23,11 @@ export async function captureScreenshot(
       break;
     }
   }
-  const outputDirectory = join(
-    BUILD_DIRECTORY,
-    'screenshots',
-    test.info().project.name,
-  );
+  const projectName = test.info().project.name;
+  const outputDirectory = join(BUILD_DIRECTORY, 'screenshots', projectName);
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(join(outputDirectory, `${name}.png`), capture);
+  if (projectName === ACCESSIBILITY_PROJECT_NAME) {
+    await test.step(name, () => expectAccessible(page));
+  }
 }
