@@ -1,13 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Settings from 'lucide-react-native/icons/settings';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../components/design-system';
+import { Icon, Text, Touchable, useToast } from '../components/design-system';
 import { useLayout } from '../hooks/useLayout';
 import { colors, radii, shadows, sizes, spacing } from '../theme/theme';
 
@@ -27,10 +28,20 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useLayout();
+  const { setToastBottom } = useToast();
+  const bottom = Math.max(insets.bottom, spacing.md);
   const placement = {
-    bottom: Math.max(insets.bottom, spacing.md),
+    bottom,
     paddingHorizontal: width < NARROW_WINDOW_WIDTH_PT ? spacing.sm : spacing.lg,
   };
+
+  // Over the header, a toast would cut through a tab's large title.
+  useFocusEffect(
+    useCallback(() => {
+      setToastBottom(bottom + sizes.tabBarHeight + spacing.md);
+      return () => setToastBottom(null);
+    }, [bottom, setToastBottom]),
+  );
   return (
     <View style={[styles.container, placement]}>
       <View role="tablist" style={styles.pill}>

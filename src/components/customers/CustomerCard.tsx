@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/theme';
 import { Avatar, Card, Text } from '../design-system';
 
@@ -21,20 +22,28 @@ export function CustomerCard({
   style,
   testID,
 }: CustomerCardProps): ReactElement {
+  const { hasLargeText } = useLayout();
+  const lineCount = hasLargeText ? 2 : 1;
+  const badges = <View style={styles.badges}>{children}</View>;
   return (
     <Card testID={testID} onPress={onPress} style={[styles.card, style]}>
       <Avatar name={name} />
       <View style={styles.text}>
-        <Text variant="bodyMedium" numberOfLines={1}>
+        <Text variant="bodyMedium" numberOfLines={lineCount}>
           {name}
         </Text>
         {caption ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={lineCount}
+          >
             {caption}
           </Text>
         ) : null}
+        {hasLargeText && badges}
       </View>
-      {children}
+      {!hasLargeText && badges}
     </Card>
   );
 }
@@ -46,5 +55,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
+  badges: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, marginLeft: spacing.xs },
 });

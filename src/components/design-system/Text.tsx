@@ -6,11 +6,17 @@ import {
 } from 'react-native';
 import { colors, typography, type ColorName } from '../../theme/theme';
 
+type TextVariant = keyof typeof typography;
+
 const MAX_FONT_SCALE = 2;
-const MAX_DISPLAY_FONT_SCALE = 1.3;
+// As in the system's own text styles, titles grow less than body text.
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+};
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
   /** Tabular figures, for amounts. */
@@ -27,9 +33,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

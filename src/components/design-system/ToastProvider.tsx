@@ -29,6 +29,8 @@ interface ToastOptions {
 
 interface ToastApi {
   showToast: (options: ToastOptions) => void;
+  /** Moves success toasts to `bottom` points above the window's bottom edge; null restores the default. */
+  setToastBottom: (bottom: number | null) => void;
 }
 
 const ToastContext = createContext<ToastApi | null>(null);
@@ -39,11 +41,15 @@ export function ToastProvider({
   children: ReactNode;
 }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const api = useMemo((): ToastApi => ({ showToast: setToast }), []);
+  const [bottom, setToastBottom] = useState<number | null>(null);
+  const api = useMemo(
+    (): ToastApi => ({ showToast: setToast, setToastBottom }),
+    [],
+  );
   return (
     <ToastContext value={api}>
       {children}
-      {toast && <Toast toast={toast} />}
+      {toast && <Toast toast={toast} bottom={toast.isError ? null : bottom} />}
     </ToastContext>
   );
 }
@@ -56,8 +62,13 @@ export function useToast(): ToastApi {
   return api;
 }
 
-/** Appears over the header, where it hides no content and the keyboard cannot cover it. */
-function Toast({ toast }: { toast: ToastOptions }): ReactElement | null {
+interface ToastProps {
+  toast: ToastOptions;
+  /** Null positions the toast over the header, where the keyboard cannot cover it. */
+  bottom: number | null;
+}
+
+function Toast({ toast, bottom }: ToastProps): ReactElement | null {
   const { message, isError, action } = toast;
   const [dismissedToast, setDismissedToast] = useState<ToastOptions | null>(
     null,
@@ -87,7 +98,7 @@ function Toast({ toast }: { toast: ToastOptions }): ReactElement | null {
       style={[
         styles.container,
         action ? styles.interactive : styles.passive,
-        { top: insets.top + spacing.md },
+        bottom === null ? { top: insets.top + spacing.md } : { bottom },
       ]}
     >
       <Animated.View
@@ -137,6 +148,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
+    // The border separates the toast from the editor's dark background.
+    borderWidth: 1,
+    borderColor: colors.overlayGlass,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },

@@ -6,6 +6,7 @@ export const BUTTON_VARIANTS = {
   surface: { background: 'surface', foreground: 'text' },
   accent: { background: 'accent', foreground: 'textInverse' },
   danger: { background: 'danger', foreground: 'textInverse' },
+  dangerPlain: { background: 'transparent', foreground: 'danger' },
   plain: { background: 'transparent', foreground: 'text' },
   link: { background: 'transparent', foreground: 'accentText' },
   dark: { background: 'editorControl', foreground: 'editorText' },

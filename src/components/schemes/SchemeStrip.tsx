@@ -20,7 +20,7 @@ export function SchemeStrip({
   onOpen,
   testID,
 }: SchemeStripProps): ReactElement {
-  const { margin, isTablet } = useLayout();
+  const { margin, isTablet, hasLargeText } = useLayout();
   return (
     <FlatList
       horizontal
@@ -35,7 +35,10 @@ export function SchemeStrip({
           scheme={item}
           notice={getNotice?.(item)}
           onPress={() => onOpen(item.id)}
-          style={isTablet ? styles.tabletTile : styles.phoneTile}
+          style={[
+            isTablet ? styles.tabletTile : styles.phoneTile,
+            hasLargeText && styles.largeTextTile,
+          ]}
         />
       )}
     />
@@ -47,4 +50,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md },
   phoneTile: { width: 156 },
   tabletTile: { width: 216 },
+  largeTextTile: { width: 290 },
 });

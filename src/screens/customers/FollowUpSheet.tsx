@@ -129,7 +129,7 @@ export function FollowUpSheet({
         storedFollowUp && (
           <Button
             testID="follow-up-delete"
-            variant="link"
+            variant="dangerPlain"
             size="small"
             label={t('customers.followUps.delete')}
             onPress={() => deleteFollowUp(storedFollowUp.id)}

@@ -16,61 +16,69 @@ export function NewDesignCard({
   roomImport: RoomImport;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, margin } = useLayout();
+  const { isTablet, isLandscape, margin } = useLayout();
   const { takePhoto, choosePhoto, isImporting } = roomImport;
   const buttonSize = isTablet ? 'large' : 'small';
   return (
-    <View style={[styles.card, isTablet && styles.tabletCard]}>
+    <View
+      style={[
+        styles.card,
+        isLandscape && styles.shortCard,
+        isTablet && styles.tabletCard,
+      ]}
+    >
       <Image source={designRoom} style={styles.background} />
-      <View aria-hidden style={styles.background}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id="scrim" x1="0" y1="0" x2="0" y2="1">
-              <Stop
-                offset="0.42"
-                stopColor={colors.editorBackground}
-                stopOpacity="0"
-              />
-              <Stop
-                offset="0.68"
-                stopColor={colors.editorBackground}
-                stopOpacity="0.55"
-              />
-              <Stop
-                offset="1"
-                stopColor={colors.editorBackground}
-                stopOpacity="0.85"
-              />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#scrim)" />
-        </Svg>
-      </View>
-      <View style={[styles.content, { padding: margin }]}>
-        <Text variant={isTablet ? 'display' : 'title'} color="textInverse">
-          {t('design.start')}
-        </Text>
-        <View style={styles.buttons}>
-          <Button
-            testID="design-take-photo"
-            variant="surface"
-            size={buttonSize}
-            icon={Camera}
-            label={t('design.takePhoto')}
-            isDisabled={isImporting}
-            onPress={takePhoto}
-            style={styles.button}
-          />
-          <Button
-            testID="design-choose-photo"
-            variant="glass"
-            size={buttonSize}
-            icon={ImageIcon}
-            label={t('design.choosePhoto')}
-            isLoading={isImporting}
-            onPress={choosePhoto}
-            style={styles.button}
-          />
+      <View style={styles.scrim}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%">
+            <Defs>
+              <LinearGradient id="scrim" x1="0" y1="0" x2="0" y2="1">
+                <Stop
+                  offset="0"
+                  stopColor={colors.editorBackground}
+                  stopOpacity="0"
+                />
+                <Stop
+                  offset="0.4"
+                  stopColor={colors.editorBackground}
+                  stopOpacity="0.6"
+                />
+                <Stop
+                  offset="1"
+                  stopColor={colors.editorBackground}
+                  stopOpacity="0.85"
+                />
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill="url(#scrim)" />
+          </Svg>
+        </View>
+        <View style={[styles.content, { padding: margin }]}>
+          <Text variant={isTablet ? 'display' : 'title'} color="textInverse">
+            {t('design.start')}
+          </Text>
+          <View style={styles.buttons}>
+            <Button
+              testID="design-take-photo"
+              variant="surface"
+              size={buttonSize}
+              icon={Camera}
+              label={t('design.takePhoto')}
+              isDisabled={isImporting}
+              onPress={takePhoto}
+              style={styles.button}
+            />
+            <Button
+              testID="design-choose-photo"
+              variant="glass"
+              size={buttonSize}
+              icon={ImageIcon}
+              label={t('design.choosePhoto')}
+              isLoading={isImporting}
+              onPress={choosePhoto}
+              style={styles.button}
+            />
+          </View>
         </View>
       </View>
     </View>
@@ -86,8 +94,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.editorControl,
   },
-  tabletCard: { minHeight: 380 },
+  shortCard: { minHeight: 210 },
+  tabletCard: { minHeight: 360 },
   background: { position: 'absolute', width: '100%', height: '100%' },
+  scrim: { paddingTop: 56 },
   content: { gap: spacing.md },
   buttons: {
     maxWidth: 420,

@@ -156,7 +156,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     marginBottom: -spacing.xs,
   },
   titleButton: {

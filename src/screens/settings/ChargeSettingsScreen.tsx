@@ -142,7 +142,7 @@ function ChargeSheet({
         storedCharge && (
           <Button
             testID="charge-delete"
-            variant="plain"
+            variant="dangerPlain"
             size="small"
             label={t('common.delete')}
             onPress={() => deleteCharge(storedCharge)}

@@ -56,7 +56,9 @@ export function ToolBar({
           variant="badge"
           color={color}
           numberOfLines={1}
+          align="center"
           maxFontSizeMultiplier={1.1}
+          style={styles.label}
         >
           {t(`editor.tools.${tool.id}`)}
         </Text>
@@ -110,7 +112,9 @@ const styles = StyleSheet.create({
     gap: spacing.xs + 2,
     borderRadius: radii.tile + 2,
   },
-  bottomButton: { flexGrow: 1, minWidth: 56, maxWidth: 120 },
+  bottomButton: { flexGrow: 1, maxWidth: 120 },
+  // Short labels take the width of the longest, which spaces the icons evenly.
+  label: { minWidth: 60 },
   tallButton: { minHeight: 72 },
   activeButton: { backgroundColor: colors.editorText },
 });

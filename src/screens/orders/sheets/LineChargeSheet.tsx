@@ -120,7 +120,7 @@ export function LineChargeSheet({
         charge && (
           <Button
             testID="charge-remove"
-            variant="plain"
+            variant="dangerPlain"
             size="small"
             label={t('common.remove')}
             onPress={() => removeCharge(charge)}

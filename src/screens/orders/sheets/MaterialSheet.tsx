@@ -120,7 +120,7 @@ export function MaterialSheet({
         target.line.parts.length > 1 && (
           <Button
             testID="material-remove"
-            variant="plain"
+            variant="dangerPlain"
             size="small"
             label={t('common.remove')}
             onPress={() => removePart(target.line)}

@@ -47,11 +47,54 @@ export function SchemeDetailScreen({
 function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide, isLandscape, height } = useLayout();
+  const { isWide, isLandscape, height, margin } = useLayout();
   const caption = useSchemeCaption(scheme);
   const { id: schemeId, data } = scheme;
   const hasTwoColumns = isWide && isLandscape;
   const aspectRatio = data.photoWidthPx / data.photoHeightPx;
+
+  const overview = (
+    <View style={styles.overview}>
+      {/* Yoga applies `aspectRatio` before `maxWidth`, so a parent limits the width. */}
+      <View
+        style={[
+          styles.pictureFrame,
+          { maxWidth: aspectRatio * height * MAX_PICTURE_HEIGHT_SHARE },
+        ]}
+      >
+        <SchemePicture
+          testID="scheme-picture"
+          scheme={scheme}
+          size="full"
+          isRendered
+          style={[styles.picture, { aspectRatio }]}
+        />
+      </View>
+      <View>
+        <Text testID="scheme-name" role="heading" variant="title">
+          {data.name}
+        </Text>
+        <Text testID="scheme-caption" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+      <ButtonRow>
+        <Button
+          testID="scheme-open"
+          icon={PencilRuler}
+          label={t('schemes.actions.open')}
+          onPress={() => navigation.navigate('Editor', { schemeId })}
+        />
+        <Button
+          testID="scheme-present"
+          variant="secondary"
+          icon={Presentation}
+          label={t('schemes.actions.present')}
+          onPress={() => navigation.navigate('Presentation', { schemeId })}
+        />
+      </ButtonRow>
+    </View>
+  );
 
   return (
     <Screen testID="scheme-detail">
@@ -64,69 +107,32 @@ function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
           </>
         }
       />
-      <ScreenScrollView>
-        <View style={[styles.columns, hasTwoColumns && styles.row]}>
-          <View style={[styles.column, hasTwoColumns && styles.pictureColumn]}>
-            {/* Yoga applies `aspectRatio` before `maxWidth`, so a parent limits the width. */}
-            <View
-              style={[
-                styles.pictureFrame,
-                { maxWidth: aspectRatio * height * MAX_PICTURE_HEIGHT_SHARE },
-              ]}
-            >
-              <SchemePicture
-                testID="scheme-picture"
-                scheme={scheme}
-                size="full"
-                isRendered
-                style={[styles.picture, { aspectRatio }]}
-              />
-            </View>
-            <View>
-              <Text testID="scheme-name" role="heading" variant="title">
-                {data.name}
-              </Text>
-              <Text testID="scheme-caption" color="textSecondary">
-                {caption}
-              </Text>
-            </View>
-            <ButtonRow>
-              <Button
-                testID="scheme-open"
-                icon={PencilRuler}
-                label={t('schemes.actions.open')}
-                onPress={() => navigation.navigate('Editor', { schemeId })}
-              />
-              <Button
-                testID="scheme-present"
-                variant="secondary"
-                icon={Presentation}
-                label={t('schemes.actions.present')}
-                onPress={() =>
-                  navigation.navigate('Presentation', { schemeId })
-                }
-              />
-            </ButtonRow>
+      <View style={styles.columns}>
+        {hasTwoColumns && (
+          <View style={[styles.pictureColumn, { marginRight: -margin }]}>
+            <ScreenScrollView>{overview}</ScreenScrollView>
           </View>
-          <View style={[styles.column, hasTwoColumns && styles.sideColumn]}>
+        )}
+        <View style={styles.detailColumn}>
+          <ScreenScrollView>
+            {!hasTwoColumns && overview}
             <ConflictNotice schemeId={schemeId} />
             <ProductChangesNotice scheme={scheme} />
             <SchemeEstimateCard scheme={scheme} />
             <SchemeOrders schemeId={schemeId} />
             <RelatedSchemes scheme={scheme} />
-          </View>
+          </ScreenScrollView>
         </View>
-      </ScreenScrollView>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: spacing.xl },
-  row: { flexDirection: 'row' },
-  column: { gap: spacing.lg },
+  columns: { flex: 1, flexDirection: 'row' },
+  overview: { gap: spacing.lg, marginBottom: spacing.sm },
   pictureColumn: { flex: 7 },
-  sideColumn: { flex: 5 },
+  detailColumn: { flex: 5 },
   pictureFrame: { width: '100%', alignSelf: 'center' },
   picture: { borderRadius: radii.card },
 });

@@ -33,7 +33,7 @@ export function OptionGroupCard({
   onCompare,
 }: OptionGroupCardProps): ReactElement {
   const { t } = useTranslation();
-  const { contentWidth } = useLayout();
+  const { contentWidth, hasLargeText } = useLayout();
   const caption = useSchemeCaption(latest);
   const isSideBySide = contentWidth >= MIN_SIDE_BY_SIDE_WIDTH_PT;
   const columnCount = options.length <= 4 ? options.length : 3;
@@ -55,7 +55,7 @@ export function OptionGroupCard({
         </Touchable>
       )}
       <View style={styles.header}>
-        <View style={styles.title}>
+        <View style={[styles.title, hasLargeText && styles.fullWidth]}>
           <Text
             variant={isSideBySide ? 'title' : 'bodyMedium'}
             numberOfLines={1}
@@ -121,12 +121,14 @@ const styles = StyleSheet.create({
   widePicture: { aspectRatio: 1.6 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.xs,
     paddingLeft: spacing.md,
   },
   title: { flex: 1 },
+  fullWidth: { minWidth: '100%' },
   options: { flexDirection: 'row', flexWrap: 'wrap' },
   optionName: { marginTop: spacing.sm, marginHorizontal: spacing.sm },
 });

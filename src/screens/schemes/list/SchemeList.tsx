@@ -47,16 +47,15 @@ export function SchemeList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { recordStore } = useAccountServices();
-  const { margin, contentWidth, tabBarInset } = useLayout();
+  const { margin, contentWidth, tabBarInset, hasLargeText } = useLayout();
   const { matches, customersById } = useSchemeSearch(
     useFocusedValue(useRecords('scheme')),
     query,
   );
   const columnCount = Math.max(
-    2,
+    hasLargeText ? 1 : 2,
     Math.floor(contentWidth / MIN_COLUMN_WIDTH_PT),
   );
-  const tileWidth = (contentWidth - TILE_GAP * (columnCount - 1)) / columnCount;
 
   const rows = useMemo(() => {
     const input = {
@@ -73,13 +72,50 @@ export function SchemeList({
     navigation.navigate('SchemeDetail', { schemeId });
   }
 
+  function getSpanWidth(spanColumnCount: number): number {
+    return (
+      (spanColumnCount * (contentWidth + TILE_GAP)) / columnCount - TILE_GAP
+    );
+  }
+
+  function renderTiles(schemes: Scheme[]): ReactElement {
+    return (
+      <View style={[styles.row, styles.tiles]}>
+        {schemes.map((scheme, index) => (
+          <SchemeTile
+            key={index}
+            testID="scheme-card"
+            scheme={scheme}
+            onPress={() => openScheme(scheme.id)}
+            style={{ width: getSpanWidth(1) }}
+          />
+        ))}
+      </View>
+    );
+  }
+
   function renderRow({ item: row }: { item: SchemeRow }): ReactElement {
     switch (row.type) {
-      case 'customer':
+      case 'customers':
         return (
-          <Text role="heading" variant="heading" style={styles.customerName}>
-            {row.customer?.data.name ?? t('schemes.noCustomer')}
-          </Text>
+          <View style={styles.row}>
+            {row.sections.map(({ customer, schemes }, index) => (
+              <View
+                key={index}
+                style={{ width: getSpanWidth(schemes.length || columnCount) }}
+              >
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={1}
+                  style={styles.customerName}
+                >
+                  {customer?.data.name ?? t('schemes.noCustomer')}
+                </Text>
+                {schemes.length > 0 && renderTiles(schemes)}
+              </View>
+            ))}
+          </View>
         );
       case 'options':
         return (
@@ -90,19 +126,7 @@ export function SchemeList({
           />
         );
       case 'tiles':
-        return (
-          <View style={styles.tiles}>
-            {row.schemes.map((scheme, index) => (
-              <SchemeTile
-                key={index}
-                testID="scheme-card"
-                scheme={scheme}
-                onPress={() => openScheme(scheme.id)}
-                style={{ width: tileWidth }}
-              />
-            ))}
-          </View>
-        );
+        return renderTiles(row.schemes);
     }
   }
 
@@ -151,5 +175,6 @@ export function SchemeList({
 const styles = StyleSheet.create({
   notice: { marginBottom: spacing.lg },
   customerName: { marginBottom: spacing.sm },
-  tiles: { flexDirection: 'row', gap: TILE_GAP, marginBottom: spacing.lg },
+  row: { flexDirection: 'row', gap: TILE_GAP },
+  tiles: { marginBottom: spacing.lg },
 });

@@ -7,9 +7,15 @@ import {
 } from '../../../domain/schemes/options';
 import { sortByText } from '../../../domain/sorting';
 
+interface CustomerSection {
+  customer: Customer | undefined;
+  /** Empty when the customer's schemes follow in rows of their own. */
+  schemes: Scheme[];
+}
+
 /** One full-width row of the list. */
 export type SchemeRow = { key: string } & (
-  | { type: 'customer'; customer: Customer | undefined }
+  | { type: 'customers'; sections: CustomerSection[] }
   | { type: 'options'; group: OptionGroup }
   | { type: 'tiles'; schemes: Scheme[] }
 );
@@ -41,7 +47,10 @@ export function buildRecentRows({
   return rows;
 }
 
-/** Customers are in the order of their names; schemes without a customer come last. */
+/**
+ * Customers are in the order of their names; schemes without a customer come last. Consecutive
+ * customers share a row where their tiles fit in it.
+ */
 export function buildCustomerRows({
   customersById,
   ...input
@@ -52,16 +61,34 @@ export function buildCustomerRows({
   const customers = [...schemesByCustomer.keys()].filter(
     customer => customer !== undefined,
   );
-  return [
-    ...sortByText(customers, customer => customer.data.name),
-    undefined,
-  ].flatMap((customer): SchemeRow[] => {
+  const sortedCustomers = sortByText(customers, customer => customer.data.name);
+
+  const rows: SchemeRow[] = [];
+  let sections: CustomerSection[] = [];
+  let freeColumnCount = 0;
+  for (const customer of [...sortedCustomers, undefined]) {
     const schemes = schemesByCustomer.get(customer);
-    return schemes
-      ? [
-          { type: 'customer', key: customer?.id ?? 'none', customer },
-          ...buildRecentRows({ ...input, schemes }),
-        ]
-      : [];
-  });
+    if (!schemes) {
+      continue;
+    }
+    const key = customer?.id ?? 'none';
+    const customerRows = buildRecentRows({ ...input, schemes });
+    const [firstRow] = customerRows;
+    if (customerRows.length > 1 || firstRow.type !== 'tiles') {
+      rows.push(
+        { type: 'customers', key, sections: [{ customer, schemes: [] }] },
+        ...customerRows,
+      );
+      freeColumnCount = 0;
+      continue;
+    }
+    if (schemes.length > freeColumnCount) {
+      sections = [];
+      freeColumnCount = input.columnCount;
+      rows.push({ type: 'customers', key, sections });
+    }
+    sections.push({ customer, schemes: firstRow.schemes });
+    freeColumnCount -= schemes.length;
+  }
+  return rows;
 }
