@@ -21,8 +21,9 @@ from pelmet_library.models.wall_decor import add_framed_picture, add_round_mirro
 
 TERMS = SaleTerms("accessory", "piece")
 FLOOR_VIEW = View(yaw=0, eye_height=1.4, distance=3.8, shadow_reach=0.14)
+PLANT_VIEW = View(yaw=0, eye_height=1.4, distance=3.8, shadow_reach=0.3, footprint_height=0.45)
 RUG_VIEW = View(yaw=0, eye_height=1.5, distance=3.3, shadow_reach=0.04)
-TABLETOP_VIEW = View(yaw=0, eye_height=0.75, distance=3.4, shadow_reach=0.08)
+TABLETOP_VIEW = View(yaw=0, eye_height=0.75, distance=3.4, shadow_reach=0.13, footprint_height=0.28)
 WALL_VIEW = View(yaw=0, eye_height=0, distance=4, shadow_reach=0.07, support_axis=WALL_AXIS)
 CEILING_VIEW = View(yaw=0, eye_height=-0.4, distance=3.8, shadow_reach=0)
 
@@ -30,7 +31,7 @@ ACCESSORIES = [
     CutoutItem(
         Listing("olive-tree", "Olive tree", "PL-01", "plant tree green"),
         TERMS,
-        FLOOR_VIEW,
+        PLANT_VIEW,
         lambda: add_olive_tree("terracotta-tile"),
     ),
     CutoutItem(
@@ -61,7 +62,7 @@ ACCESSORIES = [
     CutoutItem(
         Listing("kentia-palm", "Kentia palm", "PL-02", "plant palm green"),
         TERMS,
-        FLOOR_VIEW,
+        PLANT_VIEW,
         lambda: add_kentia_palm("ivory-travertine"),
     ),
     CutoutItem(

@@ -19,6 +19,7 @@ class View:
     distance: float
     shadow_reach: float  # Metres beyond the model's footprint at which the shadow ends.
     support_axis: int = FLOOR_AXIS  # The normal of the plane that receives the shadow.
+    footprint_height: float = np.inf  # Foliage and shades above it do not widen the footprint.
 
     @property
     def rotation(self) -> Rotation:
@@ -48,7 +49,8 @@ def _get_footprint(vertices: Vectors, view: View) -> tuple[Vectors, Vectors]:
     """Return directions in the supporting plane, and the footprint's extreme point in each."""
     angles = np.linspace(0, 2 * np.pi, 32, endpoint=False)
     directions = np.insert([np.cos(angles), np.sin(angles)], view.support_axis, 0, axis=0).T
-    extremes = vertices[(directions @ vertices.T).argmax(1)]
+    low_vertices = vertices[vertices[:, 2] < view.footprint_height]
+    extremes = low_vertices[(directions @ low_vertices.T).argmax(1)]
     extremes[:, view.support_axis] = 0
     return directions, extremes
 
