@@ -6,25 +6,35 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-/** Items with their normalised text, so that a keystroke costs one scan of plain strings. */
+/** Items with their normalised text, so that a keystroke costs one native scan of one string. */
 export interface SearchIndex<Item> {
   items: readonly Item[];
   texts: readonly string[];
+  /** `texts`, each followed by a line break, which no search term contains. */
+  joinedText: string;
+  /** The offset in `joinedText` after each text's line break. */
+  endOffsets: readonly number[];
 }
 
 export function createSearchIndex<Item>(
   items: readonly Item[],
   getFields: (item: Item) => (string | null | undefined)[],
 ): SearchIndex<Item> {
-  return {
-    items,
-    texts: items.map(item => normalizeSearchText(getFields(item).join('\n'))),
-  };
+  const texts = items.map(item =>
+    normalizeSearchText(getFields(item).join('\n')),
+  );
+  const endOffsets: number[] = [];
+  let offset = 0;
+  for (const text of texts) {
+    offset += text.length + 1;
+    endOffsets.push(offset);
+  }
+  return { items, texts, joinedText: `${texts.join('\n')}\n`, endOffsets };
 }
 
 /** Returns the items that contain every word of `query`, in their original order. */
 export function searchItems<Item>(
-  { items, texts }: SearchIndex<Item>,
+  { items, texts, joinedText, endOffsets }: SearchIndex<Item>,
   query: string,
 ): readonly Item[] {
   const [firstTerm, ...otherTerms] = normalizeSearchText(query)
@@ -33,14 +43,18 @@ export function searchItems<Item>(
   if (firstTerm === undefined) {
     return items;
   }
-  // Plain loops: without a JIT compiler, a callback for each item adds a third to the time.
+  const hasOneTerm = otherTerms.length === 0;
   const matches: Item[] = [];
-  const itemCount = texts.length;
-  for (let index = 0; index < itemCount; index++) {
-    const text = texts[index];
-    if (text.includes(firstTerm) && containsAll(text, otherTerms)) {
+  let index = 0;
+  let matchOffset = joinedText.indexOf(firstTerm);
+  while (matchOffset >= 0) {
+    while (endOffsets[index] <= matchOffset) {
+      index++;
+    }
+    if (hasOneTerm || containsAll(texts[index], otherTerms)) {
       matches.push(items[index]);
     }
+    matchOffset = joinedText.indexOf(firstTerm, endOffsets[index]);
   }
   return matches;
 }
