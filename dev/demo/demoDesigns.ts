@@ -1,17 +1,20 @@
+import { join } from 'node:path';
 import sampleRooms from '../../src/assets/sample-rooms/sampleRooms.json';
 import { createCurtainLayer } from '../../src/domain/curtain/createCurtainLayer';
 import { applyLook, type LookId } from '../../src/domain/curtain/looks';
-import { setWindowShape } from '../../src/domain/curtain/outline';
-import type { Quad } from '../../src/domain/geometry';
 import {
   attachSnapshots,
   createProductSnapshot,
 } from '../../src/domain/layers';
 import type { Layer } from '../../src/domain/records';
+import { ROOT_DIRECTORY } from '../scripts/environment';
 import type { CustomerSlug } from './demoCustomers';
-import type { DemoProduct } from './demoProducts';
+import { placeLayer, type SampleRoom } from './demoPlacement';
+import type { DemoProduct, StoreImage } from './demoProducts';
+import { furnishBedroom } from './furnishBedroom';
 
-type SampleRoom = (typeof sampleRooms)[number];
+/** `npm run generate:demo-pictures` writes these files. */
+const PICTURE_DIRECTORY = join(ROOT_DIRECTORY, 'dev/demo/pictures');
 
 export interface DemoDesign {
   /** Names the design's picture in `pictures/`. */
@@ -22,6 +25,7 @@ export interface DemoDesign {
   look: LookId;
   ageDays: number;
   parentSlug?: string;
+  isFurnished?: boolean;
 }
 
 const [LIVING_ROOM, BEDROOM, ARCHED_ROOM] = sampleRooms;
@@ -76,6 +80,7 @@ export const DEMO_DESIGNS: DemoDesign[] = [
     room: BEDROOM,
     look: 'hotelBorder',
     ageDays: 21,
+    isFurnished: true,
   },
   {
     slug: 'drawing-room',
@@ -87,36 +92,38 @@ export const DEMO_DESIGNS: DemoDesign[] = [
   },
 ];
 
-function placeLayer<L extends Layer>(
-  layer: L,
-  { corners, widthM, heightM }: SampleRoom['curtain'],
-): L {
-  return {
-    ...layer,
-    corners: corners as Quad,
-    points: corners,
-    widthM: Number(widthM).toFixed(2),
-    heightM: Number(heightM).toFixed(2),
-    isWidthMeasured: true,
-    isHeightMeasured: true,
-  };
+export function getThumbnailPath({ slug }: DemoDesign): string {
+  return join(PICTURE_DIRECTORY, `${slug}.jpg`);
 }
 
 export function createDemoLayers(
-  { room, look }: DemoDesign,
+  { slug, room, look, isFurnished }: DemoDesign,
   products: DemoProduct[],
-): Layer[] {
-  const snapshotsBySlug = Object.fromEntries(
+  storeImage: StoreImage,
+): Promise<Layer[]> {
+  const productsBySlug = Object.fromEntries(
     products.map(product => [product.slug, createProductSnapshot(product)]),
   );
   const plainCurtain = placeLayer(
     createCurtainLayer({ name: 'Main window' }),
     room.curtain,
   );
-  const shapedCurtain =
-    room === ARCHED_ROOM ? setWindowShape(plainCurtain, 'arch') : plainCurtain;
-  const layers: Layer[] = [applyLook(shapedCurtain, look, snapshotsBySlug)];
-  return layers.map((layer, z) =>
-    attachSnapshots({ ...layer, z }, Object.values(snapshotsBySlug)),
+  const curtain = applyLook(plainCurtain, look, productsBySlug);
+  const layers = isFurnished
+    ? furnishBedroom(room, curtain, productsBySlug)
+    : [curtain];
+
+  return Promise.all(
+    layers.map(async (layer, z) => {
+      const maskPath = join(
+        PICTURE_DIRECTORY,
+        `${slug}-${layer.kind}-mask.png`,
+      );
+      const maskKey = layer.isMaskAutomatic ? await storeImage(maskPath) : null;
+      return attachSnapshots(
+        { ...layer, z, maskKey },
+        Object.values(productsBySlug),
+      );
+    }),
   );
 }

@@ -41,6 +41,10 @@ const PRICE_BY_SLUG: Record<string, string> = {
   'smoked-oak': '89.00',
   'calacatta-marble': '135.00',
   'oak-slats': '118.00',
+  'forest-velvet-sofa': '2280.00',
+  'boucle-barrel-chair': '840.00',
+  'walnut-tripod-lamp': '265.00',
+  'round-brass-mirror': '310.00',
 };
 
 export function createDemoProducts(

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 import moment from 'moment';
 import type { SchemeData, SettingsData } from '../../src/domain/records';
 import { createDefaultSettings } from '../../src/domain/settings/createDefaultSettings';
 import type { AccountSeeder, SeedRecord } from '../AccountSeeder';
-import { ROOT_DIRECTORY } from '../scripts/environment';
 import { createCustomerRecords, CUSTOMER_IDS } from './demoCustomers';
-import { createDemoLayers, DEMO_DESIGNS } from './demoDesigns';
+import {
+  createDemoLayers,
+  DEMO_DESIGNS,
+  getThumbnailPath,
+} from './demoDesigns';
 import { createOrderRecords } from './demoOrders';
-import { createDemoProducts } from './demoProducts';
+import { getRoomPhotoPath } from './demoPlacement';
+import { createDemoProducts, type StoreImage } from './demoProducts';
 
 const SETTINGS: SettingsData = {
   ...createDefaultSettings('GBP'),
@@ -42,7 +45,8 @@ const SETTINGS: SettingsData = {
 
 /** Fills an account with the products, customers, schemes and orders of a shop's first month. */
 export async function seedDemoShop(account: AccountSeeder): Promise<void> {
-  const products = await createDemoProducts(path => account.uploadImage(path));
+  const storeImage: StoreImage = path => account.uploadImage(path);
+  const products = await createDemoProducts(storeImage);
   const schemeIdsBySlug = new Map<string | undefined, string>();
   const records: SeedRecord[] = [
     { type: 'settings', id: account.userId, data: SETTINGS },
@@ -63,15 +67,11 @@ export async function seedDemoShop(account: AccountSeeder): Promise<void> {
         .subtract(1, 'month')
         .add(index, 'minutes')
         .toISOString(),
-      photoKey: await account.uploadImage(
-        join(ROOT_DIRECTORY, `src/assets/sample-rooms/${design.room.id}.jpg`),
-      ),
+      photoKey: await storeImage(getRoomPhotoPath(design.room)),
       photoWidthPx: design.room.widthPx,
       photoHeightPx: design.room.heightPx,
-      thumbKey: await account.uploadImage(
-        join(ROOT_DIRECTORY, `dev/demo/pictures/${design.slug}.jpg`),
-      ),
-      layers: createDemoLayers(design, products),
+      thumbKey: await storeImage(getThumbnailPath(design)),
+      layers: await createDemoLayers(design, products, storeImage),
     };
     const updatedAt = moment().subtract(design.ageDays, 'days').toISOString();
     records.push(

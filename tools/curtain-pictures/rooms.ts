@@ -5,7 +5,7 @@ import type { CurtainParams } from '../../src/domain/curtain/defaults';
 import { setCurtainParams } from '../../src/domain/curtain/style';
 import { interpolatePoints, type Quad } from '../../src/domain/geometry';
 import { PRODUCTS_BY_SLUG } from './libraryFabrics';
-import type { Picture } from './picture';
+import type { Picture } from '../skia/renderSceneToFile';
 
 const LONG_EDGE_PX = 1600;
 /** The cloth hangs in front of the wall, so its hem meets the floor below the skirting. */

@@ -31,7 +31,7 @@ import { createRectangleQuad, type Rectangle } from '../../src/domain/geometry';
 import type { CurtainLayer } from '../../src/domain/records';
 import { drawBackdrop } from './drawBackdrop';
 import { PRODUCTS_BY_SLUG } from './libraryFabrics';
-import type { Picture } from './picture';
+import type { Picture } from '../skia/renderSceneToFile';
 
 /** An option tile at three pixels per point. */
 const THUMBNAIL_SIZE_PX = 234;
