@@ -15,12 +15,8 @@ def create_database(database_url: str, *, should_reset: bool) -> None:
         database_url, dbname="postgres", autocommit=True, connect_timeout=5
     ) as connection:
         if should_reset:
-            connection.execute(
-                sql.SQL("DROP DATABASE IF EXISTS {} (FORCE)").format(identifier)
-            )
-        cursor = connection.execute(
-            "SELECT FROM pg_database WHERE datname = %s", [database_name]
-        )
+            connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} (FORCE)").format(identifier))
+        cursor = connection.execute("SELECT FROM pg_database WHERE datname = %s", [database_name])
         if cursor.rowcount == 0:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(identifier))
