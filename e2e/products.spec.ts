@@ -251,3 +251,25 @@ test('a product is deleted after confirmation', async ({
   await expect(page.getByTestId('products-empty')).toBeVisible();
   await expect.poll(() => account.fetchRecords('product')).toEqual([]);
 });
+
+test('the grid mounts few tiles after an import on the screen above it', async ({
+  page,
+  device,
+  account,
+}) => {
+  const lines = Array.from({ length: 100 }, (_, index) => `Linen ${index},48`);
+  await account.saveRecord('product', buildProductData());
+  await device.launchApp(account);
+  await openAddProductMenu(page);
+  await expect(getProductCards(page)).toHaveCount(1);
+
+  await page.getByTestId('add-product-price-list').click();
+  await device.pickFiles(
+    page.getByTestId('import-choose'),
+    buildCsvFile(['Name,Price', ...lines]),
+  );
+  await page.getByTestId('import-submit').click();
+
+  await expect(getProductCards(page).nth(3)).toBeVisible();
+  expect(await getProductCards(page).count()).toBeLessThan(30);
+});

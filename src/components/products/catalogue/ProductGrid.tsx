@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import {
   createCatalogueIndex,
   matchesProductId,
@@ -8,7 +8,7 @@ import {
 import { searchItems } from '../../../domain/search';
 import { useLayout } from '../../../hooks/useLayout';
 import { NoSearchResults, ScreenScrollView } from '../../design-system';
-import { ProductTile } from './ProductTile';
+import { calculateTileHeight, ProductTile } from './ProductTile';
 import { TILE_GAP, type GridLayout } from './useGridLayout';
 
 export interface GridProps {
@@ -41,7 +41,8 @@ export function ProductGrid({
   tileTestID,
 }: ProductGridProps): ReactElement {
   const { margin, tabBarInset } = useLayout();
-  const listRef = useRef<FlashListRef<CatalogueEntry>>(null);
+  const { fontScale } = useWindowDimensions();
+  const listRef = useRef<FlatList<CatalogueEntry>>(null);
   const matches = useMatches(entries, query);
 
   useEffect(() => {
@@ -57,18 +58,31 @@ export function ProductGrid({
   }
 
   const paddingBottom = layout.hasTabBar ? tabBarInset : 0;
+  // Rows have a calculated height. Under another screen they measure as 0, which would
+  // mount all of them.
+  const rowHeight = calculateTileHeight(layout.tileSize, fontScale);
   return (
-    <FlashList
+    <FlatList
+      key={layout.columnCount}
       ref={listRef}
       testID="product-grid"
       data={matches}
       numColumns={layout.columnCount}
-      keyExtractor={entry => entry.id}
+      getItemLayout={(_rows, index) => ({
+        index,
+        length: rowHeight,
+        offset: index * rowHeight,
+      })}
+      initialNumToRender={3}
+      maxToRenderPerBatch={4}
+      windowSize={2}
+      columnWrapperStyle={styles.row}
       renderItem={({ item: entry }) => (
         <ProductTile
           testID={`${tileTestID}-${entry.id}`}
           entry={entry}
           size={layout.tileSize}
+          height={rowHeight}
           isSelected={matchesProductId(entry, selectedProductId)}
           isAdded={addedIds?.has(entry.id) ?? false}
           isLoading={entry.id === loadingId}
@@ -77,9 +91,8 @@ export function ProductGrid({
       )}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
-        paddingHorizontal: margin - TILE_GAP / 2,
+        paddingHorizontal: margin,
         paddingBottom,
       }}
     />
@@ -101,3 +114,7 @@ function useMatches(
     [entries, index, query],
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: TILE_GAP },
+});

@@ -8,14 +8,35 @@ import {
   type CatalogueEntry,
 } from '../../../domain/products/catalogue';
 import { useFormat } from '../../../hooks/useFormat';
-import { colors, radii, sizes, spacing } from '../../../theme/theme';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../../theme/theme';
 import { Badge, Icon, Text, Touchable } from '../../design-system';
 import { LoadingOverlay } from '../LoadingOverlay';
 import { ProductImage } from '../ProductImage';
 
+const MAX_FONT_SCALE = 2;
+
+/** The picture, two lines of text and the gap to the next row. */
+export function calculateTileHeight(size: number, fontScale: number): number {
+  const textHeight =
+    typography.label.lineHeight + typography.caption.lineHeight;
+  return Math.ceil(
+    size +
+      spacing.sm +
+      textHeight * Math.min(fontScale, MAX_FONT_SCALE) +
+      spacing.lg,
+  );
+}
+
 interface ProductTileProps {
   entry: CatalogueEntry;
   size: number;
+  height: number;
   isSelected: boolean;
   /** The entry is a library item that the user has copied. */
   isAdded: boolean;
@@ -27,6 +48,7 @@ interface ProductTileProps {
 export function ProductTile({
   entry,
   size,
+  height,
   isSelected,
   isAdded,
   isLoading,
@@ -45,7 +67,7 @@ export function ProductTile({
       testID={testID}
       aria-busy={isLoading}
       onPress={onPress}
-      style={[styles.tile, { width: size }]}
+      style={{ width: size, height }}
     >
       <View style={styles.picture}>
         <ProductImage entry={entry} style={[styles.image, { height: size }]} />
@@ -98,7 +120,6 @@ export function ProductTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { alignSelf: 'center', marginBottom: spacing.lg },
   picture: { marginBottom: spacing.sm },
   image: { borderRadius: radii.tile },
   badges: {
