@@ -29,7 +29,7 @@ function spawnChild(
   return child;
 }
 
-export async function stopProcesses(exitCode: number): Promise<never> {
+async function stopProcesses(exitCode: number): Promise<never> {
   process.exitCode ??= exitCode;
   await Promise.all(
     [...childProcesses].map(child => {

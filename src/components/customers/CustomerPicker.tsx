@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Users } from 'lucide-react-native';
+import Users from 'lucide-react-native/icons/users';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useMemo, useState, type ReactElement } from 'react';
