@@ -21,7 +21,7 @@ import { pressControls, SCHEME_NAME, seedRoom } from './support/surfaces';
 
 const PHOTO_SIZE = getPhotoSize(buildSchemeData());
 /** Where the first piece of a room starts. */
-const FIRST_PIECE = { x: 0.5, y: 0.66 };
+const FIRST_PIECE = { x: 0.5, y: 0.79 };
 
 function isGreen([red, green]: number[]): boolean {
   return green > red;
@@ -37,7 +37,7 @@ test('an own photo is cut out, corrected, copied and priced by the number placed
   const sofa = await seedSofaPhoto(account);
   await device.launchApp(account);
   await openSchemeInEditor(page, SCHEME_NAME);
-  const aboveSofa = { x: 0.62, y: 0.47 };
+  const aboveSofa = { x: 0.62, y: 0.58 };
   const wallColor = (await capturePhotoPixels(page)).getColor(aboveSofa);
 
   await pressControls(

@@ -88,6 +88,17 @@ describe('segmentSurface finds the sofa and nothing else', () => {
   });
 });
 
+it('segmentSurface keeps a white skirting board in front of a cream wall', async () => {
+  const skirting = { x: 0, y: 94, width: 100, height: 6, color: WHITE };
+
+  const labels = await segmentSurface(
+    await createGraph(() => [205, 198, 190], [skirting]),
+    false,
+  );
+
+  expect(labels[97 * SIZE_PX + 50]).toBe(FOREGROUND);
+});
+
 it('segmentProduct keeps an off-white lampshade on a white backdrop', async () => {
   const shade = { x: 30, y: 30, width: 40, height: 40, color: [246, 245, 240] };
 

@@ -39,6 +39,12 @@ const MIN_PATCH_DEVIATION = 1.2;
 const MIN_OBJECT_SHARPNESS = 0.77;
 const MIN_SHARP_PATCH_DEVIATION = 1;
 
+const MAX_SHADOW_EXPOSURE = -0.05;
+const MIN_SUN_EXPOSURE = 0.35;
+/** Sunlight is warm, so a sun patch is cooler than its wall only as far as the camera bleaches it. */
+const MAX_SUN_COOLING = 0.05;
+const SUN_BLEACHING_SHARE = 0.25;
+
 function measureChromaDeviation({
   exposure,
   warmth,
@@ -76,13 +82,28 @@ function measurePatchDifference(
   };
 }
 
+/** Finds white trim and pale upholstery, which are as well lit as a pale wall but not of its colour. */
+function isPalerMaterial({
+  exposure,
+  warmth,
+  tint,
+  backgroundWarmth,
+}: BackgroundDifference): boolean {
+  const isCooler =
+    -warmth >
+    MAX_SUN_COOLING + SUN_BLEACHING_SHARE * Math.abs(backgroundWarmth);
+  const hasOtherTint =
+    exposure < MIN_SUN_EXPOSURE && Math.abs(tint) > TINT_TOLERANCE;
+  return exposure > MAX_SHADOW_EXPOSURE && (isCooler || hasOtherTint);
+}
+
 function isObjectPatch(
   graph: PixelGraph,
   patch: Component,
   difference: BackgroundDifference,
 ): boolean {
   const chromaDeviation = measureChromaDeviation(difference);
-  if (chromaDeviation > MIN_PATCH_DEVIATION) {
+  if (chromaDeviation > MIN_PATCH_DEVIATION || isPalerMaterial(difference)) {
     return true;
   }
   const deviation =

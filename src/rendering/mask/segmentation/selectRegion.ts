@@ -35,8 +35,9 @@ import {
 import { propagateLabels } from './propagateLabels';
 
 /** The light on an object's other faces and folds, relative to the part that was touched. */
-const SHADING_FACTORS = [0.3, 0.45, 0.67, 1, 1.4, 2];
-const COLOR_VARIATION: BinRadii = { luma: 1, warmth: 1, tint: 1 };
+const SHADING_FACTORS = [0.13, 0.2, 0.3, 0.45, 0.67, 1, 1.4, 2];
+const COLOR_TOLERANCE: BinRadii = { luma: 1, warmth: 2, tint: 1 };
+const DENSITY_BLUR: BinRadii = { luma: 1, warmth: 1, tint: 1 };
 /** A rarer colour in a sample is noise, or a slip of the finger. */
 const MIN_COLOR_SHARE = 0.008;
 /** A smooth patch above this share of the image is usually a wall, a floor or a window. */
@@ -81,7 +82,7 @@ async function createColorTest(
   const nearbyCounts = await filterHistogram(
     graph,
     counts,
-    COLOR_VARIATION,
+    COLOR_TOLERANCE,
     Math.max,
   );
   return index =>
@@ -159,13 +160,13 @@ async function createLocalColorTest(
     graph,
     bins,
     nearestFirst.slice(0, nearbyCount),
-    COLOR_VARIATION,
+    DENSITY_BLUR,
   );
   const distantDensity = await estimateDensity(
     graph,
     bins,
     nearestFirst.slice(nearbyCount),
-    COLOR_VARIATION,
+    DENSITY_BLUR,
   );
   return index =>
     nearbyDensity[bins[index]] >

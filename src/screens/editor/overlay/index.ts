@@ -3,6 +3,5 @@ export { DragHandle } from './DragHandle';
 export { GestureSurface, type DragHandlers } from './GestureSurface';
 export { LayerGestures } from './LayerGestures';
 export { OutlineHandles } from './OutlineHandles';
-export { OverlayCanvas } from './OverlayCanvas';
 export { OverlayLine, OverlayPolygon } from './OverlayLine';
 export { SizeLabels } from './SizeLabels';
