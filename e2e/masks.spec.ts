@@ -73,6 +73,7 @@ test('a wall keeps furniture in front automatically, without an undo step of its
     'tool-tab-area',
     'layer-keep-in-front',
     'mask-automatic',
+    'tool-sheet-done',
   );
   expect(await readCoverage(page, [SOFA])).toEqual([true]);
 });
