@@ -4,6 +4,7 @@ import { sizes, spacing } from '../theme/theme';
 
 const TABLET_MIN_SIDE_PT = 600;
 const TWO_PANE_MIN_WIDTH_PT = 800;
+const NARROW_MAX_WIDTH_PT = 330;
 const LARGE_TEXT_MIN_SCALE = 1.4;
 
 interface Layout {
@@ -13,6 +14,8 @@ interface Layout {
   isLandscape: boolean;
   /** The window fits two panes side by side. */
   isWide: boolean;
+  /** At its text size, the window holds no more than a 320 pt phone does. */
+  isNarrow: boolean;
   /** The system text size calls for stacking what otherwise shares a row. */
   hasLargeText: boolean;
   /** The horizontal screen margin. */
@@ -35,6 +38,7 @@ export function useLayout(): Layout {
     isTablet,
     isLandscape: width > height,
     isWide: isTablet && width >= TWO_PANE_MIN_WIDTH_PT,
+    isNarrow: width / fontScale <= NARROW_MAX_WIDTH_PT,
     hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
     margin,
     contentWidth: width - insets.left - insets.right - 2 * margin,

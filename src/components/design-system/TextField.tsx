@@ -96,7 +96,7 @@ export function TextField({
           style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {suffix ? (
-          <Text aria-hidden color="textSecondary">
+          <Text aria-hidden color="textSecondary" style={styles.suffix}>
             {suffix}
           </Text>
         ) : null}
@@ -107,6 +107,8 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  // Three size fields share a row on a 320 pt phone.
+  suffix: { marginLeft: -6, marginRight: -2 },
   withTrailing: { paddingRight: 2 },
   input: {
     flex: 1,

@@ -23,7 +23,8 @@ import { useCustomerList, type CustomerFilter } from './useCustomerList';
 export function CustomerBrowser(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { margin, isWide, tabBarInset } = useLayout();
+  const { margin, isWide, isLandscape, tabBarInset } = useLayout();
+  const hasFilterRow = isLandscape && !isWide;
   const [filter, setFilter] = useState<CustomerFilter>('all');
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -71,20 +72,26 @@ export function CustomerBrowser(): ReactElement {
             : [styles.fill, { marginHorizontal: margin }]
         }
       >
-        <View style={styles.filters}>
-          <SearchField
-            testID="customers-search"
-            label={t('customers.search')}
-            value={query}
-            onChangeText={setQuery}
-          />
-          <ChipGroup<CustomerFilter>
-            testID="customers-filter"
-            options={filterOptions}
-            value={filter}
-            onChange={setFilter}
-            parentPadding={isWide ? 0 : margin}
-          />
+        <View style={[styles.filters, hasFilterRow && styles.filterRow]}>
+          <View style={hasFilterRow && styles.fill}>
+            {' '}
+            <SearchField
+              testID="customers-search"
+              label={t('customers.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          <View style={hasFilterRow && styles.fill}>
+            {' '}
+            <ChipGroup<CustomerFilter>
+              testID="customers-filter"
+              options={filterOptions}
+              value={filter}
+              onChange={setFilter}
+              parentPadding={isWide || hasFilterRow ? 0 : margin}
+            />
+          </View>
         </View>
         <FlashList
           data={customers}
@@ -162,4 +169,10 @@ const styles = StyleSheet.create({
   listPane: { width: sizes.listPaneWidth, marginRight: spacing.sm },
   fill: { flex: 1 },
   filters: { gap: spacing.xs, paddingBottom: spacing.xs },
+  filterRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
+  },
 });

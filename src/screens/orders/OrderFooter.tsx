@@ -26,7 +26,6 @@ export function OrderFooter(): ReactElement {
   const { isWide, isLandscape, margin } = useLayout();
   const { summary, openSheet, commitPreview } = useOrderEditor();
   const { total, paid, outstanding } = getBalanceFigures(summary, t, format);
-  const isOneRow = isWide || isLandscape;
 
   async function openQuote(): Promise<void> {
     if (await commitPreview()) {
@@ -44,7 +43,7 @@ export function OrderFooter(): ReactElement {
       onPress={() => openSheet({ name: 'payment' })}
     />
   );
-  const quoteButton = (
+  const quoteButton = !isWide && (
     <Button
       testID="order-view-quote"
       size="small"
@@ -72,14 +71,14 @@ export function OrderFooter(): ReactElement {
           {...outstanding}
           color={outstanding.isSettled ? 'text' : 'accentText'}
         />
-        {isOneRow && (
+        {isLandscape && (
           <View style={styles.inlineButtons}>
             {paymentButton}
-            {!isWide && quoteButton}
+            {quoteButton}
           </View>
         )}
       </View>
-      {!isOneRow && (
+      {!isLandscape && (
         <ButtonRow>
           {paymentButton}
           {quoteButton}

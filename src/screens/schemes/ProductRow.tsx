@@ -2,11 +2,13 @@ import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Text } from '../../components/design-system';
+import { StyleSheet, View } from 'react-native';
+import { PricedRowText } from '../../components/orders/PricedRowText';
 import { Swatch } from '../../components/orders/Swatch';
 import { useRowText } from '../../components/orders/useRowText';
 import type { PricedRow } from '../../domain/pricing/pricedRow';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme/theme';
 
 interface ProductRowProps {
   row: PricedRow;
@@ -25,23 +27,27 @@ export function ProductRow({
   const { getRowTitle, describeRow, formatQuantity } = useRowText();
   const value = row.amount && !isPriceHidden ? formatMoney(row.amount) : null;
   return (
-    <ListRow
-      testID="scheme-product-row"
-      leading={
-        <Swatch
-          product={row.product}
-          icon={row.role === 'charge' ? Scissors : SwatchBook}
-        />
-      }
-      title={getRowTitle(row)}
-      subtitle={isPriceHidden ? formatQuantity(row) : describeRow(row)}
-      trailing={
-        value && (
-          <Text variant="bodyMedium" isNumeric>
-            {isApproximate ? t('pricing.approximate', { value }) : value}
-          </Text>
-        )
-      }
-    />
+    <View testID="scheme-product-row" style={styles.row}>
+      <Swatch
+        product={row.product}
+        icon={row.role === 'charge' ? Scissors : SwatchBook}
+      />
+      <PricedRowText
+        title={getRowTitle(row)}
+        caption={isPriceHidden ? formatQuantity(row) : describeRow(row)}
+        amountText={
+          value && isApproximate ? t('pricing.approximate', { value }) : value
+        }
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

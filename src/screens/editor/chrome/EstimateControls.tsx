@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components/design-system';
 import { useSchemeEstimate } from '../../../components/schemes/useSchemeEstimate';
 import { joinTextParts } from '../../../domain/text';
+import { useLayout } from '../../../hooks/useLayout';
 import { useEditor } from '../context/EditorContext';
 
 interface ToOrderButtonProps {
@@ -17,6 +18,7 @@ export function ToOrderButton({
   onPress,
 }: ToOrderButtonProps): ReactElement | null {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { totalText, lines } = useSchemeEstimate(useEditor().scheme.layers);
   return lines.length > 0 ? (
     <Button
@@ -24,7 +26,7 @@ export function ToOrderButton({
       variant="accent"
       size="small"
       label={joinTextParts([totalText, t('editor.toOrder')])}
-      trailingIcon={isLoading ? undefined : ArrowRight}
+      trailingIcon={isLoading || isNarrow ? undefined : ArrowRight}
       isLoading={isLoading}
       onPress={onPress}
       style={styles.shrinking}

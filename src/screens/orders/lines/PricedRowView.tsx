@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Text } from '../../../components/design-system';
+import { PricedRowText } from '../../../components/orders/PricedRowText';
 import { useRowText } from '../../../components/orders/useRowText';
 import type { PricedRow } from '../../../domain/pricing/pricedRow';
-import { useLayout } from '../../../hooks/useLayout';
 import { sizes, spacing } from '../../../theme/theme';
 import { useOrderEditor } from '../OrderEditorContext';
 import { EditTarget } from './EditTarget';
@@ -28,31 +27,20 @@ export function PricedRowView({
   onPress,
   testID,
 }: PricedRowViewProps): ReactElement {
-  const { hasLargeText } = useLayout();
   const { getRowTitle, describeRow } = useRowText();
   const { summary, formatAmount } = useOrderEditor();
   const isApproximate =
     isSizeEstimated && !row.isQuantityEdited && row.unit !== 'window';
-  const amount = (
-    <Text variant="bodyMedium" isNumeric>
-      {formatAmount(row.amount, isApproximate)}
-    </Text>
-  );
 
   return (
     <EditTarget testID={testID} style={styles.row} onPress={onPress}>
       {leading}
-      <View style={styles.text}>
-        <Text numberOfLines={3}>{getRowTitle(row)}</Text>
-        <Text
-          variant="caption"
-          color={row.blocker ? 'warning' : 'textSecondary'}
-        >
-          {prompt ?? describeRow(row, summary.data.currency)}
-        </Text>
-        {hasLargeText && amount}
-      </View>
-      {!hasLargeText && amount}
+      <PricedRowText
+        title={getRowTitle(row)}
+        caption={prompt ?? describeRow(row, summary.data.currency)}
+        captionColor={row.blocker ? 'warning' : 'textSecondary'}
+        amountText={formatAmount(row.amount, isApproximate)}
+      />
     </EditTarget>
   );
 }
@@ -64,5 +52,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: { flex: 1 },
 });

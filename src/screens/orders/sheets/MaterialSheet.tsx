@@ -152,6 +152,7 @@ export function MaterialSheet({
         <FormDecimalField
           testID="material-price"
           name="unitPrice"
+          autoFocus={!row.unitPrice}
           label={t('orders.row.pricePer', { unit })}
           suffix={summary.data.currency}
         />

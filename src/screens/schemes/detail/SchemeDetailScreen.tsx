@@ -33,6 +33,8 @@ import { SchemeOrders } from './SchemeOrders';
 
 /** The fraction of the window's height that the picture takes at most. */
 const MAX_PICTURE_HEIGHT_SHARE = 0.6;
+/** The header, name and buttons, which stay visible with the picture. */
+const CONTROLS_HEIGHT_PT = 230;
 
 export function SchemeDetailScreen({
   route,
@@ -47,11 +49,14 @@ export function SchemeDetailScreen({
 function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide, isLandscape, height, margin } = useLayout();
+  const { isTablet, isLandscape, height, margin } = useLayout();
   const caption = useSchemeCaption(scheme);
   const { id: schemeId, data } = scheme;
-  const hasTwoColumns = isWide && isLandscape;
   const aspectRatio = data.photoWidthPx / data.photoHeightPx;
+  const maxPictureHeight = Math.min(
+    height * MAX_PICTURE_HEIGHT_SHARE,
+    height - CONTROLS_HEIGHT_PT,
+  );
 
   const overview = (
     <View style={styles.overview}>
@@ -59,7 +64,7 @@ function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
       <View
         style={[
           styles.pictureFrame,
-          { maxWidth: aspectRatio * height * MAX_PICTURE_HEIGHT_SHARE },
+          { maxWidth: aspectRatio * maxPictureHeight },
         ]}
       >
         <SchemePicture
@@ -108,14 +113,19 @@ function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
         }
       />
       <View style={styles.columns}>
-        {hasTwoColumns && (
-          <View style={[styles.pictureColumn, { marginRight: -margin }]}>
+        {isLandscape && (
+          <View
+            style={[
+              isTablet ? styles.wideColumn : styles.column,
+              { marginRight: -margin },
+            ]}
+          >
             <ScreenScrollView>{overview}</ScreenScrollView>
           </View>
         )}
-        <View style={styles.detailColumn}>
+        <View style={styles.column}>
           <ScreenScrollView>
-            {!hasTwoColumns && overview}
+            {!isLandscape && overview}
             <ConflictNotice schemeId={schemeId} />
             <ProductChangesNotice scheme={scheme} />
             <SchemeEstimateCard scheme={scheme} />
@@ -131,8 +141,8 @@ function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   overview: { gap: spacing.lg, marginBottom: spacing.sm },
-  pictureColumn: { flex: 7 },
-  detailColumn: { flex: 5 },
+  column: { flex: 5 },
+  wideColumn: { flex: 7 },
   pictureFrame: { width: '100%', alignSelf: 'center' },
   picture: { borderRadius: radii.card },
 });

@@ -28,7 +28,8 @@ import {
 } from './schemeRows';
 import { useSchemeSearch } from './useSchemeSearch';
 
-const MIN_COLUMN_WIDTH_PT = 240;
+const MIN_COLUMN_WIDTH_PT = 170;
+const MIN_LARGE_COLUMN_WIDTH_PT = 240;
 const TILE_GAP = spacing.md;
 
 interface SchemeListProps {
@@ -47,14 +48,17 @@ export function SchemeList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { recordStore } = useAccountServices();
-  const { margin, contentWidth, tabBarInset, hasLargeText } = useLayout();
+  const { margin, contentWidth, tabBarInset, isTablet, hasLargeText } =
+    useLayout();
   const { matches, customersById } = useSchemeSearch(
     useFocusedValue(useRecords('scheme')),
     query,
   );
+  const minColumnWidth =
+    isTablet || hasLargeText ? MIN_LARGE_COLUMN_WIDTH_PT : MIN_COLUMN_WIDTH_PT;
   const columnCount = Math.max(
     hasLargeText ? 1 : 2,
-    Math.floor(contentWidth / MIN_COLUMN_WIDTH_PT),
+    Math.floor(contentWidth / minColumnWidth),
   );
 
   const rows = useMemo(() => {

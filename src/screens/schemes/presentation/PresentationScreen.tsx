@@ -49,7 +49,7 @@ function Presentation({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { margin, isTablet, isLandscape } = useLayout();
+  const { margin, isTablet, isLandscape, isNarrow } = useLayout();
   const runSave = useSaveFeedback();
   const [arePricesHidden = false, setArePricesHidden] = useLocalValue<boolean>(
     'arePresentationPricesHidden',
@@ -68,6 +68,7 @@ function Presentation({
     openedScheme,
   );
   const scheme = options.find(({ id }) => id === selectedId) ?? openedScheme;
+  const pricesIcon = arePricesHidden ? Eye : EyeOff;
   const horizontalInsets = {
     left: insets.left + margin,
     right: insets.right + margin,
@@ -96,7 +97,7 @@ function Presentation({
           testID="presentation-prices"
           variant="dark"
           size="small"
-          icon={arePricesHidden ? Eye : EyeOff}
+          icon={isNarrow ? undefined : pricesIcon}
           label={t(
             arePricesHidden
               ? 'schemes.presentation.showPrices'
