@@ -12,7 +12,7 @@ interface CurrentPrices {
 }
 
 /** Takes a new snapshot of each product of the order that is among `products`. */
-export function refreshProducts(
+function refreshProducts(
   order: OrderData,
   products: readonly Product[],
 ): OrderData {
@@ -20,6 +20,22 @@ export function refreshProducts(
     replaceSnapshots(space, ({ productId }) => {
       const product = products.find(({ id }) => id === productId);
       return product && createProductSnapshot(product);
+    }),
+  );
+  return { ...order, spaces };
+}
+
+/** Gives the product's roll sizes to its rows that lack them. No price changes. */
+export function fillRollSizes(order: OrderData, product: Product): OrderData {
+  const { rollWidthM, rollLengthM, patternRepeatM, fixedHeight } = product.data;
+  const spaces = order.spaces.map(space =>
+    replaceSnapshots(space, snapshot => {
+      const lacksRollSize =
+        !snapshot.rollWidthM ||
+        (snapshot.unit === 'roll' && !snapshot.rollLengthM);
+      return snapshot.productId === product.id && lacksRollSize
+        ? { ...snapshot, rollWidthM, rollLengthM, patternRepeatM, fixedHeight }
+        : undefined;
     }),
   );
   return { ...order, spaces };

@@ -9,7 +9,7 @@ import {
   type MaterialChanges,
   type MaterialTarget,
 } from '../../../domain/orders/materials';
-import { refreshProducts } from '../../../domain/orders/updatePrices';
+import { fillRollSizes } from '../../../domain/orders/updatePrices';
 import type { PricedRow } from '../../../domain/pricing/pricedRow';
 import { useAccountServices } from '../../../hooks/useAccountServices';
 import { useFormat } from '../../../hooks/useFormat';
@@ -46,9 +46,7 @@ export function MaterialNotice({
     const unsubscribe = navigation.addListener('focus', () => {
       unsubscribe();
       applyEdit(order =>
-        refreshProducts(order, [
-          recordStore.requireRecord('product', productId),
-        ]),
+        fillRollSizes(order, recordStore.requireRecord('product', productId)),
       );
     });
     navigation.navigate('ProductForm', { productId });
