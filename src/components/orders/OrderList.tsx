@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STATUS_SEQUENCE } from '../../domain/orders/orderStatus';
 import type { OrderStatus } from '../../domain/records';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/theme';
 import {
@@ -30,7 +31,7 @@ export function OrderList(): ReactElement {
   const { margin, contentWidth, tabBarInset } = useLayout();
   const { startOrder, sheets } = useStartOrder();
   const [filter, setFilter] = useState<StatusFilter>('all');
-  const entries = useOrderEntries();
+  const entries = useFocusedValue(useOrderEntries());
   const visibleEntries = useMemo(
     () => entries.filter(({ status }) => filter === 'all' || status === filter),
     [entries, filter],

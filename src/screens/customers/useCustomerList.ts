@@ -6,6 +6,7 @@ import {
 } from '../../domain/customers/customers';
 import type { Customer, CustomerType } from '../../domain/records';
 import { useDeletedRecords } from '../../hooks/useDeletedRecords';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useRecords } from '../../hooks/useRecords';
 
 export type CustomerFilter = 'all' | 'archived' | CustomerType;
@@ -21,9 +22,9 @@ export function useCustomerList(
   filter: CustomerFilter,
   query: string,
 ): CustomerList {
-  const liveCustomers = useRecords('customer');
+  const liveCustomers = useFocusedValue(useRecords('customer'));
   const deletedCustomers = useDeletedRecords('customer');
-  const orders = useRecords('order');
+  const orders = useFocusedValue(useRecords('order'));
 
   const activeCustomers = useMemo(
     () => liveCustomers.filter(({ data }) => !data.archived),

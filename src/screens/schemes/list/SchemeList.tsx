@@ -61,16 +61,26 @@ export function SchemeList({
     Math.floor(contentWidth / minColumnWidth),
   );
 
+  const isSearching = query.trim() !== '';
   const rows = useMemo(() => {
     const input = {
       schemes: matches,
       columnCount,
-      findScheme: (id: string) => recordStore.getRecord('scheme', id),
+      // Matches are not grouped: a part of a group would get other option letters.
+      findScheme: (id: string) =>
+        isSearching ? undefined : recordStore.getRecord('scheme', id),
     };
     return isByCustomer
       ? buildCustomerRows({ ...input, customersById })
       : buildRecentRows(input);
-  }, [columnCount, customersById, isByCustomer, matches, recordStore]);
+  }, [
+    columnCount,
+    customersById,
+    isByCustomer,
+    isSearching,
+    matches,
+    recordStore,
+  ]);
 
   function openScheme(schemeId: string): void {
     navigation.navigate('SchemeDetail', { schemeId });
@@ -137,7 +147,7 @@ export function SchemeList({
   if (rows.length === 0) {
     return (
       <ScreenScrollView hasTabBar>
-        {query.trim() ? (
+        {isSearching ? (
           <NoSearchResults query={query} />
         ) : (
           <EmptyState
