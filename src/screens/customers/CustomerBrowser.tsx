@@ -74,7 +74,6 @@ export function CustomerBrowser(): ReactElement {
       >
         <View style={[styles.filters, hasFilterRow && styles.filterRow]}>
           <View style={hasFilterRow && styles.fill}>
-            {' '}
             <SearchField
               testID="customers-search"
               label={t('customers.search')}
@@ -83,7 +82,6 @@ export function CustomerBrowser(): ReactElement {
             />
           </View>
           <View style={hasFilterRow && styles.fill}>
-            {' '}
             <ChipGroup<CustomerFilter>
               testID="customers-filter"
               options={filterOptions}
