@@ -31,7 +31,7 @@ test('acceptance 1: a wallpaper added to an empty account appears in the grid', 
   await expect(page.getByTestId('product-rollLengthM')).toHaveValue('10');
   await page.getByTestId('product-form-submit').click();
 
-  await expect(getProductCards(page)).toHaveText('Willow bough$120.00 / roll');
+  await expect(getProductCards(page)).toHaveText('Willow bough$120 / roll');
   expect(await waitForSyncedProduct(account, 'Willow bough')).toMatchObject({
     category: 'wallpaper',
     rollWidthM: '0.53',
@@ -195,7 +195,7 @@ test('a price list adds, updates and refuses rows after a column is corrected', 
   ).toContainText('$52.50');
   await expect(
     getProductCards(page).filter({ hasText: 'Bouclé' }),
-  ).toContainText('$74.00');
+  ).toContainText('$74 / m');
 });
 
 test('"Add new" in the editor straightens a photo and selects the new product', async ({

@@ -47,21 +47,31 @@ function getNumberFormat(
   return numberFormat;
 }
 
+interface MoneyFormatInput {
+  amount: DecimalString;
+  currency: string;
+  locale: string;
+}
+
 export function formatMoney({
   amount,
   currency,
   locale,
-}: {
-  amount: DecimalString;
-  currency: string;
-  locale: string;
-}): string {
+}: MoneyFormatInput): string {
   const numberFormat = getNumberFormat(
     locale,
     getMinorUnitDigits(currency),
     currency,
   );
   return numberFormat.format(Number(roundMoney({ amount, currency })));
+}
+
+/** As `formatMoney`, but a whole amount has no fraction digits: "$48", "$48.50". */
+export function formatPrice(input: MoneyFormatInput): string {
+  const roundedAmount = Number(roundMoney(input));
+  return Number.isInteger(roundedAmount)
+    ? getNumberFormat(input.locale, 0, input.currency).format(roundedAmount)
+    : formatMoney(input);
 }
 
 /** Pads to `minimumFractionDigits` and never rounds. */

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, formatFullDate, getToday } from '../domain/dates';
-import { formatDecimal, formatMoney } from '../domain/money';
+import { formatDecimal, formatMoney, formatPrice } from '../domain/money';
 import type { CalendarDate, DecimalString, Unit } from '../domain/records';
 import { usePlatform } from './usePlatform';
 import { useSettings } from './useSettings';
@@ -12,7 +12,7 @@ export interface Formatter {
   decimalSeparator: string;
   /** `currency` defaults to the account's. */
   formatMoney: (amount: DecimalString, currency?: string) => string;
-  /** "$48.00 / m" */
+  /** "$48 / m" */
   formatUnitPrice: (price: DecimalString, unit: Unit) => string;
   formatNumber: (
     value: DecimalString,
@@ -44,7 +44,7 @@ export function useFormat(): Formatter {
         formatMoney({ amount, currency, locale }),
       formatUnitPrice: (amount, unit) =>
         t(`common.unitPrice.${unit}`, {
-          price: formatMoney({ amount, currency: accountCurrency, locale }),
+          price: formatPrice({ amount, currency: accountCurrency, locale }),
         }),
       formatNumber: (value, minimumFractionDigits) =>
         formatDecimal({ value, locale, minimumFractionDigits }),

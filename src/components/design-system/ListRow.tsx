@@ -42,7 +42,7 @@ export function ListRow({
         <Text
           variant={subtitle ? 'bodyMedium' : 'body'}
           color={color}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </Text>

@@ -55,7 +55,7 @@ export function OrderRow({ order, customerName }: OrderRowProps): ReactElement {
       onPress={() => navigation.navigate('Order', { orderId: order.id })}
     >
       <View style={styles.header}>
-        <Text variant="bodyMedium" numberOfLines={1} style={styles.title}>
+        <Text variant="bodyMedium" numberOfLines={2} style={styles.title}>
           {customerName ?? description}
         </Text>
         <PendingBadge isPending={isPending} />

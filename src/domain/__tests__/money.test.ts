@@ -1,4 +1,4 @@
-import { formatDecimal, formatMoney, roundMoney } from '../money';
+import { formatDecimal, formatMoney, formatPrice, roundMoney } from '../money';
 
 describe('roundMoney', () => {
   it.each([
@@ -29,5 +29,16 @@ describe('formatDecimal', () => {
     expect(
       formatDecimal({ value, locale: 'en-US', minimumFractionDigits: 2 }),
     ).toBe(expected);
+  });
+});
+
+describe('formatPrice', () => {
+  it.each([
+    ['1280.00', '$1,280'],
+    ['48.5', '$48.50'],
+  ])('formats %s as %s', (amount, expectedText) => {
+    expect(formatPrice({ amount, currency: 'USD', locale: 'en-US' })).toBe(
+      expectedText,
+    );
   });
 });

@@ -67,12 +67,18 @@ export function CustomerBrowser(): ReactElement {
     <View style={styles.panes}>
       <View
         style={
-          isWide
+          selectedCustomer
             ? [styles.listPane, { marginLeft: margin }]
             : [styles.fill, { marginHorizontal: margin }]
         }
       >
-        <View style={[styles.filters, hasFilterRow && styles.filterRow]}>
+        <View
+          style={[
+            styles.filters,
+            isWide && styles.listPane,
+            hasFilterRow && styles.filterRow,
+          ]}
+        >
           <View style={hasFilterRow && styles.fill}>
             <SearchField
               testID="customers-search"
@@ -87,6 +93,7 @@ export function CustomerBrowser(): ReactElement {
               options={filterOptions}
               value={filter}
               onChange={setFilter}
+              isWrapped={isWide}
               parentPadding={isWide || hasFilterRow ? 0 : margin}
             />
           </View>

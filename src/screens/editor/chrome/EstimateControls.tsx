@@ -19,13 +19,19 @@ export function ToOrderButton({
 }: ToOrderButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
-  const { totalText, lines } = useSchemeEstimate(useEditor().scheme.layers);
+  const { totalText, lines, unpricedCount } = useSchemeEstimate(
+    useEditor().scheme.layers,
+  );
+  const priceText =
+    totalText && unpricedCount > 0
+      ? t('editor.partialTotal', { total: totalText })
+      : totalText;
   return lines.length > 0 ? (
     <Button
       testID="editor-to-order"
       variant="accent"
       size="small"
-      label={joinTextParts([totalText, t('editor.toOrder')])}
+      label={joinTextParts([priceText, t('editor.toOrder')])}
       trailingIcon={isLoading || isNarrow ? undefined : ArrowRight}
       isLoading={isLoading}
       onPress={onPress}
