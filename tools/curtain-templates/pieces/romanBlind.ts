@@ -101,7 +101,8 @@ function buildBlindMesh(seed: number): Mesh {
   );
   // Only the loops shift the print, so that it stays continuous wherever the renderer cuts the face.
   const excessLengthsM = profile.map(({ y }, row) => arcLengthsM[row] - y);
-  const faceExcessM = excessLengthsM[profile.findIndex(point => point.loopPosition > 0)];
+  const faceExcessM =
+    excessLengthsM[profile.findIndex(point => point.loopPosition > 0)];
   return createMesh(COLUMN_COUNT, profile.length, (column, row) => {
     // Cosine spacing puts more columns in the side returns.
     const widthShare =
