@@ -5,27 +5,28 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/theme';
 
-/** Gives its children equal widths, or stacks them at a large text size. */
+/** Buttons with short labels share this width equally, and then the rest of the row. */
+const SHARED_WIDTH_PT = 270;
+
+/** Buttons side by side. One whose label does not fit moves to the next line. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const { hasLargeText } = useLayout();
+  const buttons = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[styles.container, !hasLargeText && styles.row]}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map(child => (
-          <View key={child.key} style={!hasLargeText && styles.cell}>
-            {child}
+    <View style={styles.row}>
+      {buttons.map(button => (
+        <View key={button.key} style={styles.cell}>
+          <View style={{ minWidth: SHARED_WIDTH_PT / buttons.length }}>
+            {button}
           </View>
-        ))}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -14,6 +14,7 @@ export { useDialog } from './DialogProvider';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { FieldFrame } from './FieldFrame';
+export { FieldRow } from './FieldRow';
 export { FieldScrollView } from './FieldScrollView';
 export { Header } from './Header';
 export { Icon, type IconComponent } from './Icon';

@@ -13,7 +13,7 @@ import {
 } from '../../domain/settings/charges';
 import { NAME_SCHEMA } from '../../domain/validation';
 import { spacing } from '../../theme/theme';
-import { ButtonRow, Chip } from '../design-system';
+import { Chip, FieldRow } from '../design-system';
 import { FormChipField, FormDecimalField, FormTextField } from '../forms';
 
 export const CHARGE_SCHEMA = object({ name: NAME_SCHEMA, price: PRICE_SCHEMA });
@@ -63,7 +63,7 @@ export function ChargeFields({
           ))}
         </View>
       )}
-      <ButtonRow>
+      <FieldRow>
         <FormTextField
           testID="charge-name"
           name="name"
@@ -75,7 +75,7 @@ export function ChargeFields({
           label={t('orders.charge.price')}
           suffix={currency}
         />
-      </ButtonRow>
+      </FieldRow>
       <FormChipField
         testID="charge-basis"
         name="basis"

@@ -13,7 +13,7 @@ import {
   type ProductFormValues,
 } from '../../domain/products/productForm';
 import type { ProductCategory, Unit } from '../../domain/records';
-import { ButtonRow, SelectField, type TextFieldRef } from '../design-system';
+import { FieldRow, SelectField, type TextFieldRef } from '../design-system';
 import {
   FormChipField,
   FormDecimalField,
@@ -84,7 +84,7 @@ export function ProductFields({
         submitBehavior="submit"
         onSubmitEditing={() => modelRef.current?.focus()}
       />
-      <ButtonRow>
+      <FieldRow>
         <FormTextField
           name="model"
           ref={modelRef}
@@ -105,7 +105,7 @@ export function ProductFields({
             unit: t(`common.unit.${unit}`),
           })}
         />
-      </ButtonRow>
+      </FieldRow>
       {units.length > 1 && (
         <FormChipField
           name="unit"
@@ -118,7 +118,7 @@ export function ProductFields({
         />
       )}
       {rollFields.length > 0 && (
-        <ButtonRow>
+        <FieldRow>
           {rollFields.map(field => (
             <FormDecimalField
               key={field}
@@ -128,7 +128,7 @@ export function ProductFields({
               suffix={t('common.unit.m')}
             />
           ))}
-        </ButtonRow>
+        </FieldRow>
       )}
       {canHaveFixedHeight(category) && (
         <FormSwitchRow

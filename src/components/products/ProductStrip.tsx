@@ -134,7 +134,7 @@ export function ProductStrip({
       />
       <ProductPickerSheet
         {...choiceProps}
-        title={t('common.search')}
+        title={t('products.chooseProduct')}
         isVisible={isSearching}
         onClose={() => setIsSearching(false)}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import {
   Button,
-  ButtonRow,
+  FieldRow,
   useDialog,
   useSaveFeedback,
 } from '../../components/design-system';
@@ -152,7 +152,7 @@ export function FollowUpSheet({
         label={t('customers.followUps.text')}
         multiline
       />
-      <ButtonRow>
+      <FieldRow>
         <FormDateField
           name="at"
           testID="follow-up-date"
@@ -164,7 +164,7 @@ export function FollowUpSheet({
           label={t('customers.followUps.nextContact')}
           isClearable
         />
-      </ButtonRow>
+      </FieldRow>
     </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import {
   type CatalogueEntry,
 } from '../../../domain/products/catalogue';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLayout } from '../../../hooks/useLayout';
 import {
   colors,
   radii,
@@ -57,6 +58,7 @@ export function ProductTile({
 }: ProductTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatUnitPrice } = useFormat();
+  const { hasLargeText } = useLayout();
   const { name, model, category, unit } = getEntryData(entry);
   const detail = isProduct(entry)
     ? formatUnitPrice(entry.data.price, unit)
@@ -92,10 +94,10 @@ export function ProductTile({
         </View>
         {isLoading && <LoadingOverlay />}
       </View>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={hasLargeText ? 2 : 1}>
         {name}
       </Text>
-      <View style={styles.caption}>
+      <View style={!hasLargeText && styles.caption}>
         {model ? (
           <Text
             variant="caption"
@@ -112,7 +114,7 @@ export function ProductTile({
           numberOfLines={1}
           style={styles.detail}
         >
-          {model ? `· ${detail}` : detail}
+          {model && !hasLargeText ? `· ${detail}` : detail}
         </Text>
       </View>
     </Touchable>

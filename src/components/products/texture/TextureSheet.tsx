@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clamp } from '../../../domain/geometry';
 import { CATEGORY_RULES } from '../../../domain/products/categories';
 import {
   DEFAULT_SWATCH_CORNERS,
@@ -10,7 +9,6 @@ import {
 import type { MediaKey, ProductCategory } from '../../../domain/records';
 import { validateDecimal } from '../../../domain/validation';
 import { useAccountServices } from '../../../hooks/useAccountServices';
-import { useLayout } from '../../../hooks/useLayout';
 import { useValidationMessage } from '../../../hooks/useValidationMessage';
 import {
   storeTile,
@@ -20,25 +18,20 @@ import { colors, radii, sizes, spacing } from '../../../theme/theme';
 import {
   Banner,
   Button,
-  ButtonRow,
   DecimalField,
   FieldFrame,
+  FieldRow,
   SegmentedControl,
   SheetBody,
   SheetContainer,
   useSaveFeedback,
 } from '../../design-system';
-import { useSheetContentWidth } from '../useSheetContentWidth';
 import { SwatchCropper } from './SwatchCropper';
 import { TiledPreview } from './TiledPreview';
+import { useTextureLayout } from './useTextureLayout';
 import { useTilePreview } from './useTilePreview';
 
 const MODES = ['seamless', 'asShot'] as const;
-/** The height of everything in the window but the photo and the preview. */
-const CONTROLS_HEIGHT_PT = 360;
-const MIN_PICTURES_HEIGHT_PT = 300;
-const MAX_PICTURES_HEIGHT_PT = 640;
-const PHOTO_HEIGHT_FRACTION = 0.68;
 
 interface TextureEditorProps {
   photoKey: MediaKey;
@@ -83,16 +76,7 @@ function TextureEditor({
   const { mediaStore } = useAccountServices();
   const formatValidationError = useValidationMessage();
   const runSave = useSaveFeedback();
-  const width = useSheetContentWidth();
-  const picturesHeight = clamp(
-    useLayout().height - CONTROLS_HEIGHT_PT,
-    MIN_PICTURES_HEIGHT_PT,
-    MAX_PICTURES_HEIGHT_PT,
-  );
-  const stageSize = {
-    width,
-    height: Math.round(picturesHeight * PHOTO_HEIGHT_FRACTION),
-  };
+  const { stageSize, previewSize, isSideBySide } = useTextureLayout();
 
   const [corners, setCorners] = useState(DEFAULT_SWATCH_CORNERS);
   const [mode, setMode] = useState<(typeof MODES)[number]>('seamless');
@@ -113,29 +97,31 @@ function TextureEditor({
 
   // In the footer, the width field stays above the keyboard.
   const footer = (
-    <>
-      <ButtonRow>
-        <DecimalField
-          testID="texture-width"
-          label={t('products.texture.sampleWidth')}
-          suffix={t('common.unit.m')}
-          value={sampleWidthM}
-          error={widthError && formatValidationError(widthError)}
-          onChange={setSampleWidthM}
-        />
-        <FieldFrame testID="texture-mode" label={t('products.texture.mode')}>
-          <SegmentedControl
-            testID="texture-mode"
-            options={MODES.map(value => ({
-              value,
-              label: t(`products.texture.${value}`),
-            }))}
-            value={mode}
-            onChange={setMode}
-            style={styles.modes}
+    <View style={[styles.group, isSideBySide && styles.row]}>
+      <View style={isSideBySide && styles.fill}>
+        <FieldRow>
+          <DecimalField
+            testID="texture-width"
+            label={t('products.texture.sampleWidth')}
+            suffix={t('common.unit.m')}
+            value={sampleWidthM}
+            error={widthError && formatValidationError(widthError)}
+            onChange={setSampleWidthM}
           />
-        </FieldFrame>
-      </ButtonRow>
+          <FieldFrame testID="texture-mode" label={t('products.texture.mode')}>
+            <SegmentedControl
+              testID="texture-mode"
+              options={MODES.map(value => ({
+                value,
+                label: t(`products.texture.${value}`),
+              }))}
+              value={mode}
+              onChange={setMode}
+              style={styles.modes}
+            />
+          </FieldFrame>
+        </FieldRow>
+      </View>
       <Button
         testID="texture-submit"
         label={t('products.texture.submit')}
@@ -143,7 +129,7 @@ function TextureEditor({
         onPress={() => runSave(saveTile)}
         style={styles.submit}
       />
-    </>
+    </View>
   );
 
   return (
@@ -154,7 +140,7 @@ function TextureEditor({
           message={t('products.texture.unavailable')}
         />
       )}
-      <View style={styles.pictures}>
+      <View style={[styles.group, isSideBySide && styles.row]}>
         <View style={[styles.stage, stageSize]}>
           {photoSize && (
             <SwatchCropper
@@ -169,7 +155,7 @@ function TextureEditor({
         <TiledPreview
           tile={tile}
           sampleWidthM={widthError ? null : Number(sampleWidthM)}
-          size={{ width, height: picturesHeight - stageSize.height }}
+          size={previewSize}
           isPending={isPending}
         />
       </View>
@@ -178,7 +164,9 @@ function TextureEditor({
 }
 
 const styles = StyleSheet.create({
-  pictures: { gap: spacing.sm },
+  group: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  fill: { flex: 1 },
   stage: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { useField, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { ButtonRow, ListRow } from '../../../components/design-system';
+import { FieldRow, ListRow } from '../../../components/design-system';
 import {
   FormChipField,
   FormDecimalField,
@@ -71,7 +71,7 @@ export function ItemSheet({
     >
       <ProductField />
       <FormTextField testID="item-name" name="name" label={t('common.name')} />
-      <ButtonRow>
+      <FieldRow>
         <FormDecimalField
           testID="item-quantity"
           name="quantity"
@@ -83,7 +83,7 @@ export function ItemSheet({
           label={t('orders.item.unitPrice')}
           suffix={summary.data.currency}
         />
-      </ButtonRow>
+      </FieldRow>
       <FormChipField
         testID="item-unit"
         name="unit"

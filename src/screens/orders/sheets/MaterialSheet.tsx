@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { Button, ButtonRow, ListRow } from '../../../components/design-system';
+import { Button, FieldRow, ListRow } from '../../../components/design-system';
 import {
   FormDecimalField,
   FormSheet,
@@ -136,7 +136,7 @@ export function MaterialSheet({
         value={t('orders.row.change')}
         onPress={() => openSheet({ name: 'materialPicker', target })}
       />
-      <ButtonRow>
+      <FieldRow>
         <FormDecimalField
           testID="material-quantity"
           name="quantityOverride"
@@ -156,7 +156,7 @@ export function MaterialSheet({
           label={t('orders.row.pricePer', { unit })}
           suffix={summary.data.currency}
         />
-      </ButtonRow>
+      </FieldRow>
       {target.kind === 'curtain' && <PartFields {...target} />}
     </FormSheet>
   );
@@ -173,7 +173,7 @@ function PartFields({
   const { formatNumber } = useFormat();
   return (
     <>
-      <ButtonRow>
+      <FieldRow>
         <FormDecimalField
           testID="material-fullness"
           name="fullness"
@@ -190,7 +190,7 @@ function PartFields({
             placeholder={formatNumber(DEFAULT_VALANCE_DEPTH_M)}
           />
         )}
-      </ButtonRow>
+      </FieldRow>
       {part.product?.fixedHeight && (
         <FormSwitchRow
           testID="material-cut-in-widths"

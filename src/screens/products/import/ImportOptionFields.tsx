@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  ButtonRow,
   ChipGroup,
   FieldFrame,
+  FieldRow,
   Section,
   SelectField,
 } from '../../../components/design-system';
@@ -86,7 +86,7 @@ export function ImportOptionFields({
           }
         />
         {splitIntoChunks(IMPORT_FIELDS, 2).map(fields => (
-          <ButtonRow key={fields[0]}>{fields.map(renderColumnField)}</ButtonRow>
+          <FieldRow key={fields[0]}>{fields.map(renderColumnField)}</FieldRow>
         ))}
         <FieldFrame
           testID="import-number-format"
