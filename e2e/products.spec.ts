@@ -273,3 +273,20 @@ test('the grid mounts few tiles after an import on the screen above it', async (
   await expect(getProductCards(page).nth(3)).toBeVisible();
   expect(await getProductCards(page).count()).toBeLessThan(30);
 });
+
+test('a refused save scrolls to the invalid field', async ({
+  page,
+  device,
+  account,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await device.launchApp(account);
+  await openAddProductMenu(page);
+  await page.getByTestId('add-product-manual').click();
+  await page.getByTestId('product-name').fill('Oatmeal linen');
+  await expect(page.getByTestId('product-price')).not.toBeInViewport();
+
+  await page.getByTestId('product-form-submit').click();
+
+  await expect(page.getByTestId('product-price-error')).toBeInViewport();
+});

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/theme';
+import { useInvalidFields, type ViewInstance } from './InvalidFieldsProvider';
 import { Text } from './Text';
 
 export interface FieldFrameProps {
@@ -23,8 +24,22 @@ export function FieldFrame({
   testID,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  const frameRef = useRef<ViewInstance>(null);
+  const invalidFrames = useInvalidFields()?.frames;
+
+  useEffect(() => {
+    const frame = frameRef.current;
+    if (!error || !frame) {
+      return;
+    }
+    invalidFrames?.add(frame);
+    return () => {
+      invalidFrames?.delete(frame);
+    };
+  }, [error, invalidFrames]);
+
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={frameRef} style={[styles.frame, style]}>
       {!isLabelHidden && (
         <Text variant="caption" color="textSecondary">
           {label}

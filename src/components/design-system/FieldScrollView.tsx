@@ -12,6 +12,7 @@ import {
   TextInput,
   type ScrollViewProps,
 } from 'react-native';
+import { useInvalidFields, type ViewInstance } from './InvalidFieldsProvider';
 
 type ScrollViewInstance = ComponentRef<typeof ScrollView>;
 
@@ -37,9 +38,31 @@ function revealFocusedField(scrollView: ScrollViewInstance | null): void {
   }
 }
 
+/** Centres the topmost of `frames`, unless all of it is already visible. */
+function revealTopmostFrame(
+  scrollView: ScrollViewInstance | null,
+  frames: ReadonlySet<ViewInstance>,
+): void {
+  const content = scrollView?.getInnerViewRef();
+  if (!scrollView || !content || frames.size === 0) {
+    return;
+  }
+  const viewport = scrollView.getBoundingClientRect();
+  const [field] = [...frames]
+    .map(frame => frame.getBoundingClientRect())
+    .sort((first, second) => first.top - second.top);
+  if (field.top < viewport.top || field.bottom > viewport.bottom) {
+    const offset = field.top - content.getBoundingClientRect().top;
+    scrollView.scrollTo({
+      y: Math.max(0, offset - (viewport.height - field.height) / 2),
+    });
+  }
+}
+
 /**
  * A scroll view for text fields. Once the keyboard has shortened it, it scrolls the focused field
- * into view, which iOS does not do for a multiline field.
+ * into view, which iOS does not do for a multiline field. After a refused save, it scrolls to the
+ * first invalid field.
  */
 export function FieldScrollView({
   ref,
@@ -53,6 +76,13 @@ export function FieldScrollView({
     );
     return () => subscription.remove();
   }, []);
+
+  const invalidFields = useInvalidFields();
+  useEffect(() => {
+    if (invalidFields && invalidFields.revealCount > 0) {
+      revealTopmostFrame(scrollViewRef.current, invalidFields.frames);
+    }
+  }, [invalidFields]);
 
   return (
     <ScrollView

@@ -20,6 +20,10 @@ export { Header } from './Header';
 export { Icon, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
 export type { LabeledAction } from './labeledAction';
+export {
+  InvalidFieldsProvider,
+  useInvalidFields,
+} from './InvalidFieldsProvider';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { LiveDecimalField } from './LiveDecimalField';

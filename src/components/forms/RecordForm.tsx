@@ -2,7 +2,7 @@ import { FORM_ERROR } from 'final-form';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Form } from 'react-final-form';
 import type { Schema } from 'yup';
-import { useSaveFeedback } from '../design-system';
+import { InvalidFieldsProvider, useSaveFeedback } from '../design-system';
 import { useFormValidator } from './useFormValidator';
 
 export interface RecordFormProps<Values> {
@@ -42,7 +42,7 @@ export function RecordForm<Values extends object>({
       onSubmit={submitValues}
       subscription={{}}
     >
-      {() => children}
+      {() => <InvalidFieldsProvider>{children}</InvalidFieldsProvider>}
     </Form>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Button, useToast } from '../design-system';
+import { Button, useInvalidFields, useToast } from '../design-system';
 
 interface SubmitButtonProps {
   label?: string;
@@ -14,6 +14,7 @@ export function SubmitButton({
 }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const invalidFields = useInvalidFields();
   const form = useForm();
   const { submitting } = useFormState({ subscription: { submitting: true } });
 
@@ -22,9 +23,9 @@ export function SubmitButton({
     if (form.getState().submitSucceeded) {
       return;
     }
-    // The invalid field may be scrolled out of view.
     if (form.getState().hasValidationErrors) {
       showToast({ message: t('common.checkFields'), isError: true });
+      invalidFields?.revealFirstField();
     }
     form.submit();
   }
