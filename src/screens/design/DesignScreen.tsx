@@ -27,6 +27,7 @@ export function DesignScreen(): ReactElement {
   const roomImport = useRoomImport(room => startDesign({ room }));
   const contacts = useDueContacts();
   const hasContacts = contacts.length > 0;
+  const isChecklistInSidePane = isWide && !hasContacts;
 
   return (
     <Screen testID="design-screen">
@@ -41,6 +42,7 @@ export function DesignScreen(): ReactElement {
               <DueContactList contacts={contacts} />
             </View>
           )}
+          {isChecklistInSidePane && <SetupChecklist style={styles.sidePane} />}
         </View>
         <ContinueSection />
         {hasContacts && !isWide && <DueContactList contacts={contacts} />}
@@ -48,7 +50,7 @@ export function DesignScreen(): ReactElement {
           testID="sample-room"
           onSelect={roomImport.chooseSampleRoom}
         />
-        <SetupChecklist />
+        {!isChecklistInSidePane && <SetupChecklist />}
       </ScreenScrollView>
     </Screen>
   );
