@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import {
   createCatalogueIndex,
   matchesProductId,
@@ -8,7 +8,7 @@ import {
 import { searchItems } from '../../../domain/search';
 import { useLayout } from '../../../hooks/useLayout';
 import { NoSearchResults, ScreenScrollView } from '../../design-system';
-import { calculateTileHeight, ProductTile } from './ProductTile';
+import { ProductTile, useTileHeight } from './ProductTile';
 import { TILE_GAP, type GridLayout } from './useGridLayout';
 
 export interface GridProps {
@@ -41,7 +41,6 @@ export function ProductGrid({
   tileTestID,
 }: ProductGridProps): ReactElement {
   const { margin, tabBarInset } = useLayout();
-  const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList<CatalogueEntry>>(null);
   const matches = useMatches(entries, query);
 
@@ -60,7 +59,7 @@ export function ProductGrid({
   const paddingBottom = layout.hasTabBar ? tabBarInset : 0;
   // Rows have a calculated height. Under another screen they measure as 0, which would
   // mount all of them.
-  const rowHeight = calculateTileHeight(layout.tileSize, fontScale);
+  const rowHeight = useTileHeight(layout.tileSize);
   return (
     <FlatList
       key={layout.columnCount}

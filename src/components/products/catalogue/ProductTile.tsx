@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   getEntryData,
   isProduct,
@@ -22,10 +22,12 @@ import { ProductImage } from '../ProductImage';
 
 const MAX_FONT_SCALE = 2;
 
-/** The picture, two lines of text and the gap to the next row. */
-export function calculateTileHeight(size: number, fontScale: number): number {
+/** The picture, the name, the caption and the gap to the next row. Large text has two lines for each. */
+export function useTileHeight(size: number): number {
+  const { fontScale } = useWindowDimensions();
+  const lineCount = useLayout().hasLargeText ? 2 : 1;
   const textHeight =
-    typography.label.lineHeight + typography.caption.lineHeight;
+    lineCount * (typography.label.lineHeight + typography.caption.lineHeight);
   return Math.ceil(
     size +
       spacing.sm +
