@@ -43,6 +43,9 @@ export function ProductGrid({
   const { margin, tabBarInset } = useLayout();
   const listRef = useRef<FlatList<CatalogueEntry>>(null);
   const matches = useMatches(entries, query);
+  // Rows have a calculated height. Under another screen they measure as 0, which would
+  // mount all of them.
+  const rowHeight = useTileHeight(layout.tileSize);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -57,9 +60,6 @@ export function ProductGrid({
   }
 
   const paddingBottom = layout.hasTabBar ? tabBarInset : 0;
-  // Rows have a calculated height. Under another screen they measure as 0, which would
-  // mount all of them.
-  const rowHeight = useTileHeight(layout.tileSize);
   return (
     <FlatList
       key={layout.columnCount}
