@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from './en';
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
