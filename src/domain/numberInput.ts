@@ -1,6 +1,7 @@
 import type { DecimalString } from './records';
 
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:([., '])(?:\d{2,3}\1)*\d{3})$/;
+const CURRENCY_SIGN_PATTERN = /^\p{Sc}\s*|\s*\p{Sc}$/u;
 
 /** Converts full-width and Arabic digits, special spaces and apostrophes to ASCII. */
 function convertToAscii(text: string): string {
@@ -29,7 +30,7 @@ export function parseDecimalInput(
   text: string,
   decimalSeparator: string,
 ): DecimalString | null {
-  const asciiText = convertToAscii(text);
+  const asciiText = convertToAscii(text).replace(CURRENCY_SIGN_PATTERN, '');
   if (!/\d/.test(asciiText)) {
     return null;
   }
