@@ -34,13 +34,13 @@ def load_items(tmp_path, session_factory, media_directory):
     (tmp_path / "swatch.png").write_bytes(IMAGE.content)
     (tmp_path / "text.png").write_text("text")
 
-    def load(*items):
+    def load_manifest_items(*items):
         manifest_path = tmp_path / "manifest.json"
         manifest_path.write_text(json.dumps({"items": items}))
         with session_factory.begin() as session:
             load_library(session, manifest_path, media_directory)
 
-    return load
+    return load_manifest_items
 
 
 def test_committed_manifest_loads(http_client, session_factory, media_directory):

@@ -18,12 +18,12 @@ from tests.support.factories import (
 
 @pytest.fixture
 def run_cleanup(session_factory, media_directory, execute_statement):
-    def run(elapsed_days=0):
+    def run_after_days(elapsed_days=0):
         last_used_at = MediaRow.last_used_at - timedelta(days=elapsed_days)
         execute_statement(update(MediaRow).values(last_used_at=last_used_at))
         clean_up_media(session_factory, media_directory)
 
-    return run
+    return run_after_days
 
 
 @pytest.fixture

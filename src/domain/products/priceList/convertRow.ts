@@ -105,11 +105,11 @@ const readFixedHeightCell: CellReader = (data, { row, options }) => {
   if (!canHaveFixedHeight(data.category)) {
     data.fixedHeight = false;
   } else if (text) {
-    const answer = parseYesOrNo(text);
-    if (!answer) {
+    const parsedFlag = parseYesOrNo(text);
+    if (!parsedFlag) {
       return { code: 'notYesOrNo', text };
     }
-    data.fixedHeight = answer === 'yes';
+    data.fixedHeight = parsedFlag === 'yes';
   }
   return undefined;
 };

@@ -55,15 +55,17 @@ function averageBetween(samples: Sample[], low: number, high: number): Sample {
     .slice(Math.floor(low * samples.length), Math.ceil(high * samples.length));
   const weight = selected.reduce((sum, sample) => sum + sample.weight, 0);
 
-  function average(getValue: (sample: Sample) => number): number {
+  function calculateMean(getValue: (sample: Sample) => number): number {
     return selected.reduce(
       (sum, sample) => sum + (getValue(sample) * sample.weight) / weight,
       0,
     );
   }
   return {
-    color: [0, 1, 2].map(channel => average(({ color }) => color[channel])),
-    luminance: average(({ luminance }) => luminance),
+    color: [0, 1, 2].map(channel =>
+      calculateMean(({ color }) => color[channel]),
+    ),
+    luminance: calculateMean(({ luminance }) => luminance),
     weight,
   };
 }

@@ -93,7 +93,7 @@ export function TopBar({
               variant="dark"
               icon={Presentation}
               label={t('editor.present')}
-              onPress={actions.present}
+              onPress={actions.openPresentation}
             />
           )}
           <IconButton

@@ -23,7 +23,7 @@ export interface EditorActions {
   isOrdering: boolean;
   /** The first save asks for a name and a customer. */
   saveScheme: () => void;
-  present: () => void;
+  openPresentation: () => void;
   order: () => void;
   openMenu: () => void;
   /** The modal sheets of these actions, for the screen to render. */
@@ -67,7 +67,7 @@ export function useEditorActions(
     }
   }
 
-  function present(): void {
+  function openPresentation(): void {
     runSave(async () =>
       navigation.navigate('Presentation', {
         schemeId: (await session.save()).id,
@@ -104,7 +104,7 @@ export function useEditorActions(
       icon: Presentation,
       label: t('editor.present'),
       isHidden: scheme.layers.length === 0,
-      onPress: present,
+      onPress: openPresentation,
     },
     {
       testID: 'editor-menu-details',
@@ -165,7 +165,7 @@ export function useEditorActions(
     isSaved: isStored && !hasChanges,
     isOrdering: isSavingForOrder || isOrdering,
     saveScheme,
-    present,
+    openPresentation,
     order,
     openMenu: () => setOpenSheet('menu'),
     sheets,
