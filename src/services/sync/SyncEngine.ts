@@ -58,10 +58,12 @@ export class SyncEngine {
   private shouldRetryRejected = true;
   private failure: SyncFailure | null = null;
   private failureCount = 0;
+  private lastSyncedAt: string | null;
 
   readonly subscribe = this.statusEmitter.subscribe;
 
   constructor(private readonly options: SyncEngineOptions) {
+    this.lastSyncedAt = options.database.getMetadata().lastSyncedAt;
     this.synchronizer = new RecordSynchronizer(options.database, options.api);
     options.database.subscribe(() => this.publishStatus());
     options.transferQueue.subscribe(() => this.publishStatus());
@@ -145,6 +147,8 @@ export class SyncEngine {
       this.syncTimer.schedule(POLL_INTERVAL_MS);
     }
 
+    // Read after the downloads are queued, or the status would briefly say that all is synced.
+    this.lastSyncedAt = this.options.database.getMetadata().lastSyncedAt;
     this.isSyncing = false;
     this.publishStatus();
   }
@@ -182,7 +186,7 @@ export class SyncEngine {
       ...transferQueue.getCounts(),
       isSyncing: this.isSyncing,
       failure: this.failure ?? transferQueue.getFailure(),
-      lastSyncedAt: database.getMetadata().lastSyncedAt,
+      lastSyncedAt: this.lastSyncedAt,
       recordCount: database.getEntryCount(),
       pendingCount: pendingEntries.length - rejectedCount,
       rejectedCount,

@@ -1,24 +1,29 @@
 import { createTestAccountServices } from '../../../testing/createTestAccountServices';
 import { buildCustomerData } from '../../../testing/factories/customer';
 import { buildOrderData } from '../../../testing/factories/order';
+import { buildSchemeData } from '../../../testing/factories/scheme';
 import { ApiError } from '../../api/ApiError';
 import { AuthApi } from '../../api/AuthApi';
 
 let sockets;
+
+async function acceptRecords({ records }) {
+  return {
+    results: records.map(({ updatedAt }) => ({
+      status: 'accepted',
+      version: 1,
+      updatedAt,
+    })),
+    serverTime: new Date().toISOString(),
+  };
+}
 
 async function startEngine() {
   const services = await createTestAccountServices();
   const serverTime = new Date().toISOString();
   const pushRecords = jest
     .spyOn(services.api, 'pushRecords')
-    .mockImplementation(async ({ records }) => ({
-      results: records.map(({ updatedAt }) => ({
-        status: 'accepted',
-        version: 1,
-        updatedAt,
-      })),
-      serverTime,
-    }));
+    .mockImplementation(acceptRecords);
   const pullRecords = jest
     .spyOn(services.api, 'pullRecords')
     .mockResolvedValue({
@@ -199,4 +204,36 @@ describe('a deleted draft order', () => {
       expect(recordStore.getRecord('order', id).deleted).toBe(expectedDeleted);
     },
   );
+});
+
+it('reports the first sync as complete only once its downloads are queued', async () => {
+  const { api, syncEngine } = await createTestAccountServices();
+  const serverTime = new Date().toISOString();
+  const record = {
+    type: 'scheme',
+    id: 'scheme',
+    changeId: 'change',
+    version: 1,
+    updatedAt: serverTime,
+    deleted: false,
+    data: buildSchemeData(),
+  };
+  jest.spyOn(api, 'pushRecords').mockImplementation(acceptRecords);
+  jest
+    .spyOn(api, 'pullRecords')
+    .mockResolvedValue({
+      records: [record],
+      cursor: '1',
+      hasMore: false,
+      missingMedia: [],
+      serverTime,
+    });
+  jest.spyOn(api, 'downloadMedia').mockReturnValue(new Promise(() => {}));
+  const statuses = [];
+  syncEngine.subscribe(() => statuses.push(syncEngine.getStatus()));
+
+  syncEngine.start();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(statuses.find(status => status.lastSyncedAt).downloadCount).toBe(1);
 });
