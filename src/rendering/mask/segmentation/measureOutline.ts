@@ -29,7 +29,12 @@ function measureCrossing(
   };
 }
 
-export function measureOutline(graph: PixelGraph, patch: Component): Outline {
+/** Measures the part of the outline that has a pixel of `isOuterSide` beyond it. */
+export function measureOutline(
+  graph: PixelGraph,
+  patch: Component,
+  isOuterSide: Uint8Array = graph.isInside,
+): Outline {
   const isInPatch = markPixels(graph.pixelCount, patch);
   const crossings = samplePixels(patch).flatMap(index =>
     graph.neighborOffsets
@@ -38,7 +43,7 @@ export function measureOutline(graph: PixelGraph, patch: Component): Outline {
         return (
           !isInPatch[index + offset] &&
           !isInPatch[outerIndex] &&
-          graph.isInside[outerIndex]
+          isOuterSide[outerIndex]
         );
       })
       .map(offset => measureCrossing(graph, index, offset)),

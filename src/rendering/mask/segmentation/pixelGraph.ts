@@ -103,11 +103,12 @@ async function listInteriorPixels(
 ): Promise<number[]> {
   const indices: number[] = [];
   for (let y = 1; y < height - 1; y++) {
-    const row = Array.from(
-      { length: width - 2 },
-      (_value, x) => y * width + x + 1,
-    );
-    indices.push(...(await task.filter(row, isIncluded)));
+    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
+      if (isIncluded(index)) {
+        indices.push(index);
+      }
+    }
+    await task.yieldIfDue();
   }
   return indices;
 }

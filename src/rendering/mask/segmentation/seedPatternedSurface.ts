@@ -1,4 +1,5 @@
 import { calculateBounds, clamp } from '../../../domain/geometry';
+import { getMedian } from '../../surface/lighting/percentile';
 import {
   assignColorBins,
   createHistogram,
@@ -8,6 +9,7 @@ import {
 } from './colorHistogram';
 import type { Component } from './connectivity';
 import { findFloorHighlights } from './findFloorHighlights';
+import { findStandingPatches } from './findStandingPatches';
 import { fillPixels, FOREGROUND, markPixels, type Seeds } from './labels';
 import { measureOutline } from './measureOutline';
 import {
@@ -25,6 +27,10 @@ const LIGHT_VARIATION: BinRadii = { luma: 3, warmth: 3, tint: 0 };
 const HIGHLIGHT_VARIATION: BinRadii = { luma: 4, warmth: 2, tint: 1 };
 const MIN_PATTERN_SPREAD = 0.5;
 const MIN_PATCH_SPREAD = 0.4;
+/** A patch with more of its repeats' total area is spread by its own size, like a duvet. */
+const MAX_REPEAT_SHARE = 0.4;
+/** A large sun patch has no repeats either, but it keeps the surface's hue. */
+const MAX_SUN_WARMTH_CHANGE = 0.55;
 const MIN_OBJECT_SIZE_PX = 100;
 /** Perimeter squared over area. The ground around motifs is far more ragged than an object. */
 const MAX_OBJECT_RAGGEDNESS = 200;
@@ -154,6 +160,9 @@ async function findUniquePatches(
     await graph.task.yieldIfDue();
   }
 
+  const medianWarmth = getMedian(
+    samplePixels(graph.indices).map(index => graph.warmth[index]),
+  );
   const uniquePatches: Component[] = [];
   for (const features of allFeatures.filter(({ isRagged }) => !isRagged)) {
     const repeats = allFeatures.filter(other =>
@@ -162,8 +171,15 @@ async function findUniquePatches(
     const spread = grid.getSpread(
       repeats.reduce((cells, repeat) => cells | repeat.cells, 0),
     );
+    const repeatsAreaPx = repeats.reduce(
+      (sum, { patch }) => sum + patch.length,
+      0,
+    );
+    const isLargeObject =
+      features.patch.length > MAX_REPEAT_SHARE * repeatsAreaPx &&
+      Math.abs(features.warmth - medianWarmth) > MAX_SUN_WARMTH_CHANGE;
     if (
-      spread < MIN_PATCH_SPREAD &&
+      (spread < MIN_PATCH_SPREAD || isLargeObject) &&
       measureOutline(graph, features.patch).contrast > MIN_OBJECT_CONTRAST
     ) {
       uniquePatches.push(features.patch);
@@ -202,12 +218,18 @@ export async function seedPatternedSurface(
 
   const isObject = markPixels(graph.pixelCount, objectIndices);
   const isPattern = (index: number): boolean =>
-    isHighlight[index] === 1 ||
-    (!isObject[index] && colorSpread[bins[index]] >= MIN_PATTERN_SPREAD);
+    !isObject[index] &&
+    (isHighlight[index] === 1 ||
+      colorSpread[bins[index]] >= MIN_PATTERN_SPREAD);
+  const standingIndices = (
+    await findStandingPatches(graph, patches, isFloor, isPattern)
+  ).flat();
+  fillPixels(isObject, standingIndices, 1);
   const seeds = await seedFromSamples(graph, bins, {
     foreground: await task.filter(indices, index => !isPattern(index)),
     background: await task.filter(indices, isPattern),
   });
   fillPixels(seeds.labels, objectIndices, FOREGROUND);
+  fillPixels(seeds.labels, standingIndices, FOREGROUND);
   return seeds;
 }

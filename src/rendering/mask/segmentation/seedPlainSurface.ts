@@ -5,11 +5,14 @@ import {
   type BackgroundModel,
 } from './backgroundModel';
 import type { Component } from './connectivity';
+import { findFloorHighlights, isClipped } from './findFloorHighlights';
+import { findStandingPatches } from './findStandingPatches';
 import {
   BACKGROUND,
   createSeeds,
   fillPixels,
   FOREGROUND,
+  markPixels,
   UNLABELED,
   type Seeds,
 } from './labels';
@@ -38,6 +41,10 @@ const MIN_PATCH_DEVIATION = 1.2;
 /** An object's outline is sharp, whereas a sun patch has a penumbra. */
 const MIN_OBJECT_SHARPNESS = 0.77;
 const MIN_SHARP_PATCH_DEVIATION = 1;
+/** Room light is diffuse, so a shadow's outline is softer than even a sun patch's. */
+const MAX_SHADOW_SHARPNESS = 0.68;
+const MAX_DARK_PATCH_EXPOSURE = -0.3;
+const MIN_DARK_OBJECT_CONTRAST = 0.3;
 
 const MAX_SHADOW_EXPOSURE = -0.05;
 const MIN_SUN_EXPOSURE = 0.35;
@@ -101,10 +108,17 @@ function isObjectPatch(
   graph: PixelGraph,
   patch: Component,
   difference: BackgroundDifference,
+  isSurface: Uint8Array,
 ): boolean {
   const chromaDeviation = measureChromaDeviation(difference);
   if (chromaDeviation > MIN_PATCH_DEVIATION || isPalerMaterial(difference)) {
     return true;
+  }
+  if (difference.exposure < MAX_DARK_PATCH_EXPOSURE) {
+    const { contrast, sharpness } = measureOutline(graph, patch, isSurface);
+    return (
+      contrast > MIN_DARK_OBJECT_CONTRAST && sharpness > MAX_SHADOW_SHARPNESS
+    );
   }
   const deviation =
     chromaDeviation +
@@ -136,18 +150,20 @@ async function findSurfacePixels(
 }
 
 /**
- * Seeds a painted wall by comparing each pixel with the wall around it. `patches` are the smooth
- * components, and `largePatches` are those that may be the wall itself, largest first.
+ * Seeds paint or carpet by comparing each pixel with the surface around it. `patches` are the smooth
+ * components, and `largePatches` are those that may be the surface itself, largest first.
  */
 export async function seedPlainSurface(
   graph: PixelGraph,
   patches: readonly Component[],
   largePatches: readonly Component[],
+  isFloor: boolean,
 ): Promise<Seeds> {
   const seeds = createSeeds(graph.pixelCount);
   const { labels, foregroundProbabilities } = seeds;
   const surfaceIndices = await findSurfacePixels(graph, largePatches);
   const compareWithSurface = await createBackgroundModel(graph, surfaceIndices);
+  const isSurface = markPixels(graph.pixelCount, surfaceIndices);
 
   function seedPixel(index: number): void {
     const difference = compareWithSurface(index);
@@ -166,7 +182,7 @@ export async function seedPlainSurface(
   // A patch is one material, so a pale cushion is not surface where its shading happens to match.
   function seedPatch(patch: Component): void {
     const difference = measurePatchDifference(patch, compareWithSurface);
-    if (isObjectPatch(graph, patch, difference)) {
+    if (isObjectPatch(graph, patch, difference, isSurface)) {
       fillPixels(labels, patch, FOREGROUND);
     } else {
       const matches = patch.filter(index => labels[index] === BACKGROUND);
@@ -174,6 +190,16 @@ export async function seedPlainSurface(
         fillPixels(labels, matches, UNLABELED);
       }
     }
+  }
+
+  // Near its window, a sun patch on a floor has as sharp an outline as an object.
+  function isSunlit(index: number): boolean {
+    const difference = compareWithSurface(index);
+    return (
+      isClipped(graph, index) ||
+      (measureChromaDeviation(difference) < MIN_PATCH_DEVIATION &&
+        !isPalerMaterial(difference))
+    );
   }
 
   fillPixels(labels, surfaceIndices, BACKGROUND);
@@ -190,5 +216,20 @@ export async function seedPlainSurface(
     seedPatch(patch);
     await graph.task.yieldIfDue();
   }
+  if (isFloor) {
+    const highlights = await findFloorHighlights(graph);
+    fillPixels(
+      labels,
+      await graph.task.filter(highlights, isSunlit),
+      BACKGROUND,
+    );
+  }
+  const standingPatches = await findStandingPatches(
+    graph,
+    otherPatches,
+    isFloor,
+    index => labels[index] === BACKGROUND,
+  );
+  fillPixels(labels, standingPatches.flat(), FOREGROUND);
   return seeds;
 }

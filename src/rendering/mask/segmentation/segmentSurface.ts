@@ -5,11 +5,13 @@ import {
   splitIntoComponents,
   type Component,
 } from './connectivity';
+import { findPicturePixels } from './findPicturePixels';
 import {
   BACKGROUND,
   fillPixels,
   findLabeledPixels,
   FOREGROUND,
+  markPixels,
   type Labels,
 } from './labels';
 import { measureOutline } from './measureOutline';
@@ -30,10 +32,15 @@ const DEEP_SHADOW_SHARE = 0.1;
 // Shares of the area.
 const MIN_LARGE_PATCH_SHARE = 0.06;
 const MIN_PLAIN_SHARE = 0.25;
+/** Pale planks or tiles merge into patches, so a floor is plain only if one patch is this large. */
+const MIN_PLAIN_FLOOR_SHARE = 0.5;
 const MAX_MOTIF_SHARE = 0.01;
 
 const MIN_OBJECT_CONTRAST = 0.3;
 const MIN_MOTIF_COUNT = 25;
+const MIN_OBJECT_PATCH_SIZE_PX = 40;
+/** The width of the edge that surrounds a patch. */
+const PATCH_MARGIN_PX = 3;
 const MAX_SPECK_SIZE_PX = 12;
 /** Half the width of the thickest leaf or chair leg that the surface shows again behind. */
 const OCCLUDER_RADIUS_PX = 5;
@@ -64,6 +71,27 @@ async function hasMotifs(graph: PixelGraph, labels: Labels): Promise<boolean> {
       !object.some(index => isOnBorder(graph, index)),
   );
   return islands.length >= MIN_MOTIF_COUNT;
+}
+
+/** Returns the smooth parts of the objects in `labels` that are too large to be motifs. */
+async function findLargeObjectPixels(
+  graph: PixelGraph,
+  labels: Labels,
+  patches: readonly Component[],
+): Promise<number[]> {
+  const largeObjects = (await findObjects(graph, labels)).filter(
+    object => object.length >= MAX_MOTIF_SHARE * graph.indices.length,
+  );
+  const isInLargeObject = markPixels(graph.pixelCount, largeObjects.flat());
+  const smoothIndices: number[][] = [];
+  for (const patch of patches.filter(
+    ({ length }) => length >= MIN_OBJECT_PATCH_SIZE_PX,
+  )) {
+    smoothIndices.push(
+      await graph.task.filter(patch, index => isInLargeObject[index] === 1),
+    );
+  }
+  return dilatePixels(graph, smoothIndices.flat(), PATCH_MARGIN_PX);
 }
 
 async function labelPattern(
@@ -98,17 +126,25 @@ async function labelPixels(
     (sum, patch) => sum + patch.length,
     0,
   );
-  if (isFloor || plainAreaPx <= MIN_PLAIN_SHARE * areaPx) {
+  const isPlain = isFloor
+    ? largePatches.some(patch => patch.length > MIN_PLAIN_FLOOR_SHARE * areaPx)
+    : plainAreaPx > MIN_PLAIN_SHARE * areaPx;
+  if (!isPlain) {
     return labelPattern(graph, patches, isFloor);
   }
 
   const labels = await propagateLabels(
     graph,
-    await seedPlainSurface(graph, patches, largePatches),
+    await seedPlainSurface(graph, patches, largePatches, isFloor),
   );
   if (await hasMotifs(graph, labels)) {
     // The plain model has found the ground, and the pattern model adds the motifs.
     const patternLabels = await labelPattern(graph, patches, isFloor);
+    fillPixels(
+      patternLabels,
+      await findLargeObjectPixels(graph, labels, patches),
+      FOREGROUND,
+    );
     fillPixels(
       labels,
       await findLabeledPixels(graph, patternLabels, BACKGROUND),
@@ -118,10 +154,19 @@ async function labelPixels(
   return labels;
 }
 
-async function removeSpecks(graph: PixelGraph, labels: Labels): Promise<void> {
-  const objects = await findObjects(graph, labels);
-  const specks = objects.filter(object => object.length <= MAX_SPECK_SIZE_PX);
-  fillPixels(labels, specks.flat(), BACKGROUND);
+/** Removes specks, and fills the pictures on a wall. */
+async function refineObjects(
+  graph: PixelGraph,
+  labels: Labels,
+  isFloor: boolean,
+): Promise<void> {
+  for (const object of await findObjects(graph, labels)) {
+    if (object.length <= MAX_SPECK_SIZE_PX) {
+      fillPixels(labels, object, BACKGROUND);
+    } else if (!isFloor) {
+      fillPixels(labels, await findPicturePixels(graph, object), FOREGROUND);
+    }
+  }
 }
 
 /** A white cushion deep inside a sofa is not a hole through which a white wall shows. */
@@ -146,7 +191,7 @@ export async function segmentSurface(
   isFloor: boolean,
 ): Promise<Labels> {
   const labels = await labelPixels(graph, isFloor);
-  await removeSpecks(graph, labels);
+  await refineObjects(graph, labels, isFloor);
   await removeEnclosedSurface(graph, labels);
   return labels;
 }
