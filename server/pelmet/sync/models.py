@@ -4,11 +4,9 @@ A push and an account deletion both hold the user's row lock, which gives the sa
 """
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Text, UniqueConstraint
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pelmet.core.database import Base
@@ -22,11 +20,7 @@ class RecordRow(Base):
     owner_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     type: Mapped[RecordType] = mapped_column(Text, primary_key=True)
-    change_id: Mapped[UUID]
     version: Mapped[int]
-    updated_at: Mapped[datetime]
-    deleted: Mapped[bool]
-    data: Mapped[dict[str, Any]] = mapped_column(JSONB)
     # The whole `SyncRecord`, serialised once at write time, so that a pull only concatenates.
     record_json: Mapped[str]
 

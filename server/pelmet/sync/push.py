@@ -13,47 +13,47 @@ from pelmet.core.errors import ApiError
 from pelmet.core.limits import MAX_RECORDS_PER_BATCH
 from pelmet.core.resources import Resources
 from pelmet.media.references import iterate_media_keys, update_references
-from pelmet.sync.models import ChangeRow, RecordRow
+from pelmet.sync.models import ChangeRow
 from pelmet.sync.preconditions import check_preconditions
 from pelmet.sync.push_rules import AcceptedChange, ChangeKey, PushPlan, calculate_next_version
 from pelmet.sync.schemas import PushRequest, PushResponse, RecordKey, SyncRecord
 from pelmet.sync.validation import validate_batch
 
-WRITE_RECORDS = text("""
-    WITH written AS (
-        INSERT INTO records (
-            owner_id, type, id, change_id, version, updated_at, deleted, data, record_json
+# One primary key lookup for each id, even when the account has outgrown the table's statistics.
+SELECT_RECORDS = text("""
+    SELECT unnest(ARRAY(
+        SELECT record_json FROM records WHERE owner_id = :owner_id AND id = CAST(pushed_id AS uuid)
+    ))
+    FROM json_array_elements_text(CAST(:ids_json AS json)) AS pushed_id
+""")
+
+# Each record is one line of JSON, which PostgreSQL stores without parsing.
+WRITE_RECORDS = text(r"""
+    WITH pushed (type, id, change_id, version, updated_at, record_json) AS (
+        SELECT * FROM ROWS FROM (
+            json_to_recordset(CAST(:changes_json AS json))
+                AS (type text, id uuid, change_id uuid, version bigint, updated_at timestamptz),
+            unnest(string_to_array(:record_lines, E'\n'))
         )
-        SELECT :owner_id, pushed.*, CAST(element AS text)
-        FROM json_array_elements(CAST(:records_json AS json)) AS element,
-            json_to_record(element) AS pushed (
-                type text, id uuid, "changeId" uuid, version bigint, "updatedAt" timestamptz,
-                deleted boolean, data jsonb
-            )
+    ),
+    written AS (
+        INSERT INTO records (owner_id, type, id, version, record_json)
+        SELECT :owner_id, type, id, version, record_json FROM pushed
         ON CONFLICT (owner_id, id, type) DO UPDATE SET
-            change_id = excluded.change_id,
             version = excluded.version,
-            updated_at = excluded.updated_at,
-            deleted = excluded.deleted,
-            data = excluded.data,
             record_json = excluded.record_json
-        RETURNING owner_id, type, id, change_id, version, updated_at
     )
     INSERT INTO changes (owner_id, type, id, change_id, version, updated_at)
-    SELECT * FROM written
+    SELECT :owner_id, type, id, change_id, version, updated_at FROM pushed
 """)
 
 
 def load_stored_records(
     session: Session, owner_id: UUID, records: list[SyncRecord]
 ) -> dict[RecordKey, SyncRecord]:
-    record_ids = literal([record.id for record in records], ARRAY(Uuid))
-    rows = session.scalars(
-        select(RecordRow).where(RecordRow.owner_id == owner_id, RecordRow.id == any_(record_ids))
-    )
-    return {
-        (row.type, row.id): SyncRecord.model_validate(row, from_attributes=True) for row in rows
-    }
+    ids_json = to_json([record.id for record in records]).decode()
+    rows = session.scalars(SELECT_RECORDS, {"owner_id": owner_id, "ids_json": ids_json})
+    return {record.key: record for record in map(SyncRecord.model_validate_json, rows)}
 
 
 def load_accepted_changes(
@@ -104,8 +104,16 @@ def write_media_references(session: Session, owner_id: UUID, plan: PushPlan) -> 
 
 
 def execute_push_plan(session: Session, owner_id: UUID, plan: PushPlan) -> None:
-    records_json = to_json(plan.records_to_write, by_alias=True).decode()
-    session.execute(WRITE_RECORDS, {"owner_id": owner_id, "records_json": records_json})
+    changes = [{**vars(record), "data": None} for record in plan.records_to_write]
+    record_lines = [to_json(record, by_alias=True) for record in plan.records_to_write]
+    session.execute(
+        WRITE_RECORDS,
+        {
+            "owner_id": owner_id,
+            "changes_json": to_json(changes).decode(),
+            "record_lines": b"\n".join(record_lines).decode(),
+        },
+    )
     write_media_references(session, owner_id, plan)
 
 

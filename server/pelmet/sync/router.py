@@ -31,7 +31,7 @@ def pull_records(
 
 @router.post(
     "/sync/push",
-    response_model_exclude_none=True,
+    response_model=PushResponse,
     responses={
         409: {"model": PushResponse, "description": "A scheme conflicts. The rest is committed."},
         **describe_error_responses(400, 413),
@@ -41,13 +41,14 @@ def push_records(
     body: PushRequest,
     user_id: CurrentUserId,
     resources: AppResources,
-    response: Response,
     background_tasks: BackgroundTasks,
-) -> PushResponse:
+) -> Response:
     push_response = push_batch(resources, user_id, body)
     statuses = {result.status for result in push_response.results}
     if "accepted" in statuses:
         background_tasks.add_task(publish_change, resources.redis, user_id)
-    if "conflict" in statuses:
-        response.status_code = 409
-    return push_response
+    return Response(
+        push_response.model_dump_json(by_alias=True, exclude_none=True),
+        status_code=409 if "conflict" in statuses else 200,
+        media_type="application/json",
+    )

@@ -38,7 +38,7 @@ def build_validation_rejection(error: ValidationError, root_name: str) -> Reject
 
 
 def encode_storable_json(data: dict[str, Any]) -> bytes | None:
-    """Returns `None` if `data` is nested too deeply or holds a value that jsonb refuses."""
+    """Returns `None` if `data` is nested too deeply or holds NUL, NaN or a lone surrogate."""
     try:
         data_json = to_json(data)
         from_json(data_json, allow_inf_nan=False)
