@@ -71,6 +71,16 @@ def test_stale_scheme_edit_returns_409_with_the_stored_record(api_client):
     assert response.json()["results"] == [{"status": "conflict", "serverRecord": stored_scheme}]
 
 
+def test_conflict_returns_nulls_and_line_breaks_as_sent(api_client):
+    base_scheme = api_client.push_record(build_scheme())
+    edit = build_update(base_scheme, name="Linen\nand sheer", customerId=None)
+    api_client.push_record(edit)
+
+    response = api_client.post_push([build_update(base_scheme, name="Velvet")])
+
+    assert response.json()["results"][0]["serverRecord"]["data"] == edit["data"]
+
+
 def test_only_one_of_several_concurrent_scheme_edits_is_accepted(api_client):
     base_scheme = api_client.push_record(build_scheme())
     edits = [build_update(base_scheme, name=f"Edit {index}") for index in range(6)]
