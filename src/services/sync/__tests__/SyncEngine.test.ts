@@ -219,15 +219,13 @@ it('reports the first sync as complete only once its downloads are queued', asyn
     data: buildSchemeData(),
   };
   jest.spyOn(api, 'pushRecords').mockImplementation(acceptRecords);
-  jest
-    .spyOn(api, 'pullRecords')
-    .mockResolvedValue({
-      records: [record],
-      cursor: '1',
-      hasMore: false,
-      missingMedia: [],
-      serverTime,
-    });
+  jest.spyOn(api, 'pullRecords').mockResolvedValue({
+    records: [record],
+    cursor: '1',
+    hasMore: false,
+    missingMedia: [],
+    serverTime,
+  });
   jest.spyOn(api, 'downloadMedia').mockReturnValue(new Promise(() => {}));
   const statuses = [];
   syncEngine.subscribe(() => statuses.push(syncEngine.getStatus()));
