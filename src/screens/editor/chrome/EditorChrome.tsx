@@ -91,7 +91,7 @@ export function EditorChrome({
                 <View style={styles.fill} />
                 <ToOrderButton
                   isLoading={actions.isOrdering}
-                  onPress={actions.order}
+                  onPress={actions.saveAndOrder}
                 />
               </>
             )}

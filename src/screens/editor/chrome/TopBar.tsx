@@ -113,7 +113,7 @@ export function TopBar({
           {isLandscape && (
             <ToOrderButton
               isLoading={actions.isOrdering}
-              onPress={actions.order}
+              onPress={actions.saveAndOrder}
             />
           )}
         </>

@@ -24,7 +24,7 @@ export interface EditorActions {
   /** The first save asks for a name and a customer. */
   saveScheme: () => void;
   openPresentation: () => void;
-  order: () => void;
+  saveAndOrder: () => void;
   openMenu: () => void;
   /** The modal sheets of these actions, for the screen to render. */
   sheets: ReactElement;
@@ -75,7 +75,7 @@ export function useEditorActions(
     );
   }
 
-  async function order(): Promise<void> {
+  async function saveAndOrder(): Promise<void> {
     setIsSavingForOrder(true);
     await runSave(async () => {
       orderScheme(await session.save());
@@ -166,7 +166,7 @@ export function useEditorActions(
     isOrdering: isSavingForOrder || isOrdering,
     saveScheme,
     openPresentation,
-    order,
+    saveAndOrder,
     openMenu: () => setOpenSheet('menu'),
     sheets,
   };
