@@ -3,8 +3,10 @@ import {
   calculateDistance,
   interpolatePoints,
   isValidQuad,
+  mapQuad,
   type Quad,
 } from '../geometry';
+import { moveLayerCorners } from '../layers';
 import type { CurtainLayer, Layer, PhotoPoint } from '../records';
 import { setCurtainParams, setRail } from './style';
 
@@ -17,8 +19,31 @@ const SIDE_WIDTH_SHARE = 0.35;
 const MIN_SIDE_WIDTH = 0.06;
 /** A side comes toward the camera, so its outer edge is longer at each end by this share. */
 const OUTER_EDGE_EXTENSION = 0.07;
-/** In fractions of the photo. */
-const SHARED_CORNER_DISTANCE = 0.01;
+/** In fractions of the photo. Snapped corners differ only by rounding. */
+const SAME_POINT_DISTANCE = 1e-6;
+/** For each corner, the index of the corner of the next curtain that meets it. */
+const OPPOSITE_CORNER_INDEXES = [1, 0, 3, 2];
+
+function isSamePoint(first: PhotoPoint, second: PhotoPoint): boolean {
+  'worklet';
+  return calculateDistance(first, second) < SAME_POINT_DISTANCE;
+}
+
+function sharesCorner(
+  neighbor: Layer,
+  layer: Layer,
+  cornerIndex: number,
+): boolean {
+  'worklet';
+  return (
+    layer.kind === 'curtain' &&
+    neighbor.kind === 'curtain' &&
+    isSamePoint(
+      layer.corners[cornerIndex],
+      neighbor.corners[OPPOSITE_CORNER_INDEXES[cornerIndex]],
+    )
+  );
+}
 
 function getSideEdge({ corners }: Layer, side: BaySide): PhotoPoint[] {
   return side === 'left' ? [corners[0], corners[3]] : [corners[1], corners[2]];
@@ -67,15 +92,50 @@ export function canAddBaySide(
   side: BaySide,
   layers: readonly Layer[],
 ): boolean {
-  const [top] = getSideEdge(layer, side);
-  const oppositeSide = side === 'left' ? 'right' : 'left';
-  const hasNeighbor = layers.some(
-    other =>
-      other.kind === 'curtain' &&
-      calculateDistance(getSideEdge(other, oppositeSide)[0], top) <
-        SHARED_CORNER_DISTANCE,
+  const topCornerIndex = side === 'left' ? 0 : 1;
+  const hasNeighbor = layers.some(other =>
+    sharesCorner(other, layer, topCornerIndex),
   );
   return (
     !hasNeighbor && isValidQuad(createBaySide(layer, side, layer.name).corners)
   );
+}
+
+/** Returns the curtains that share a corner with `layer`. */
+export function listBayNeighbors(
+  layer: CurtainLayer,
+  layers: readonly Layer[],
+): Layer[] {
+  return layers.filter(other =>
+    layer.corners.some((_corner, index) => sharesCorner(other, layer, index)),
+  );
+}
+
+/**
+ * Keeps `neighbor` joined to a curtain that changed from `before` to `after` by moving one corner.
+ * Moving the whole curtain takes it out of the bay, and a locked neighbour stays where it is.
+ */
+export function moveSharedCorner(
+  neighbor: Layer,
+  before: Layer,
+  after: Layer,
+): Layer {
+  'worklet';
+  const movedIndexes = [0, 1, 2, 3].filter(
+    index => !isSamePoint(before.corners[index], after.corners[index]),
+  );
+  const [movedIndex] = movedIndexes;
+  if (
+    neighbor.isLocked ||
+    movedIndexes.length !== 1 ||
+    !sharesCorner(neighbor, before, movedIndex)
+  ) {
+    return neighbor;
+  }
+  const corners = mapQuad(neighbor.corners, (corner, index) =>
+    index === OPPOSITE_CORNER_INDEXES[movedIndex]
+      ? after.corners[movedIndex]
+      : corner,
+  );
+  return moveLayerCorners(neighbor, corners) ?? neighbor;
 }

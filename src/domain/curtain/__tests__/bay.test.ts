@@ -1,5 +1,13 @@
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
-import { canAddBaySide, createBaySide } from '../bay';
+import { mapQuad } from '../../geometry';
+import { translateLayer } from '../../layers';
+import type { CurtainLayer, PhotoPoint } from '../../records';
+import {
+  canAddBaySide,
+  createBaySide,
+  listBayNeighbors,
+  moveSharedCorner,
+} from '../bay';
 
 it('shares the corners of the edge that a side joins', () => {
   const center = buildCurtainLayer();
@@ -24,4 +32,70 @@ it('offers only an edge that no other curtain meets', () => {
 
   expect(canAddBaySide(center, 'left', layers)).toBe(false);
   expect(canAddBaySide(center, 'right', layers)).toBe(true);
+});
+
+it('lists only the curtains that share a corner as neighbours', () => {
+  const center = buildCurtainLayer();
+  const left = createBaySide(center, 'left', 'Bay left');
+  const right = createBaySide(center, 'right', 'Bay right');
+
+  expect(listBayNeighbors(left, [left, center, right])).toEqual([center]);
+});
+
+describe('moveSharedCorner', () => {
+  const center = buildCurtainLayer();
+  const left = createBaySide(center, 'left', 'Bay left');
+
+  function moveCenterCorner(
+    cornerIndex: number,
+    point: PhotoPoint,
+  ): CurtainLayer {
+    return buildCurtainLayer({
+      corners: mapQuad(center.corners, (corner, index) =>
+        index === cornerIndex ? point : corner,
+      ),
+    });
+  }
+
+  it('moves the corner that meets the moved one', () => {
+    const point = { x: 0.25, y: 0.8 };
+
+    const { corners } = moveSharedCorner(
+      left,
+      center,
+      moveCenterCorner(3, point),
+    );
+
+    expect(corners).toEqual([
+      left.corners[0],
+      left.corners[1],
+      point,
+      left.corners[3],
+    ]);
+  });
+
+  it('ignores a corner that is not shared', () => {
+    const moved = moveCenterCorner(1, { x: 0.9, y: 0.1 });
+
+    expect(moveSharedCorner(left, center, moved)).toBe(left);
+  });
+
+  it('ignores a move of the whole curtain', () => {
+    const moved = translateLayer(center, { x: 0.1, y: 0 });
+
+    expect(moveSharedCorner(left, center, moved)).toBe(left);
+  });
+
+  it('leaves a locked neighbour unchanged', () => {
+    const locked = { ...left, isLocked: true };
+    const moved = moveCenterCorner(0, { x: 0.25, y: 0.1 });
+
+    expect(moveSharedCorner(locked, center, moved)).toBe(locked);
+  });
+
+  it('leaves a neighbour unchanged when its corners would cross', () => {
+    const moved = moveCenterCorner(0, { x: -0.2, y: 0.15 });
+
+    expect(moveSharedCorner(left, center, moved)).toBe(left);
+  });
 });

@@ -8,6 +8,7 @@ import { useLayerEditor } from '../../context/LayerEditorContext';
 import { CornerHandles, LayerGestures, SizeLabels } from '../../overlay';
 import { EstimateRow, ToolSheet } from '../../sheet';
 import { ScrollRow } from '../surface/ScrollRow';
+import { BayOutlines } from './BayOutlines';
 import { OpeningSlider } from './CurtainSliders';
 import { useCurtainSummary } from './useCurtainSummary';
 import { useFabricTab } from './useFabricTab';
@@ -49,6 +50,7 @@ export function CurtainControls(): ReactElement {
       <LayerGestures />
       {handles ?? (
         <>
+          <BayOutlines />
           <CornerHandles />
           <SizeLabels />
         </>
