@@ -5,6 +5,7 @@ import {
   type ReactElement,
 } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme/theme';
 import { useSheetLayout } from '../context/SheetLayoutContext';
@@ -16,8 +17,12 @@ const FIELD_LABEL_HEIGHT_PT = 28;
 export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
   const { margin } = useLayout();
   const { isKeyboardOpen } = useSheetLayout();
+  const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
+  // `SheetFrame` pads the safe area, which serves as the bottom margin where there is one.
+  const paddingBottom =
+    isKeyboardOpen || insets.bottom < spacing.md ? spacing.md : 0;
 
   function scrollToFocusedField(): void {
     if (isKeyboardOpen && contentRef.current) {
@@ -38,7 +43,7 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.content, { paddingHorizontal: margin }]}
+        style={[styles.content, { paddingHorizontal: margin, paddingBottom }]}
       >
         {children}
       </View>
@@ -47,5 +52,5 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingBottom: spacing.md },
+  content: { gap: spacing.xs },
 });

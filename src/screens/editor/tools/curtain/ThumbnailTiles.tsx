@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { OptionTile } from '../../../../components/design-system';
-import { ScrollRow } from '../surface/ScrollRow';
+import { ScrollRow } from '../../sheet';
 
 interface ThumbnailTilesProps<Option extends string> {
   options: readonly Option[];

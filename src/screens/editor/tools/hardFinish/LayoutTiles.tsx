@@ -6,9 +6,9 @@ import {
   setHardFinishLayout,
 } from '../../../../domain/surface/hardFinish';
 import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ScrollRow } from '../../sheet';
 import { PatternTile } from '../surface/PatternTile';
 import { createSampleLayer } from '../surface/sampleLayer';
-import { ScrollRow } from '../surface/ScrollRow';
 
 // Small pieces in a small sample make the joints wide enough to see.
 const SAMPLE_SIZE_M = 0.3;

@@ -12,10 +12,9 @@ import type {
 } from '../../../../domain/surface/defaults';
 import { HARD_FINISH_KINDS } from '../../../../domain/surface/hardFinish';
 import { useEditor } from '../../context/EditorContext';
-import { ToolSheet } from '../../sheet';
+import { ScrollRow, ToolSheet } from '../../sheet';
 import { PatternTile } from '../surface/PatternTile';
 import { createSampleLayer } from '../surface/sampleLayer';
-import { ScrollRow } from '../surface/ScrollRow';
 import { TileGuides } from '../surface/TileGuides';
 
 const SAMPLE_SIZE_M = 1.2;

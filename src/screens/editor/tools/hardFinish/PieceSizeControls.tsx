@@ -11,7 +11,7 @@ import type { DecimalRule } from '../../../../domain/validation';
 import { useFormat } from '../../../../hooks/useFormat';
 import { sizes, spacing } from '../../../../theme/theme';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../surface/ScrollRow';
+import { ScrollRow } from '../../sheet';
 
 /** Width and length, in metres. */
 const COMMON_TILE_SIZES = [

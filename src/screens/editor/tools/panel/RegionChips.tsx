@@ -9,7 +9,7 @@ import type {
   SurroundLayout,
 } from '../../../../domain/surface/panelLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../surface/ScrollRow';
+import { ScrollRow } from '../../sheet';
 
 const SURROUND_LAYOUTS = ['border', 'sides'] as const;
 

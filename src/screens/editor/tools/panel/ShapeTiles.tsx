@@ -9,8 +9,8 @@ import {
   type PanelRegionName,
 } from '../../../../domain/surface/panelLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ScrollRow } from '../../sheet';
 import { PatternTile } from '../surface/PatternTile';
-import { ScrollRow } from '../surface/ScrollRow';
 import { createPanelSample } from './panelSample';
 
 const SHAPES = Object.keys(PANEL_SHAPES) as PanelShape[];

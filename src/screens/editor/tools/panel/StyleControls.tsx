@@ -4,8 +4,8 @@ import { ChipGroup } from '../../../../components/design-system';
 import type { PanelLayer } from '../../../../domain/records';
 import { acceptsButtons } from '../../../../domain/surface/panelLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ScrollRow } from '../../sheet';
 import { PatternTile } from '../surface/PatternTile';
-import { ScrollRow } from '../surface/ScrollRow';
 import { createPanelSample } from './panelSample';
 
 const CONSTRUCTIONS = ['upholstered', 'hard'] as const;

@@ -4,8 +4,8 @@ import { Chip, SwitchRow, Text } from '../../../../components/design-system';
 import type { SurfaceLayer } from '../../../../domain/records';
 import type { OldSurface } from '../../../../domain/surface/defaults';
 import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ScrollRow } from '../../sheet';
 import { ParamSlider } from './ParamSlider';
-import { ScrollRow } from './ScrollRow';
 
 const OLD_SURFACES: OldSurface[] = ['automatic', 'patterned', 'pale'];
 

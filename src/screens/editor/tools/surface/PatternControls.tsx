@@ -12,8 +12,8 @@ import {
 } from '../../../../domain/surface/plane';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import { DragHandle, LayerGestures } from '../../overlay';
+import { ScrollRow } from '../../sheet';
 import { ParamSlider } from './ParamSlider';
-import { ScrollRow } from './ScrollRow';
 
 /** Dragging the surface, or the handle at its centre, offsets the pattern. */
 export function PatternOverlay(): ReactElement {

@@ -12,9 +12,8 @@ import {
   removeCutout,
 } from '../../../../domain/surface/cutouts';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { LayerOptions, SizeFields } from '../../sheet';
+import { LayerOptions, ScrollRow, SizeFields } from '../../sheet';
 import { CornersOverlay, CutoutOverlay, OutlineOverlay } from './AreaOverlays';
-import { ScrollRow } from './ScrollRow';
 import type { SurfaceTab } from './SurfaceTab';
 
 /** A number is the index of a cut-out. */

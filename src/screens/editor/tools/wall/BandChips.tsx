@@ -5,7 +5,7 @@ import { Chip } from '../../../../components/design-system';
 import type { WallLayer } from '../../../../domain/records';
 import { MAX_BAND_COUNT } from '../../../../domain/surface/wallBands';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../surface/ScrollRow';
+import { ScrollRow } from '../../sheet';
 
 interface BandChipsProps {
   bandIndex: number;

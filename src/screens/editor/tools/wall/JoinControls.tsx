@@ -13,9 +13,9 @@ import {
 } from '../../../../domain/surface/wallBands';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ScrollRow } from '../../sheet';
 import { PatternTile } from '../surface/PatternTile';
 import { createSampleLayer } from '../surface/sampleLayer';
-import { ScrollRow } from '../surface/ScrollRow';
 import { TileGuides } from '../surface/TileGuides';
 
 const SAMPLE_SIZE_M = 1;

@@ -4,9 +4,9 @@ import { findSnapshot } from '../../../../domain/layers';
 import type { WallLayer } from '../../../../domain/records';
 import type { WallBand } from '../../../../domain/surface/defaults';
 import { useLayerEditor } from '../../context/LayerEditorContext';
+import { ScrollRow } from '../../sheet';
 import { PatternTile } from '../surface/PatternTile';
 import { createSampleLayer } from '../surface/sampleLayer';
-import { ScrollRow } from '../surface/ScrollRow';
 import { TileGuides } from '../surface/TileGuides';
 
 /** The edges of the repeats in a sample that is two repeats wide. */
