@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useLayout } from '../../../../hooks/useLayout';
-import { spacing } from '../../../../theme/theme';
+import { useLayout } from '../../../hooks/useLayout';
+import { spacing } from '../../../theme/theme';
 
 interface ScrollRowProps extends PropsWithChildren {
   /** Tiles need no gap, because each has a margin for its selection ring. */
