@@ -1,15 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme/theme';
+import { colors, radii, spacing, typography } from '../../theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_FONT_SCALE = 1.3;
 const RING_WIDTH = 2;
 /** The selection ring and its gap, on each side of the picture. */
 const RING_INSET = 2 * RING_WIDTH;
 
 interface OptionTileProps {
   label: string;
+  /** Shown over the picture. A tile that has one is a product's, whose label gets two lines. */
   caption?: string;
   /** Omitted on a tile that performs an action instead of making a choice. */
   isSelected?: boolean;
@@ -45,27 +47,28 @@ export function OptionTile({
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.picture, { width: size, height: size }]}>
           {children}
+          {caption ? (
+            <View style={styles.caption}>
+              <Text
+                variant="tab"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {caption}
+              </Text>
+            </View>
+          ) : null}
         </View>
       </View>
-      <View style={styles.text}>
-        <Text
-          variant="captionMedium"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-        >
-          {label}
-        </Text>
-        {caption ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <Text
+        variant="captionMedium"
+        numberOfLines={caption ? 2 : 1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.label, caption ? styles.twoLineLabel : null]}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -85,5 +88,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },
-  text: { paddingLeft: RING_INSET, paddingTop: spacing.xs },
+  caption: {
+    position: 'absolute',
+    left: 2,
+    bottom: 2,
+    maxWidth: '95%',
+    paddingHorizontal: spacing.xs + 1,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlayLight,
+  },
+  label: { marginLeft: RING_INSET, marginTop: spacing.xs },
+  // A strip would otherwise change height as longer names scroll into it.
+  twoLineLabel: { minHeight: 2 * typography.captionMedium.lineHeight },
 });
