@@ -15,7 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useBackButton } from '../../hooks/useBackButton';
 import { colors } from '../../theme/theme';
-import { useSheetRegistration } from './SheetHost';
+import { useOverlayRegistration } from './OverlayHost';
 
 interface ModalOverlayProps {
   label: string;
@@ -39,21 +39,22 @@ export function ModalOverlay({
   style,
   children,
 }: ModalOverlayProps): ReactElement {
-  // The portal host renders its nodes without keys, so two overlays would share their state.
-  const overlayKey = useId();
+  const overlayId = useId();
+  const { isCovered } = useOverlayRegistration(overlayId, isVisible);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
   useBackButton(isVisible, onClose);
-  useSheetRegistration(isVisible);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
       <View
-        key={overlayKey}
+        // The portal host renders its nodes without keys, so two overlays would share their state.
+        key={overlayId}
         role="dialog"
-        aria-modal
+        aria-modal={isVisible && !isCovered}
         aria-label={label}
         aria-hidden={!isVisible}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         style={[styles.overlay, !isVisible && styles.closing]}
       >
         <Animated.View style={[styles.scrim, scrimStyle]}>

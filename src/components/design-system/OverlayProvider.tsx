@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { DialogProvider } from './DialogProvider';
+import { OverlayHost } from './OverlayHost';
 import { ToastProvider } from './ToastProvider';
 
 /** Draws dialogs above the screens and their sheets, and toasts above dialogs. */
@@ -11,9 +11,9 @@ export function OverlayProvider({
 }): ReactElement {
   return (
     <ToastProvider>
-      <PortalProvider>
+      <OverlayHost>
         <DialogProvider>{children}</DialogProvider>
-      </PortalProvider>
+      </OverlayHost>
     </ToastProvider>
   );
 }

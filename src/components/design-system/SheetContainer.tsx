@@ -33,7 +33,7 @@ export interface SheetContainerProps {
 
 /**
  * A modal sheet with its header: edge to edge on a phone, centred on a tablet. The children render
- * under the nearest `PortalProvider` (each screen has one) and read only the contexts above it.
+ * under the nearest `OverlayHost` (each screen has one) and read only the contexts above it.
  */
 export function SheetContainer(
   props: SheetContainerProps,
