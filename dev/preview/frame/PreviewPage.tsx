@@ -15,15 +15,20 @@ export function PreviewPage() {
         <p>Development preview</p>
         <h2>Device</h2>
         <nav>
-          {Object.entries(DEVICE_PROFILES).map(([name, { label }]) => (
-            <a
-              key={name}
-              href={`?device=${name}`}
-              aria-current={name === deviceName}
-            >
-              {label}
-            </a>
-          ))}
+          {Object.entries(DEVICE_PROFILES).map(
+            ([name, { label, viewport }]) => (
+              <a
+                key={name}
+                href={`?device=${name}`}
+                aria-current={name === deviceName}
+              >
+                {label}
+                <small>
+                  {viewport.width} × {viewport.height}
+                </small>
+              </a>
+            ),
+          )}
         </nav>
         <DemoLogin />
         <ConditionControls />

@@ -36,8 +36,7 @@ img {
 }
 nav {
   display: grid;
-  grid-template-columns: 1fr 1fr;
-  gap: 6px;
+  gap: 4px;
 }
 nav a,
 button {
@@ -50,6 +49,15 @@ button {
   text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+nav a {
+  display: flex;
+  justify-content: space-between;
+  padding: 6px 12px;
+}
+nav small {
+  font: 12px/20px Inter-Regular;
+  opacity: 0.75;
 }
 nav a[aria-current='true'],
 button {
