@@ -108,7 +108,7 @@ export function createRowText(t: TFunction, format: Formatter): RowText {
   return { getRowTitle, formatQuantity, describeRow, formatLineSize };
 }
 
-/** Words the rows of an estimate, an order or a quote. */
+/** Formats the rows of an estimate, an order or a quote. */
 export function useRowText(): RowText {
   const { t } = useTranslation();
   const format = useFormat();

@@ -13,7 +13,7 @@ export interface SchemeEstimate extends Estimate {
   caption: string;
 }
 
-/** Returns a function that prices layers with the account's settings and words the total. */
+/** Returns a function that prices layers with the account's settings and formats the total. */
 export function useSchemeEstimator(): (
   layers: readonly Layer[],
 ) => SchemeEstimate {

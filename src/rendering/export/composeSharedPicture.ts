@@ -5,7 +5,7 @@ import type { Fonts } from '../text/loadFonts';
 import { drawText, measureText, type TextStyle } from '../text/paragraph';
 
 /** The font size, as a fraction of a picture's long edge. */
-const FONT_SIZE_SHARE = 0.022;
+const FONT_SIZE_FRACTION = 0.022;
 
 export interface SharedPanel {
   image: SkImage;
@@ -28,7 +28,7 @@ interface Caption {
   panelWidth: number;
 }
 
-/** Draws one line of text, two font sizes high, on a dark plate at the left of a panel. */
+/** Draws one line of text, two font sizes high, on a dark background at the left of a panel. */
 function drawCaption(
   canvas: SkCanvas,
   fonts: Fonts,
@@ -47,7 +47,7 @@ function drawCaption(
       maxLines: 1,
     },
   };
-  const plate = Skia.XYWHRect(
+  const background = Skia.XYWHRect(
     margin,
     top,
     measureText(fonts, box).width + 2 * padding,
@@ -55,7 +55,7 @@ function drawCaption(
   );
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(colors.overlayDark));
-  canvas.drawRRect(Skia.RRectXY(plate, fontSize / 2, fontSize / 2), paint);
+  canvas.drawRRect(Skia.RRectXY(background, fontSize / 2, fontSize / 2), paint);
   paint.dispose();
   drawText(canvas, fonts, { ...box, x: margin + padding, y: top });
 }
@@ -75,7 +75,7 @@ export function composeSharedPicture({
     width: width + step.x * (panels.length - 1),
     height: height + step.y * (panels.length - 1),
   };
-  const fontSize = Math.max(width, height) * FONT_SIZE_SHARE;
+  const fontSize = Math.max(width, height) * FONT_SIZE_FRACTION;
 
   return renderOffscreen(size, canvas => {
     panels.forEach(({ image, label }, index) => {

@@ -2,7 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Rectangle } from '../../domain/geometry';
 import type { Fonts } from '../text/loadFonts';
-import { measureText, type TextBox, type TextStyle } from '../text/paragraph';
+import { measureText, type TextStyle } from '../text/paragraph';
+import { CONTENT_WIDTH } from './quoteStyle';
 
 export type QuoteElement = Rectangle &
   (
@@ -29,10 +30,13 @@ export interface Block {
   elements: QuoteElement[];
 }
 
-type TextBlockInput = Omit<TextBox, 'text'> & {
+interface TextBlockInput {
   text?: string | null;
+  style: TextStyle;
   x?: number;
-};
+  /** Defaults to the width of the page's content. */
+  width?: number;
+}
 
 const UNBOUNDED_WIDTH = 100_000;
 
@@ -40,7 +44,21 @@ export function createSpacer(height: number): Block {
   return { height, elements: [] };
 }
 
-/** Places each block below the previous one. */
+/** A filled rectangle across the width of the page's content. */
+export function createFillBlock(
+  color: string,
+  height: number,
+  radius = 0,
+): Block {
+  return {
+    height,
+    elements: [
+      { type: 'fill', color, radius, x: 0, y: 0, width: CONTENT_WIDTH, height },
+    ],
+  };
+}
+
+/** Positions each block below the previous one. */
 export function stackBlocks(blocks: readonly Block[]): Block {
   const elements: QuoteElement[] = [];
   let height = 0;
@@ -77,7 +95,7 @@ export function measureLineWidth(
 /** Wraps the text. Absent text takes no space. */
 export function createTextBlock(
   fonts: Fonts,
-  { text, style, width, x = 0 }: TextBlockInput,
+  { text, style, x = 0, width = CONTENT_WIDTH }: TextBlockInput,
 ): Block {
   if (!text) {
     return createSpacer(0);
@@ -92,7 +110,7 @@ export function createTextBlock(
 /** Reduces the font size until the text fits on one line, because a wrapped number is misread. */
 export function createFittedTextBlock(
   fonts: Fonts,
-  input: TextBlockInput & { text: string },
+  input: TextBlockInput & { text: string; width: number },
 ): Block {
   const lineWidth = measureLineWidth(fonts, input.text, input.style);
   const scale = lineWidth <= input.width ? 1 : (input.width - 2) / lineWidth;

@@ -31,6 +31,24 @@ function clipToRectangle(
   );
 }
 
+/** Scales the image to cover its element, and crops the overflow. */
+function drawCoveringImage(
+  canvas: SkCanvas,
+  element: Extract<QuoteElement, { type: 'image' }>,
+): void {
+  const { image, x, y, width, height, radius, cropTop } = element;
+  const scale = Math.max(width / image.width(), height / image.height());
+  const size = { width: image.width() * scale, height: image.height() * scale };
+  const overflowY = size.height - height;
+  const offsetY =
+    typeof cropTop === 'number'
+      ? Math.min(cropTop * size.height, overflowY)
+      : overflowY / 2;
+  clipToRectangle(canvas, element, radius);
+  canvas.translate(x + (width - size.width) / 2, y - offsetY);
+  drawScaledImage(canvas, image, size);
+}
+
 function drawElement(
   canvas: SkCanvas,
   fonts: Fonts,
@@ -50,24 +68,14 @@ function drawElement(
       clipToRectangle(canvas, element, element.radius);
       canvas.drawColor(Skia.Color(element.color));
       break;
-    case 'image': {
-      // The image covers the element.
-      const { image, x, y, width, height, cropTop } = element;
-      const scale = Math.max(width / image.width(), height / image.height());
-      const size = {
-        width: image.width() * scale,
-        height: image.height() * scale,
-      };
-      clipToRectangle(canvas, element, element.radius);
-      const overflowY = size.height - height;
-      const offsetY =
-        typeof cropTop === 'number'
-          ? Math.min(cropTop * size.height, overflowY)
-          : overflowY / 2;
-      canvas.translate(x + (width - size.width) / 2, y - offsetY);
-      drawScaledImage(canvas, image, size);
-    }
+    case 'image':
+      drawCoveringImage(canvas, element);
   }
+}
+
+/** The height of `page` when it is drawn `width` wide. */
+export function scalePageHeight(page: QuotePage, width: number): number {
+  return Math.round((page.height * width) / PAGE_WIDTH);
 }
 
 /** Draws the page from the canvas origin, scaled to `width`. */
@@ -91,7 +99,7 @@ export function encodeQuotePage({
   fonts,
   width,
 }: PageDrawing): Uint8Array {
-  const height = Math.round((page.height * width) / PAGE_WIDTH);
+  const height = scalePageHeight(page, width);
   const image = renderOffscreen({ width, height }, canvas =>
     drawQuotePage(canvas, { page, fonts, width }),
   );

@@ -97,11 +97,10 @@ export function createFooterBlock(
 ): Block {
   const { small } = QUOTE_TEXT;
   return joinColumns([
-    createTextBlock(fonts, { text: title, style: small, width: CONTENT_WIDTH }),
+    createTextBlock(fonts, { text: title, style: small }),
     createTextBlock(fonts, {
       text: pageLabel,
       style: { ...small, align: 'right' },
-      width: CONTENT_WIDTH,
     }),
   ]);
 }

@@ -1,15 +1,9 @@
-import type { SkImage } from '@shopify/react-native-skia';
-
 import { createSpacer, stackBlocks, type Block } from './blocks';
 import { createFooterBlock, createHeaderBlock } from './headerBlocks';
 import { paginateBlocks, type FlowBlock } from './paginate';
+import { createPictureBlock } from './pictureBlock';
 import type { QuoteAssets, QuoteContent } from './quoteContent';
-import {
-  CONTENT_WIDTH,
-  PAGE_HEIGHT,
-  PAGE_MARGIN,
-  QUOTE_COLORS,
-} from './quoteStyle';
+import { PAGE_HEIGHT, PAGE_MARGIN } from './quoteStyle';
 import { createTableBlocks, measureColumns } from './tableBlocks';
 import { createClosingBlocks } from './totalsBlocks';
 
@@ -21,45 +15,6 @@ const FLOW_HEIGHT = PAGE_HEIGHT - 2 * PAGE_MARGIN - FOOTER_GAP;
 const SPACE_MARGIN_TOP = 14;
 /** Tried from the largest; a smaller picture is used only if it saves a page. */
 const PICTURE_HEIGHTS = [260, 220, 190, 160, 140, 120];
-/** A picture is narrowed instead of being cropped to less than this share of its height. */
-const MIN_VISIBLE_HEIGHT_SHARE = 0.33;
-
-function createPictureBlock(
-  image: SkImage,
-  height: number,
-  cropTop?: number | null,
-): Block {
-  const aspectRatio = image.width() / image.height();
-  const width = Math.min(
-    CONTENT_WIDTH,
-    (height / MIN_VISIBLE_HEIGHT_SHARE) * aspectRatio,
-  );
-  const radius = 6;
-  return {
-    height: height + 10,
-    elements: [
-      {
-        type: 'fill',
-        color: QUOTE_COLORS.panel,
-        radius,
-        x: 0,
-        y: 0,
-        width: CONTENT_WIDTH,
-        height,
-      },
-      {
-        type: 'image',
-        image,
-        cropTop,
-        radius: width === CONTENT_WIDTH ? radius : 0,
-        x: (CONTENT_WIDTH - width) / 2,
-        y: 0,
-        width,
-        height,
-      },
-    ],
-  };
-}
 
 function addPicture(
   [firstBlock, ...otherBlocks]: FlowBlock[],

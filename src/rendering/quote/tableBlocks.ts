@@ -1,6 +1,7 @@
 import type { Fonts } from '../text/loadFonts';
 import type { TextStyle } from '../text/paragraph';
 import {
+  createFillBlock,
   createFittedTextBlock,
   createSpacer,
   createTextBlock,
@@ -25,20 +26,8 @@ const NUMBER_COLUMNS = ['quantity', 'price', 'amount'] as const;
 const COLUMN_GAP = 14;
 const MAX_COLUMN_WIDTHS = { model: 72, quantity: 64, price: 76, amount: 92 };
 const ROW_PADDING = 4.5;
-const RULE: Block = {
-  height: 1,
-  elements: [
-    {
-      type: 'fill',
-      color: QUOTE_COLORS.rule,
-      radius: 0,
-      x: 0,
-      y: 0,
-      width: CONTENT_WIDTH,
-      height: 1,
-    },
-  ],
-};
+const HEADING_MARGIN_TOP = 7;
+const RULE = createFillBlock(QUOTE_COLORS.rule, 1);
 
 /** Sizes the columns from right to left to fit their cells. The item column takes the rest. */
 export function measureColumns(content: QuoteContent, fonts: Fonts): Columns {
@@ -105,7 +94,6 @@ function createRowBlock(
   const note = createTextBlock(fonts, {
     text: row.note,
     style: QUOTE_TEXT.small,
-    width: CONTENT_WIDTH,
   });
   return stackBlocks([
     createSpacer(ROW_PADDING),
@@ -126,17 +114,9 @@ function createGroupBlocks(
     createRowBlock(fonts, columns, row, QUOTE_TEXT.body),
   );
   const firstBlock = stackBlocks([
-    createSpacer(heading ? 7 : 0),
-    createTextBlock(fonts, {
-      text: heading,
-      style: QUOTE_TEXT.heading,
-      width: CONTENT_WIDTH,
-    }),
-    createTextBlock(fonts, {
-      text: note,
-      style: QUOTE_TEXT.small,
-      width: CONTENT_WIDTH,
-    }),
+    createSpacer(heading ? HEADING_MARGIN_TOP : 0),
+    createTextBlock(fonts, { text: heading, style: QUOTE_TEXT.heading }),
+    createTextBlock(fonts, { text: note, style: QUOTE_TEXT.small }),
     firstRow,
   ]);
   return [firstBlock, ...otherRows];
@@ -157,11 +137,7 @@ export function createTableBlocks({
   const labels = createRowBlock(fonts, columns, columnLabels, QUOTE_TEXT.label);
   const createTableHeader = (text: string): Block =>
     stackBlocks([
-      createTextBlock(fonts, {
-        text,
-        style: QUOTE_TEXT.spaceName,
-        width: CONTENT_WIDTH,
-      }),
+      createTextBlock(fonts, { text, style: QUOTE_TEXT.spaceName }),
       labels,
     ]);
   const continuationHeader = createTableHeader(space.continuedName);

@@ -1,6 +1,7 @@
 import type { Fonts } from '../text/loadFonts';
 import { measureText } from '../text/paragraph';
 import {
+  createFillBlock,
   createFittedTextBlock,
   createSpacer,
   createTextBlock,
@@ -14,6 +15,7 @@ import { CONTENT_WIDTH, QUOTE_COLORS, QUOTE_TEXT } from './quoteStyle';
 
 const PANEL_HEIGHT = 66;
 const PANEL_PADDING = 16;
+const PANEL_RADIUS = 8;
 const TERMS_LINES_PER_BLOCK = 20;
 
 function createAdjustmentBlock(
@@ -22,16 +24,8 @@ function createAdjustmentBlock(
 ): Block {
   const { secondary, number } = QUOTE_TEXT;
   const cells = joinColumns([
-    createTextBlock(fonts, {
-      text: label,
-      style: secondary,
-      width: CONTENT_WIDTH,
-    }),
-    createTextBlock(fonts, {
-      text: value,
-      style: { ...number, ...secondary },
-      width: CONTENT_WIDTH,
-    }),
+    createTextBlock(fonts, { text: label, style: secondary }),
+    createTextBlock(fonts, { text: value, style: { ...number, ...secondary } }),
   ]);
   return stackBlocks([cells, createSpacer(2)]);
 }
@@ -71,20 +65,7 @@ function createBalanceBlock(
       }),
     ]);
   });
-  const panel: Block = {
-    height: PANEL_HEIGHT,
-    elements: [
-      {
-        type: 'fill',
-        color: QUOTE_COLORS.panel,
-        radius: 8,
-        x: 0,
-        y: 0,
-        width: CONTENT_WIDTH,
-        height: PANEL_HEIGHT,
-      },
-    ],
-  };
+  const panel = createFillBlock(QUOTE_COLORS.panel, PANEL_HEIGHT, PANEL_RADIUS);
   return joinColumns([panel, ...figureBlocks]);
 }
 
@@ -101,7 +82,6 @@ function createTermsBlocks(terms: string, fonts: Fonts): Block[] {
       const height = Math.min(sliceHeight, textHeight - sliceOffset);
       return {
         height,
-
         elements: [{ type: 'text', ...box, x: 0, y: 0, height, sliceOffset }],
       };
     },

@@ -1,5 +1,3 @@
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +19,7 @@ export function QuotePane(): ReactElement {
   const { t } = useTranslation();
   const { summary, checkOrder } = useOrderEditor();
   const quote = useQuote(summary);
-  const { exportQuote, activeTarget, progress, isDisabled } = useQuoteExport(
+  const { shareButtonProps, printButtonProps, progress } = useQuoteExport(
     quote,
     checkOrder,
   );
@@ -32,23 +30,8 @@ export function QuotePane(): ReactElement {
         <Text role="heading" variant="heading" style={styles.title}>
           {t('quote.title')}
         </Text>
-        <IconButton
-          testID="quote-print"
-          icon={Printer}
-          label={t('quote.print')}
-          isDisabled={isDisabled}
-          isLoading={activeTarget === 'print'}
-          onPress={() => exportQuote('print')}
-        />
-        <Button
-          testID="quote-share"
-          size="small"
-          icon={Share}
-          label={t('common.share')}
-          isDisabled={isDisabled}
-          isLoading={activeTarget === 'share'}
-          onPress={() => exportQuote('share')}
-        />
+        <IconButton {...printButtonProps} />
+        <Button {...shareButtonProps} size="small" />
       </View>
       <QuotePreview quote={quote} exportProgress={progress} />
     </Screen>

@@ -3,8 +3,6 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +40,7 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
   const summary = useOrderSummary(order);
   const quote = useQuote(summary);
   const checkLines = useLineCheck(order, showIncompleteLines);
-  const { exportQuote, activeTarget, progress, isDisabled } = useQuoteExport(
+  const { shareButtonProps, printButtonProps, progress } = useQuoteExport(
     quote,
     () => checkLines(summary.priced),
   );
@@ -80,23 +78,8 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
         }
       />
       <ScreenFooter>
-        <Button
-          testID="quote-print"
-          variant="surface"
-          icon={Printer}
-          label={t('quote.print')}
-          isDisabled={isDisabled}
-          isLoading={activeTarget === 'print'}
-          onPress={() => exportQuote('print')}
-        />
-        <Button
-          testID="quote-share"
-          icon={Share}
-          label={t('common.share')}
-          isDisabled={isDisabled}
-          isLoading={activeTarget === 'share'}
-          onPress={() => exportQuote('share')}
-        />
+        <Button {...printButtonProps} variant="surface" />
+        <Button {...shareButtonProps} />
       </ScreenFooter>
     </Screen>
   );

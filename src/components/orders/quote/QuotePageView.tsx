@@ -2,9 +2,11 @@ import { Canvas, Picture } from '@shopify/react-native-skia';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { drawQuotePage } from '../../../rendering/quote/drawQuotePage';
+import {
+  drawQuotePage,
+  scalePageHeight,
+} from '../../../rendering/quote/drawQuotePage';
 import type { QuotePage } from '../../../rendering/quote/layOutQuote';
-import { PAGE_WIDTH } from '../../../rendering/quote/quoteStyle';
 import { recordPicture } from '../../../rendering/scene/drawing';
 import type { Fonts } from '../../../rendering/text/loadFonts';
 import { colors, shadows } from '../../../theme/theme';
@@ -29,7 +31,7 @@ export function QuotePageView({
   fonts,
   width,
 }: QuotePageViewProps): ReactElement {
-  const height = Math.round((page.height * width) / PAGE_WIDTH);
+  const height = scalePageHeight(page, width);
   const picture = useMemo(
     () =>
       recordPicture({ width, height }, canvas =>

@@ -31,7 +31,7 @@ interface QuoteSource {
   format: Formatter;
 }
 
-/** Words a priced order for print. It calculates nothing. */
+/** Formats a priced order for print. It calculates nothing. */
 export function createQuoteContent({
   summary,
   customerName,

@@ -1,3 +1,5 @@
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +9,11 @@ import { encodeQuotePage } from '../../../rendering/quote/drawQuotePage';
 import { layOutQuote } from '../../../rendering/quote/layOutQuote';
 import type { QuoteAssets } from '../../../rendering/quote/quoteContent';
 import { PAGE_HEIGHT } from '../../../rendering/quote/quoteStyle';
-import { useToast } from '../../design-system';
+import {
+  useToast,
+  type IconComponent,
+  type LabeledAction,
+} from '../../design-system';
 import type { Quote } from './useQuote';
 
 /** About 220 and 300 dots per inch on A4. */
@@ -15,13 +21,17 @@ const PAGE_WIDTHS_PX = { share: 1800, print: 2480 };
 
 type ExportTarget = keyof typeof PAGE_WIDTHS_PX;
 
+interface ExportButtonProps extends LabeledAction {
+  icon: IconComponent;
+  isDisabled: boolean;
+  isLoading: boolean;
+}
+
 interface QuoteExport {
-  exportQuote: (target: ExportTarget) => Promise<void>;
-  /** The export whose pages are being drawn. */
-  activeTarget: ExportTarget | null;
+  shareButtonProps: ExportButtonProps;
+  printButtonProps: ExportButtonProps;
   /** The fraction of the pages that is written. Null unless several pages are being drawn. */
   progress: number | null;
-  isDisabled: boolean;
 }
 
 /** Shares or prints the quote as PNG pages, unless `checkOrder` resolves false. */
@@ -83,10 +93,24 @@ export function useQuoteExport(
     }
   }
 
+  function createButtonProps(
+    target: ExportTarget,
+    icon: IconComponent,
+    label: string,
+  ): ExportButtonProps {
+    return {
+      testID: `quote-${target}`,
+      icon,
+      label,
+      isDisabled: !quote.assets || activeTarget !== null,
+      isLoading: activeTarget === target,
+      onPress: () => exportQuote(target),
+    };
+  }
+
   return {
-    exportQuote,
-    activeTarget,
+    shareButtonProps: createButtonProps('share', Share, t('common.share')),
+    printButtonProps: createButtonProps('print', Printer, t('quote.print')),
     progress,
-    isDisabled: !quote.assets || activeTarget !== null,
   };
 }
