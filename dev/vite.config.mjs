@@ -71,6 +71,8 @@ export default defineConfig(() => {
         },
       },
     },
+    // Without this header Vite gzips the bundle again for every page load.
+    preview: { headers: { 'Content-Encoding': 'identity' } },
     build: {
       outDir: resolvePath('../build/preview'),
       emptyOutDir: true,
