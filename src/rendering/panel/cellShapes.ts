@@ -18,11 +18,13 @@ struct Cell {
 };
 
 const float2 NO_BUTTON = float2(1);
+// 0.5 would give an elliptical profile, which is vertical at the seams.
+const float PADDING_EXPONENT = 0.55;
 
 // fromCenter is 0 at the middle of a pad and 1 at its seams. A higher squareness flattens the top.
 float getPadding(float2 fromCenter, float squareness) {
   float2 arch = 1 - pow(clamp(fromCenter, 0.0001, 1), float2(squareness));
-  return pow(max(arch.x * arch.y, 0.00001), 0.55);
+  return pow(max(arch.x * arch.y, 0.00001), PADDING_EXPONENT);
 }
 
 float getMinimum(float2 values) {
@@ -54,17 +56,19 @@ Cell findCell(float2 pointM) {
 const ROUND = `
 // As a share of half the cell.
 const float DISC_RADIUS = 0.96;
+const float BACKGROUND_HEIGHT = 0.6;
+const float BACKGROUND_STEEPNESS = 6;
 
-// Discs on a lower, padded ground.
+// Discs on a lower, padded background.
 Cell findCell(float2 pointM) {
   float2 grid = pointM / cellSizeM;
   float2 fromCenterM = (fract(grid) - 0.5) * cellSizeM;
   float discRadiusM = DISC_RADIUS * getMinimum(cellSizeM) / 2;
   float radius = length(fromCenterM) / discRadiusM;
   float disc = getPadding(float2(radius, 0), 4);
-  float ground = 0.6 * sqrt(saturate(1 - exp(6 * (1 - radius))));
+  float background = BACKGROUND_HEIGHT * sqrt(saturate(1 - exp(BACKGROUND_STEEPNESS * (1 - radius))));
   float2 id = radius < 1 ? floor(grid) : float2(-1);
-  return Cell(id, max(disc, ground), abs(radius - 1) * discRadiusM, fromCenterM, SWAP_AXES);
+  return Cell(id, max(disc, background), abs(radius - 1) * discRadiusM, fromCenterM, SWAP_AXES);
 }
 `;
 

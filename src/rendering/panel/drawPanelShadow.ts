@@ -9,7 +9,7 @@ import { calculateDistance, toPixelQuad } from '../../domain/geometry';
 import { translateLayer } from '../../domain/layers';
 import type { PanelLayer } from '../../domain/records';
 import { fillOutline } from '../surface/outline';
-import type { PatternView } from '../surface/pattern/region';
+import type { PatternView } from '../surface/pattern/createRegionShader';
 
 const SHADOW_COLOR = 'rgba(0, 0, 0, 0.4)';
 const SHADOW_LENGTH_M = 0.015;

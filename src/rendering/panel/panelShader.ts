@@ -20,7 +20,12 @@ uniform float lightSide;
 // 0 for a panel without metal trim.
 uniform float trimWidthM;
 
+// Towards a light above and fully to the right. The y axis points down.
+const float3 LIGHT_DIRECTION = float3(0.6, -0.5, 0.65);
 const float AMBIENT_SHARE = 0.35;
+const float GRAZING_SHEEN_STRENGTH = 0.5;
+// The gain at heights of 0 and 1.
+const float2 OCCLUSION_RANGE = float2(0.35, 1.05);
 const float SPECULAR_STRENGTH = 0.09;
 const float SPECULAR_EXPONENT = 36;
 const float SEAM_SHADOW = 0.7;
@@ -43,12 +48,12 @@ float4 measureRelief(float2 pointM, float2 pixelExtentM, float meanExtentM) {
 
 // Shades the relief relative to a flat face. The room's light is applied later.
 float3 shadeRelief(float3 finish, float3 normal, float height) {
-  float3 light = normalize(float3(0.6 * lightSide, -0.5, 0.65));
+  float3 light = normalize(LIGHT_DIRECTION * float3(lightSide, 1, 1));
   float3 halfway = normalize(light + float3(0, 0, 1));
   float diffuse = mix(max(dot(normal, light), 0) / light.z, (1 + normal.z) / 2, AMBIENT_SHARE);
-  float grazingSheen = 1 + 0.5 * (1 - GLOSS) * (1 - normal.z);
+  float grazingSheen = 1 + GRAZING_SHEEN_STRENGTH * (1 - GLOSS) * (1 - normal.z);
   float specular = GLOSS * SPECULAR_STRENGTH * pow(max(dot(normal, halfway), 0.001), SPECULAR_EXPONENT);
-  float occlusion = mix(0.35, 1.05, height);
+  float occlusion = mix(OCCLUSION_RANGE.x, OCCLUSION_RANGE.y, height);
   return (finish * diffuse * grazingSheen + specular) * occlusion;
 }
 

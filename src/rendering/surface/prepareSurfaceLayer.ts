@@ -11,12 +11,12 @@ import {
   type LayerContext,
   type PreparedLayer,
 } from '../scene';
-import { getRegions } from './getRegions';
+import { createImageShader } from '../shaderPass';
 import { prepareLighting } from './lighting/prepareLighting';
 import { RELIGHT_SHADER } from './lighting/relightShader';
 import { fillOutline } from './outline';
-import { createRegionShader, prepareRegions } from './pattern/region';
-import { createImageShader } from './shaderPass';
+import { createRegionShader } from './pattern/createRegionShader';
+import { prepareRegions } from './prepareRegions';
 
 /** Walls, panels and hard finishes: a flat pattern in metres, perspective, room light, then the mask. */
 export async function prepareSurfaceLayer(
@@ -28,7 +28,7 @@ export async function prepareSurfaceLayer(
   const foregroundMask = layer.maskKey
     ? await context.loadMedia(layer.maskKey)
     : null;
-  const regions = await prepareRegions(layer, getRegions(layer), context);
+  const regions = await prepareRegions(layer, context);
   const newAlbedo =
     regions.reduce((sum, { material }) => sum + material.meanAlbedo, 0) /
     regions.length;

@@ -1,10 +1,10 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import type { SurfaceLayer } from '../../domain/records';
 import { renderOffscreen } from '../scene';
-import { getRegions } from './getRegions';
 import type { MaterialContext } from './material/loadMaterial';
 import { fillOutline } from './outline';
-import { createRegionShader, prepareRegions } from './pattern/region';
+import { createRegionShader } from './pattern/createRegionShader';
+import { prepareRegions } from './prepareRegions';
 
 /** Draws the layer's pattern in a square, without a photo or room light. The caller disposes the result. */
 export async function renderPatternSample(
@@ -12,7 +12,7 @@ export async function renderPatternSample(
   sizePx: number,
   context: MaterialContext,
 ): Promise<SkImage> {
-  const regions = await prepareRegions(layer, getRegions(layer), context);
+  const regions = await prepareRegions(layer, context);
   const canvasSize = { width: sizePx, height: sizePx };
   return renderOffscreen(canvasSize, canvas => {
     for (const region of regions) {

@@ -16,7 +16,7 @@ import {
   renderOffscreen,
   resizeImage,
 } from '../scene';
-import { replaceImage } from '../surface/shaderPass';
+import { replaceImage } from '../shaderPass';
 
 const SWATCH_EDGE_PX = 768;
 const MAX_ASPECT_RATIO = 12;

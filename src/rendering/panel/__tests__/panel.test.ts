@@ -57,7 +57,7 @@ it('stretches the grid to a whole number of cells', async () => {
   expect(getTone(inexact, [19, 10])).toBe(getTone(exact, [19, 10]));
 });
 
-it('sinks the padding around a button', async () => {
+it('lowers the padding around a button', async () => {
   const plain = await renderPanel({ shape: 'round' });
   const buttoned = await renderPanel({ shape: 'round', trim: 'buttons' });
 
@@ -66,14 +66,14 @@ it('sinks the padding around a button', async () => {
   );
 });
 
-it('lays metal trim along the seams only', async () => {
+it('draws metal trim along the seams only', async () => {
   const panel = await renderPanel({ trim: 'metal', product: BLUE });
 
   expect(panel.getColor({ x: 19, y: 10 })[0]).toBeGreaterThan(120);
   expect(panel.getColor({ x: 10, y: 10 })[0]).toBeLessThan(60);
 });
 
-it('puts side panels of their own finish at the left and the right', async () => {
+it('draws side panels with their own finish at the left and the right', async () => {
   const surround = {
     layout: 'sides',
     shape: 'square',
@@ -88,7 +88,7 @@ it('puts side panels of their own finish at the left and the right', async () =>
   expect(panel.describeColumn(20)).toMatch(/^B{20}$/);
 });
 
-it('runs a border around all four sides', async () => {
+it('draws a border around all four sides', async () => {
   const surround = {
     layout: 'border',
     shape: 'square',

@@ -26,11 +26,26 @@ function renderTiles(params, overrides = {}) {
   );
 }
 
-it('lays straight tiles at their size, with grout of its width and colour', async () => {
+it('lays straight tiles at their width and length', async () => {
   const floor = await renderTiles({ layout: 'straight', pieceLengthM: 0.2 });
 
   expect(floor.describeRow(5)).toBe('RBBBBBBBBR'.repeat(4));
   expect(floor.describeColumn(5)).toMatch(/^RB{18}R$/);
+});
+
+it('draws grout at its width', async () => {
+  const floor = await renderTiles({ layout: 'straight', groutWidthM: 0.04 });
+
+  expect(floor.describeRow(5)).toBe('RRBBBBBBRR'.repeat(4));
+});
+
+it('draws grout in its colour', async () => {
+  const floor = await renderTiles({
+    layout: 'straight',
+    groutColor: '#00FF00',
+  });
+
+  expect(floor.describeRow(5)).toBe('GBBBBBBBBG'.repeat(4));
 });
 
 it('starts each row of staggered tiles half a tile later', async () => {
@@ -40,7 +55,7 @@ it('starts each row of staggered tiles half a tile later', async () => {
   expect(floor.describeColumn(15)).toBe('BBBBRRBBBB'.repeat(2));
 });
 
-it('runs diagonal joints at 45 degrees through the centre', async () => {
+it('draws diagonal joints at 45 degrees through the centre', async () => {
   const floor = await renderTiles({ layout: 'diagonal' });
 
   const onDiagonal = [1, 2, 3, 4, 5].map(

@@ -44,7 +44,7 @@ it('moves the pattern by its offset in metres', async () => {
   expect(wall.describeRow(2)).toBe('BBRRRRRBBB'.repeat(4));
 });
 
-it('turns the pattern clockwise', async () => {
+it('rotates the pattern clockwise', async () => {
   const wall = await renderWall({ params: { rotationDegrees: 90 } });
 
   expect(wall.describeRow(2)).toBe('BBBBBRRRRR'.repeat(4));
@@ -88,12 +88,20 @@ it('averages a pattern that is finer than a pixel', async () => {
   expect(Math.max(...reds) - Math.min(...reds)).toBeLessThan(5);
 });
 
-it('covers only the outline, with the pattern still aligned to the corners', async () => {
+describe('an outline that is narrower than the plane', () => {
   const points = createRectangleQuad({ x: 0.3, y: 0, width: 0.3, height: 1 });
 
-  const wall = await renderWall({ points });
+  it('limits the covered area', async () => {
+    const wall = await renderWall({ points });
 
-  expect(wall.describeRow(2)).toMatch(/^\.{12}RRRBBBBBRRRR\.{16}$/);
+    expect(wall.describeRow(2)).toMatch(/^\.{12}[RB]{12}\.{16}$/);
+  });
+
+  it('keeps the pattern aligned to the corners', async () => {
+    const wall = await renderWall({ points });
+
+    expect(wall.describeRow(2).slice(12, 24)).toBe('RRRBBBBBRRRR');
+  });
 });
 
 it('leaves overlapping cut-outs uncovered', async () => {

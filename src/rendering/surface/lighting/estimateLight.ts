@@ -6,7 +6,7 @@ import {
   getLuminance,
   getWarmth,
   type LinearColor,
-} from '../linearColor';
+} from '../../linearColor';
 import { BLACK_LEVEL, type SurfaceStatistics } from './surfaceStatistics';
 
 interface Light {

@@ -3,7 +3,7 @@ import { clamp } from '../../../domain/geometry';
 import type { SurfaceLayer } from '../../../domain/records';
 import { SURFACE_ORIENTATIONS } from '../../../domain/surface/createSurfaceLayers';
 import { getImageSize, readImagePixels, type LayerContext } from '../../scene';
-import { CHANNEL_OFFSET, type LinearColor } from '../linearColor';
+import { CHANNEL_OFFSET, type LinearColor } from '../../linearColor';
 import { renderCoverage } from './coverage';
 import { applyBounceLight, estimateLight } from './estimateLight';
 import {

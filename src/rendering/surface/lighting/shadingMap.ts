@@ -2,10 +2,10 @@ import { Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
 import type { SurfaceOrientation } from '../../../domain/surface/createSurfaceLayers';
 import type { OldSurface } from '../../../domain/surface/defaults';
 import { getImageSize, renderOffscreen, type PixelBuffer } from '../../scene';
-import { createColor, type LinearColor } from '../linearColor';
-import { renderShaderPass, replaceImage } from '../shaderPass';
+import { createColor, type LinearColor } from '../../linearColor';
+import { renderShaderPass, replaceImage } from '../../shaderPass';
 import { getSamplePoints, isCovered } from './coverage';
-import { getMedian } from './percentile';
+import { getMedian } from '../../percentile';
 import { ENCODE_SHADING, SMOOTH_WITHIN_EDGES } from './shadingShaders';
 
 /** How to remove the old surface's own detail while keeping its shadows. */

@@ -1,5 +1,5 @@
 import { COLOR_FUNCTIONS } from '../colorFunctions';
-import { CHANNEL_OFFSET } from '../linearColor';
+import { CHANNEL_OFFSET } from '../../linearColor';
 
 /**
  * A shading map stores each pixel relative to the old surface's median colour: red is the luminance

@@ -11,12 +11,13 @@ import {
   createColor,
   getLogRatio,
   getLuminance,
+  getMedianColor,
   getWarmth,
   readLinearColor,
   type LinearColor,
-} from '../linearColor';
+} from '../../linearColor';
 import { getSamplePoints, isCovered, isInsideImage } from './coverage';
-import { getMedian, getMedianColor, getPercentile } from './percentile';
+import { getMedian, getPercentile } from '../../percentile';
 
 export interface SurfaceStatistics {
   /** The median colour of the old surface. */

@@ -1,5 +1,5 @@
+import { getLuminance, readLinearColor } from '../../linearColor';
 import type { PixelBuffer } from '../../scene';
-import { getLuminance, readLinearColor } from '../linearColor';
 
 export interface TextureAnalysis {
   meanAlbedo: number;

@@ -10,7 +10,7 @@ import {
   renderOffscreen,
   type LayerContext,
 } from '../../scene';
-import { replaceImage } from '../shaderPass';
+import { replaceImage } from '../../shaderPass';
 import { analyzeTexture, type TextureAnalysis } from './analyzeTexture';
 import { ATLAS_MARGIN_PX, createMipAtlas, getTileSizePx } from './mipAtlas';
 import {

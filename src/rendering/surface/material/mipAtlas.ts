@@ -8,8 +8,8 @@ import {
 } from '@shopify/react-native-skia';
 import { clamp } from '../../../domain/geometry';
 import { renderOffscreen, resizeImage } from '../../scene';
+import { renderShaderPass } from '../../shaderPass';
 import { COLOR_FUNCTIONS } from '../colorFunctions';
-import { renderShaderPass } from '../shaderPass';
 
 const MAX_TILE_SIZE_PX = 1024;
 /** Each level repeats into a margin of this width, so that bilinear filtering wraps. */

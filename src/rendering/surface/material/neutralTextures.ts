@@ -1,6 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { renderShaderPass } from '../../shaderPass';
 import { RANDOM_FUNCTIONS } from '../randomFunctions';
-import { renderShaderPass } from '../shaderPass';
 
 export type NeutralTextureName = 'linen' | 'oak' | 'stone' | 'plaster';
 

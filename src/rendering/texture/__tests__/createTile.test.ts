@@ -1,10 +1,11 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import {
   createHomography,
   createRectangleQuad,
   invertHomography,
   projectPoint,
 } from '../../../domain/geometry';
+import { createImageFromPixels } from '../../createImageFromPixels';
 import { readImagePixels } from '../../scene';
 import { createTile } from '../createTile';
 
@@ -25,17 +26,11 @@ function buildPhoto(getLevel) {
     const y = (Math.floor(index / PHOTO_EDGE_PX) + 0.5) / PHOTO_EDGE_PX;
     bytes.fill(getLevel({ x, y }), 4 * index, 4 * index + 3);
   }
-  const info = {
+  return createImageFromPixels({
+    data: bytes,
     width: PHOTO_EDGE_PX,
     height: PHOTO_EDGE_PX,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Opaque,
-  };
-  return Skia.Image.MakeImage(
-    info,
-    Skia.Data.fromBytes(bytes),
-    4 * PHOTO_EDGE_PX,
-  );
+  });
 }
 
 function readRow({ jpegBytes }, heightFraction) {
@@ -43,7 +38,7 @@ function readRow({ jpegBytes }, heightFraction) {
     Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpegBytes)),
   );
   const rowStart = Math.floor(heightFraction * height) * width;
-  return Array.from({ length: width }, (_, x) => data[4 * (rowStart + x)]);
+  return Array.from({ length: width }, (_value, x) => data[4 * (rowStart + x)]);
 }
 
 it('makes a boundary that was photographed in perspective vertical', async () => {
