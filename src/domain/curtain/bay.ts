@@ -111,6 +111,16 @@ export function listBayNeighbors(
   );
 }
 
+/** Returns the corners of other curtains, except the shared ones, which move with `layer`'s. */
+export function listBaySnapPoints(
+  layer: CurtainLayer,
+  layers: readonly Layer[],
+): PhotoPoint[] {
+  return layers
+    .flatMap(other => (other.kind === 'curtain' ? other.corners : []))
+    .filter(point => !layer.corners.some(corner => isSamePoint(corner, point)));
+}
+
 /**
  * Keeps `neighbor` joined to a curtain that changed from `before` to `after` by moving one corner.
  * Moving the whole curtain takes it out of the bay, and a locked neighbour stays where it is.

@@ -6,6 +6,7 @@ import {
   canAddBaySide,
   createBaySide,
   listBayNeighbors,
+  listBaySnapPoints,
   moveSharedCorner,
 } from '../bay';
 
@@ -40,6 +41,16 @@ it('lists only the curtains that share a corner as neighbours', () => {
   const right = createBaySide(center, 'right', 'Bay right');
 
   expect(listBayNeighbors(left, [left, center, right])).toEqual([center]);
+});
+
+it('snaps only to the corners that are not already shared', () => {
+  const center = buildCurtainLayer();
+  const left = createBaySide(center, 'left', 'Bay left');
+
+  expect(listBaySnapPoints(center, [left])).toEqual([
+    left.corners[0],
+    left.corners[3],
+  ]);
 });
 
 describe('moveSharedCorner', () => {

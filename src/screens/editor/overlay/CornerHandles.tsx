@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listBaySnapPoints } from '../../../domain/curtain/bay';
 import { mapQuad, type Quad } from '../../../domain/geometry';
 import { getVisibleLayers, moveLayerCorners } from '../../../domain/layers';
 import type { Layer, PhotoPoint } from '../../../domain/records';
@@ -22,10 +23,14 @@ function getCorners(layer: Layer): Quad {
 
 /** The curtains of a bay meet one another; so do the walls, floor and ceiling of a room. */
 function findSnapPoints(layer: Layer, layers: readonly Layer[]): PhotoPoint[] {
-  return getVisibleLayers(layers)
-    .filter(other => other.id !== layer.id && other.kind !== 'furniture')
-    .filter(other => (other.kind === 'curtain') === (layer.kind === 'curtain'))
-    .flatMap(getCorners);
+  const otherLayers = getVisibleLayers(layers).filter(
+    ({ id }) => id !== layer.id,
+  );
+  return layer.kind === 'curtain'
+    ? listBaySnapPoints(layer, otherLayers)
+    : otherLayers
+        .filter(({ kind }) => kind !== 'curtain' && kind !== 'furniture')
+        .flatMap(getCorners);
 }
 
 /** The quad that sets the selected layer's plane, with a handle on each corner. */

@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { moveSharedCorner } from '../../../domain/curtain/bay';
 import { isRug } from '../../../domain/furniture/layerOrder';
 import {
   attachSnapshots,
@@ -99,8 +100,14 @@ function applyLayerUpdate(
   layerId: string,
   update: (layer: Layer) => Layer,
 ): Layer[] {
+  const before = scheme.layers.find(({ id }) => id === layerId);
+  if (!before) {
+    return scheme.layers;
+  }
+  const after = update(before);
   return scheme.layers.map(layer => {
-    const updatedLayer = layer.id === layerId ? update(layer) : layer;
+    const updatedLayer =
+      layer === before ? after : moveSharedCorner(layer, before, after);
     return isDeepEqual(updatedLayer, layer)
       ? layer
       : updateDerivedFields(scheme, updatedLayer);
