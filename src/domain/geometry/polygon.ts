@@ -123,6 +123,30 @@ export function isValidPolygon(polygon: readonly Point[]): boolean {
   return calculateSignedArea(polygon) > 0;
 }
 
+/** Returns the part of a convex polygon that lies to the right of the line from `start` to `end`, with y down. */
+export function clipPolygon(
+  polygon: readonly Point[],
+  start: Point,
+  end: Point,
+): Point[] {
+  'worklet';
+  const result: Point[] = [];
+  polygon.forEach((vertex, index) => {
+    const nextVertex = polygon[(index + 1) % polygon.length];
+    const side = calculateCrossProduct(start, end, vertex);
+    const nextSide = calculateCrossProduct(start, end, nextVertex);
+    if (side >= 0) {
+      result.push(vertex);
+    }
+    if (side * nextSide < 0) {
+      result.push(
+        interpolatePoints(vertex, nextVertex, side / (side - nextSide)),
+      );
+    }
+  });
+  return result;
+}
+
 /** Returns the midpoint of the edge that starts at vertex `edgeIndex`. */
 export function getEdgeMidpoint(
   polygon: readonly Point[],

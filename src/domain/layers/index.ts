@@ -2,4 +2,5 @@ export * from './baseLayer';
 export * from './layerGeometry';
 export * from './layerSize';
 export * from './layerStack';
+export * from './outlineExtent';
 export * from './snapshots';

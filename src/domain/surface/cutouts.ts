@@ -1,4 +1,5 @@
-import { createRectangleQuad } from '../geometry';
+import { createRectangleQuad, isValidPolygon } from '../geometry';
+import { slidePoints } from '../layers';
 import type { PhotoPoint, SurfaceLayer } from '../records';
 import { projectPlaneFraction } from './plane';
 
@@ -43,6 +44,21 @@ export function replaceCutout<L extends SurfaceLayer>(
       index === cutoutIndex ? polygon : cutout,
     ),
   );
+}
+
+/** Moves a cut-out along the layer's plane. Returns null to refuse the position. */
+export function slideCutout<L extends SurfaceLayer>(
+  layer: L,
+  cutoutIndex: number,
+  start: PhotoPoint,
+  end: PhotoPoint,
+): L | null {
+  'worklet';
+  const cutout = layer.params.cutouts[cutoutIndex];
+  const polygon = slidePoints(cutout, layer.corners, start, end);
+  return polygon && isValidPolygon(polygon)
+    ? replaceCutout(layer, cutoutIndex, polygon)
+    : null;
 }
 
 export function removeCutout<L extends SurfaceLayer>(

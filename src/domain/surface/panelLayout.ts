@@ -121,7 +121,7 @@ export function acceptsButtons({
   );
 }
 
-/** A panel without a surround answers with its centre. */
+/** Returns the centre when `name` is a surround that the panel lacks. */
 export function getPanelRegion(
   { params }: PanelLayer,
   name: PanelRegionName,

@@ -64,7 +64,7 @@ export function getJoinPoint(
   fraction: number,
 ): PhotoPoint {
   'worklet';
-  const edge = getBandEdges(layer.params.bands)[joinIndex + 1] ?? 1;
+  const edge = getBandEdges(layer.params.bands)[joinIndex + 1];
   return projectPlaneFraction(
     layer,
     layer.params.bandDirection === 'vertical'

@@ -38,7 +38,7 @@ function calculateStartingBounds(productFields, layers) {
 }
 
 describe('createFurnitureLayer', () => {
-  it('draws a piece half as large before a wall that measures twice as high', () => {
+  it('draws a piece half as large in front of a wall that measures twice as high', () => {
     const [lowRoomWidth, highRoomWidth] = ['2.5', '5'].map(
       heightM =>
         calculateStartingBounds({}, [buildWallLayer({ heightM })]).width,
@@ -66,7 +66,7 @@ describe('createFurnitureLayer', () => {
     expect(y + height).toBeLessThan(wall.corners[2].y);
   });
 
-  it('starts a piece of any size inside the photo, before any wall', async () => {
+  it('starts a piece of any size inside the photo, in front of any wall', async () => {
     const sizeArbitrary = createNumberArbitrary(0.01, 20).map(String);
     await fc.assert(
       fc.property(

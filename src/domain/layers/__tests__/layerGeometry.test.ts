@@ -1,5 +1,10 @@
 import * as fc from 'fast-check';
-import { findLayerAtPoint, moveLayerCorners, toPlanePoint } from '..';
+import {
+  findLayerAtPoint,
+  moveLayerCorners,
+  slideLayer,
+  toPlanePoint,
+} from '..';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
 import {
@@ -66,6 +71,31 @@ describe('moveLayerCorners', () => {
         { x: 0.4, y: 1 },
       ]),
     ).toBeNull();
+  });
+});
+
+describe('slideLayer', () => {
+  const obliqueWall = buildWallLayer({
+    corners: [
+      { x: 0.1, y: 0.1 },
+      { x: 0.3, y: 0.2 },
+      { x: 0.3, y: 0.8 },
+      { x: 0.1, y: 0.9 },
+    ],
+  });
+  const [topLeft, topRight] = obliqueWall.corners;
+
+  it('keeps the real size of a layer that moves away from the camera', () => {
+    const { corners } = slideLayer(obliqueWall, topLeft, topRight);
+
+    expect(toPlanePoint(obliqueWall, corners[2])).toEqual({
+      x: expect.closeTo(8),
+      y: expect.closeTo(2.6),
+    });
+  });
+
+  it('refuses a drag beyond the vanishing point', () => {
+    expect(slideLayer(obliqueWall, topLeft, { x: 0.95, y: 0.5 })).toBeNull();
   });
 });
 

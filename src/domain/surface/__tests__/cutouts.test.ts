@@ -5,7 +5,12 @@ import {
   validQuadArbitrary,
 } from '../../../testing/geometryArbitraries';
 import { containsPoint } from '../../geometry';
-import { addCutout, MAX_CUTOUT_COUNT, removeCutout } from '../cutouts';
+import {
+  addCutout,
+  MAX_CUTOUT_COUNT,
+  removeCutout,
+  slideCutout,
+} from '../cutouts';
 
 function addCutouts(layer, cutoutCount) {
   return Array.from({ length: cutoutCount }).reduce(addCutout, layer);
@@ -34,4 +39,16 @@ it('removes only the given cut-out', () => {
   expect(removeCutout(layer, 0).params.cutouts).toEqual([
     layer.params.cutouts[1],
   ]);
+});
+
+it('moves a dragged cut-out with the finger', () => {
+  const layer = addCutout(buildWallLayer());
+  const [[start]] = layer.params.cutouts;
+
+  const { params } = slideCutout(layer, 0, start, { x: 0.25, y: 0.3 });
+
+  expect(params.cutouts[0][0]).toEqual({
+    x: expect.closeTo(0.25),
+    y: expect.closeTo(0.3),
+  });
 });
