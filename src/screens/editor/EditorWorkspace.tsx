@@ -13,19 +13,19 @@ import { useMediaHold } from '../../hooks/useMediaHold';
 import { colors } from '../../theme/theme';
 import { EditorCanvas } from './canvas/EditorCanvas';
 import { EditorChrome } from './chrome/EditorChrome';
-import { LayerMenu } from './chrome/LayerMenu';
 import { useEditorActions } from './chrome/useEditorActions';
 import { useViewOptions } from './chrome/useViewOptions';
 import { CanvasProvider } from './context/CanvasProvider';
 import { EditorContext, type Editor } from './context/EditorContext';
 import { SheetLayoutContext } from './context/SheetLayoutContext';
+import { LayerMenu } from './layers/LayerMenu';
 import { getSelectedLayer, type EditorState } from './state/editorReducer';
 import { hasUnsavedChanges, type EditorSession } from './state/EditorSession';
 import { useEditorCommands } from './state/useEditorCommands';
 import { useEditorPersistence } from './state/useEditorPersistence';
 import { ActiveControls } from './tools/ActiveControls';
 import type { ToolId } from './tools/EditorTool';
-import { EDITOR_TOOLS, getToolForLayer } from './tools/editorTools';
+import { findToolForProduct, getToolForLayer } from './tools/editorTools';
 import { useMaskUpdates } from './tools/mask/useMaskUpdates';
 import { useEditorLayout } from './useEditorLayout';
 
@@ -79,9 +79,7 @@ export function EditorWorkspace({
   });
 
   const startWithProduct = useEffectEvent((product: ProductSnapshot) => {
-    const tool = Object.values(EDITOR_TOOLS).find(({ productCategories }) =>
-      productCategories.includes(product.category),
-    );
+    const tool = findToolForProduct(product);
     if (tool) {
       commands.startNewLayer(tool.id, product);
     }

@@ -1,69 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppErrorBoundary } from '../../../components/recovery/AppErrorBoundary';
-import { createTestAccountServices } from '../../../testing/createTestAccountServices';
-import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import { buildProductSnapshot } from '../../../testing/factories/product';
-import { buildSchemeData } from '../../../testing/factories/scheme';
-import { pressControl } from '../../../testing/interactions';
-import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
 import { EditorCanvas } from '../canvas/EditorCanvas';
-import { EditorScreen } from '../EditorScreen';
+import { pressControls, renderEditor, typeKeystrokes } from './renderEditor';
 
 // Pixels are covered by the renderer's tests and the end-to-end tests.
 jest.mock('../canvas/EditorCanvas', () => ({ EditorCanvas: jest.fn() }));
-
-const curtain = buildCurtainLayer({
-  productSnapshots: [buildProductSnapshot()],
-});
 
 afterEach(() => {
   EditorCanvas.mockReset();
 });
 
-async function renderEditor({
-  layers = [curtain],
-  initialProduct,
-  hasOtherOption = false,
-} = {}) {
-  const services = await createTestAccountServices();
-  const { id, data } = await services.recordStore.createRecord(
-    'scheme',
-    buildSchemeData({ layers }),
-  );
-  const option =
-    hasOtherOption &&
-    (await services.recordStore.createRecord('scheme', {
-      ...data,
-      parentSchemeId: id,
-    }));
-  await renderWithProviders(
-    <AppErrorBoundary crashReporter={{ reportError: jest.fn() }}>
-      <EditorScreen route={{ params: { schemeId: id, initialProduct } }} />
-    </AppErrorBoundary>,
-    { services },
-  );
-  return {
-    getDraft: () => services.draftStore.getDraft(id),
-    getOptionLayer: () =>
-      services.recordStore.getRecord('scheme', option.id).data.layers[0],
-  };
-}
-
-async function pressControls(...testIDs) {
-  for (const testID of testIDs) {
-    await pressControl(testID);
-  }
-}
-
 async function typeWidth(text) {
-  await pressControls('tool-curtain', 'size-label-width');
-  for (let length = 1; length <= text.length; length++) {
-    await fireEvent.changeText(
-      screen.getByTestId('size-width'),
-      text.slice(0, length),
-    );
-  }
-  await fireEvent(screen.getByTestId('size-width'), 'blur');
+  await pressControls('tool-wall', 'size-label-width');
+  await typeKeystrokes('size-width', text);
 }
 
 it('starts the tool that matches the initial product', async () => {
@@ -80,26 +30,34 @@ it('starts the tool that matches the initial product', async () => {
   expect(screen.getByTestId('editor-estimate')).toHaveTextContent(/^≈/);
 });
 
-it('adds a second curtain from the layer menu', async () => {
+it('adds a second wall from the layer menu', async () => {
   await renderEditor();
 
-  await pressControls('tool-curtain', 'tool-sheet-menu', 'layer-add-another');
+  await pressControls('tool-wall', 'tool-sheet-menu', 'layer-add-another');
 
   expect(
-    await screen.findByText('Curtain 2', { includeHiddenElements: true }),
+    await screen.findByText('Wall 2', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
 });
 
 it('refuses a layer beyond the limit of 40', async () => {
   await renderEditor({
-    layers: Array.from({ length: 40 }, () => buildCurtainLayer()),
+    layers: Array.from({ length: 40 }, () => buildWallLayer()),
   });
 
-  await pressControls('tool-wall');
+  await pressControls('tool-panel');
 
   expect(await screen.findByTestId('toast')).toHaveTextContent(
     /up to 40 layers/,
   );
+});
+
+it('focuses the field of the size label that was pressed', async () => {
+  await renderEditor();
+
+  await pressControls('tool-wall', 'size-label-height');
+
+  expect(screen.getByTestId('size-height')).toHaveProp('autoFocus', true);
 });
 
 it('undoes a typed size in one step', async () => {
@@ -108,7 +66,7 @@ it('undoes a typed size in one step', async () => {
 
   await pressControls('tool-sheet-done', 'editor-undo');
 
-  expect(screen.getByTestId('size-label-width')).toHaveTextContent('3.00 m');
+  expect(screen.getByTestId('size-label-width')).toHaveTextContent('4.00 m');
 });
 
 it('keeps the previous size when centimetres are typed', async () => {
@@ -117,18 +75,18 @@ it('keeps the previous size when centimetres are typed', async () => {
   await typeWidth('270');
   await pressControls('tool-sheet-done');
 
-  expect(screen.getByTestId('size-label-width')).toHaveTextContent('3.00 m');
+  expect(screen.getByTestId('size-label-width')).toHaveTextContent('4.00 m');
 });
 
 it('keeps the previous size when the sheet closes on invalid text', async () => {
   await renderEditor();
-  await pressControls('tool-curtain', 'size-label-width');
+  await pressControls('tool-wall', 'size-label-width');
   await fireEvent.changeText(screen.getByTestId('size-width'), '2');
   await fireEvent.changeText(screen.getByTestId('size-width'), '27');
 
   await pressControls('tool-sheet-done');
 
-  expect(screen.getByTestId('size-label-width')).toHaveTextContent('3.00 m');
+  expect(screen.getByTestId('size-label-width')).toHaveTextContent('4.00 m');
 });
 
 it('applies a typed size to another option of the room on request', async () => {
@@ -143,7 +101,7 @@ it('applies a typed size to another option of the room on request', async () => 
 
 it('moves a corner with a screen reader action', async () => {
   await renderEditor();
-  await pressControls('tool-curtain');
+  await pressControls('tool-wall');
 
   await fireEvent(
     screen.getByTestId('corner-handle-0'),
@@ -155,9 +113,9 @@ it('moves a corner with a screen reader action', async () => {
 });
 
 it('shows no handles on a locked layer', async () => {
-  await renderEditor({ layers: [{ ...curtain, isLocked: true }] });
+  await renderEditor({ layers: [buildWallLayer({ isLocked: true })] });
 
-  await pressControls('tool-curtain');
+  await pressControls('tool-wall');
 
   expect(screen.queryByTestId('corner-handle-0')).toBeNull();
   expect(screen.getByTestId('tool-sheet-unlock')).toBeOnTheScreen();

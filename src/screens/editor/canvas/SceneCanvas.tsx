@@ -8,7 +8,7 @@ import {
 } from '../../../rendering/scene/drawing';
 import { drawEditorFrame } from '../../../rendering/scene/editorFrame';
 import { useCanvasValues } from '../context/CanvasContext';
-import { OverlayCanvas } from '../overlay/OverlayCanvas';
+import { PhotoCanvas } from './PhotoCanvas';
 
 /** As a fraction of the photo's width. */
 const CORNER_RADIUS = 0.012;
@@ -68,9 +68,9 @@ export const SceneCanvas = memo(function SceneCanvasView({
   // A canvas that renders again reads `picture` on the JS thread, while the UI thread may dispose it.
   return useMemo(
     () => (
-      <OverlayCanvas>
+      <PhotoCanvas>
         <Picture picture={picture} />
-      </OverlayCanvas>
+      </PhotoCanvas>
     ),
     [picture],
   );

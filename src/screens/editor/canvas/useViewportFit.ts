@@ -2,12 +2,13 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Rectangle } from '../../../domain/geometry';
+import { getCutouts } from '../../../domain/layers';
 import type { Layer } from '../../../domain/records';
 import { useLayout } from '../../../hooks/useLayout';
 import { motion } from '../../../theme/theme';
 import { useCanvasValues } from '../context/CanvasContext';
 import { useEditor } from '../context/EditorContext';
-import { areHandlesVisible, fitDesign, fitHandles } from './viewport';
+import { areHandlesVisible, fitDesign, fitHandles } from './viewportFit';
 
 const FIT_DURATION_MS = motion.closeDurationMs;
 
@@ -24,7 +25,11 @@ export function useViewportFit(
   const { photoBounds, visibleArea, isViewAdjusted, frame } = useCanvasValues();
   const fittedBoundsRef = useRef(area);
   const handlePoints = selectedLayer
-    ? [...selectedLayer.corners, ...selectedLayer.points]
+    ? [
+        ...selectedLayer.corners,
+        ...selectedLayer.points,
+        ...getCutouts(selectedLayer).flat(),
+      ]
     : [];
 
   const fitView = useEffectEvent(() => {

@@ -1,7 +1,5 @@
 import {
-  calculateBounds,
   clamp,
-  subtractPoints,
   type Point,
   type Rectangle,
   type Size,
@@ -11,17 +9,10 @@ import type { PhotoPoint } from '../../../domain/records';
 // Screen positions are in points from the editor's top left. `photoBounds` is the photo on the
 // screen, and `visibleArea` is the part of the screen that no bar or sheet covers.
 
-/** Half of a handle's touch target. */
-const HANDLE_RADIUS = 22;
-/** The vertical margin has room for the size label above the top edge. */
-const HANDLE_MARGIN = { x: 24, y: 40 };
-/** The room that stays visible around the design, in fractions of the photo. */
-const DESIGN_MARGIN = 0.07;
-const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
 const MIN_ZOOM = 0.4;
 const MAX_ZOOM = 8;
 /** Panning leaves at least this much of the photo in the visible area. */
-const MIN_VISIBLE_LENGTH = 80;
+const MIN_VISIBLE_LENGTH_PT = 80;
 
 export function toScreenPoint(
   point: PhotoPoint,
@@ -45,7 +36,8 @@ export function fromScreenPoint(
   };
 }
 
-function calculateContainedWidth(
+/** Returns the width at which the whole photo fits in `visibleArea`. */
+export function calculateContainedWidth(
   photoSize: Size,
   visibleArea: Rectangle,
 ): number {
@@ -54,119 +46,6 @@ function calculateContainedWidth(
     visibleArea.width,
     (visibleArea.height * photoSize.width) / photoSize.height,
   );
-}
-
-/** Returns the part of `visibleArea` in which a handle is whole. */
-function getHandleArea(visibleArea: Rectangle): Rectangle {
-  const marginX = Math.min(HANDLE_MARGIN.x, visibleArea.width / 4);
-  const marginY = Math.min(HANDLE_MARGIN.y, visibleArea.height / 4);
-  return {
-    x: visibleArea.x + marginX,
-    y: visibleArea.y + marginY,
-    width: visibleArea.width - 2 * marginX,
-    height: visibleArea.height - 2 * marginY,
-  };
-}
-
-/** Returns the start of a photo axis that centres `focus` without leaving a gap at either end. */
-function centerOnAxis(
-  focus: number,
-  photoLength: number,
-  areaLength: number,
-): number {
-  const spareLength = areaLength - photoLength;
-  return spareLength >= 0
-    ? spareLength / 2
-    : clamp(areaLength / 2 - focus * photoLength, spareLength, 0);
-}
-
-/** Returns photo bounds that fill as much of `visibleArea` as they can while showing `designPoints`. */
-export function fitDesign(
-  photoSize: Size,
-  visibleArea: Rectangle,
-  designPoints: readonly PhotoPoint[],
-): Rectangle {
-  const aspectRatio = photoSize.width / photoSize.height;
-  const design =
-    designPoints.length > 0 ? calculateBounds(designPoints) : WHOLE_PHOTO;
-  const width = clamp(
-    Math.min(
-      visibleArea.width / (design.width + 2 * DESIGN_MARGIN),
-      (visibleArea.height / (design.height + 2 * DESIGN_MARGIN)) * aspectRatio,
-    ),
-    calculateContainedWidth(photoSize, visibleArea),
-    Math.max(visibleArea.width, visibleArea.height * aspectRatio),
-  );
-  const height = width / aspectRatio;
-  return {
-    x:
-      visibleArea.x +
-      centerOnAxis(design.x + design.width / 2, width, visibleArea.width),
-    y:
-      visibleArea.y +
-      centerOnAxis(design.y + design.height / 2, height, visibleArea.height),
-    width,
-    height,
-  };
-}
-
-interface FitInput {
-  photoSize: Size;
-  visibleArea: Rectangle;
-  handlePoints: readonly PhotoPoint[];
-  /** Crops the top and bottom of a tall photo, instead of showing all of it. */
-  fillsWidth: boolean;
-}
-
-/** Returns photo bounds that are as large and as centred as they can be with every handle visible. */
-export function fitHandles({
-  photoSize,
-  visibleArea,
-  handlePoints,
-  fillsWidth,
-}: FitInput): Rectangle {
-  const aspectRatio = photoSize.width / photoSize.height;
-  const handleArea = getHandleArea(visibleArea);
-  const handles = calculateBounds(handlePoints);
-  const width = Math.min(
-    fillsWidth
-      ? visibleArea.width
-      : calculateContainedWidth(photoSize, visibleArea),
-    handleArea.width / handles.width,
-    (handleArea.height / handles.height) * aspectRatio,
-  );
-  const height = width / aspectRatio;
-  return {
-    x: clamp(
-      visibleArea.x + (visibleArea.width - width) / 2,
-      handleArea.x - handles.x * width,
-      handleArea.x + handleArea.width - (handles.x + handles.width) * width,
-    ),
-    y: clamp(
-      visibleArea.y + (visibleArea.height - height) / 2,
-      handleArea.y - handles.y * height,
-      handleArea.y + handleArea.height - (handles.y + handles.height) * height,
-    ),
-    width,
-    height,
-  };
-}
-
-export function areHandlesVisible(
-  handlePoints: readonly PhotoPoint[],
-  photoBounds: Rectangle,
-  visibleArea: Rectangle,
-): boolean {
-  return handlePoints.every(point => {
-    const { x, y } = subtractPoints(
-      toScreenPoint(point, photoBounds),
-      visibleArea,
-    );
-    return (
-      Math.min(x, y, visibleArea.width - x, visibleArea.height - y) >=
-      HANDLE_RADIUS
-    );
-  });
 }
 
 export function isPhotoCropped(
@@ -190,13 +69,13 @@ export function panPhoto(
     ...photoBounds,
     x: clamp(
       photoBounds.x + offset.x,
-      visibleArea.x + MIN_VISIBLE_LENGTH - photoBounds.width,
-      visibleArea.x + visibleArea.width - MIN_VISIBLE_LENGTH,
+      visibleArea.x + MIN_VISIBLE_LENGTH_PT - photoBounds.width,
+      visibleArea.x + visibleArea.width - MIN_VISIBLE_LENGTH_PT,
     ),
     y: clamp(
       photoBounds.y + offset.y,
-      visibleArea.y + MIN_VISIBLE_LENGTH - photoBounds.height,
-      visibleArea.y + visibleArea.height - MIN_VISIBLE_LENGTH,
+      visibleArea.y + MIN_VISIBLE_LENGTH_PT - photoBounds.height,
+      visibleArea.y + visibleArea.height - MIN_VISIBLE_LENGTH_PT,
     ),
   };
 }

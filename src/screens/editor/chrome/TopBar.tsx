@@ -39,7 +39,7 @@ export function TopBar({
   const { undo, redo } = useEditor();
   const { scheme, mode, undoStack, redoStack } = editorState;
   const hasLayers = scheme.layers.length > 0;
-  // While a sheet is open, only a tablet in landscape has the room for every action.
+  // While a sheet is open, only a tablet in landscape is wide enough for every action.
   const showsOnlyEstimate =
     mode.type !== 'browse' && !(isTablet && isLandscape);
 

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { Size } from '../../../domain/geometry';
+import type { Dimension } from '../../../domain/layers';
 import type {
   Layer,
   ProductSnapshot,
@@ -26,8 +27,8 @@ export interface EditorCommands {
   /** Shows "Keep in front" for the selected layer instead of its tool. */
   openMaskMode(): void;
   closeMaskMode(): void;
-  /** Shows the selected layer's size fields instead of its tool. */
-  openSizeMode(): void;
+  /** Shows the selected layer's size fields instead of its tool, with the focus on `dimension`. */
+  openSizeMode(dimension: Dimension): void;
   openLayerMenu(layerId: string): void;
   undo(): void;
   redo(): void;

@@ -11,18 +11,23 @@ import {
 } from './GestureSurface';
 
 interface LayerGesturesProps<L extends Layer> {
-  /** A worklet for a drag that starts on the layer. By default the drag moves the layer. */
-  dragLayer?: (startLayer: L, startPoint: PhotoPoint, point: PhotoPoint) => L;
+  /**
+   * A worklet for a drag that starts on the layer, which returns null to refuse a position. By default
+   * the drag moves the layer across the photo.
+   */
+  dragLayer?: (
+    startLayer: L,
+    startPoint: PhotoPoint,
+    point: PhotoPoint,
+  ) => L | null;
   /** A worklet for a pinch that is centred on the layer. By default the pinch zooms the view. */
   pinchLayer?: (startLayer: L, scale: number, rotationRadians: number) => L;
-  onTap?: (point: PhotoPoint) => void;
 }
 
 /** Gestures on the body of the selected layer. */
 export function LayerGestures<L extends Layer>({
   dragLayer,
   pinchLayer,
-  onTap,
 }: LayerGesturesProps<L>): ReactElement {
   const { layer, liveLayer, previewLayer, commitPreview } = useLayerEditor<L>();
   const startLayer = useSharedValue(layer);
@@ -43,14 +48,15 @@ export function LayerGestures<L extends Layer>({
     },
     onUpdate: point => {
       'worklet';
-      previewLayer(
-        dragLayer
-          ? dragLayer(startLayer.get(), startPoint.get(), point)
-          : translateLayer(
-              startLayer.get(),
-              subtractPoints(point, startPoint.get()),
-            ),
-      );
+      const movedLayer = dragLayer
+        ? dragLayer(startLayer.get(), startPoint.get(), point)
+        : translateLayer(
+            startLayer.get(),
+            subtractPoints(point, startPoint.get()),
+          );
+      if (movedLayer) {
+        previewLayer(movedLayer);
+      }
     },
     onEnd: isCancelled => {
       'worklet';
@@ -74,5 +80,5 @@ export function LayerGestures<L extends Layer>({
     onEnd: commitPreview,
   };
 
-  return <GestureSurface drag={drag} pinch={pinch} onTap={onTap} />;
+  return <GestureSurface drag={drag} pinch={pinch} />;
 }

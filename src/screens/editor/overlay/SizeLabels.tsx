@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text, Touchable } from '../../../components/design-system';
 import { getEdgeMidpoint } from '../../../domain/geometry';
+import type { Dimension } from '../../../domain/layers';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radii, sizes, spacing } from '../../../theme/theme';
 import { toScreenPoint } from '../canvas/viewport';
@@ -15,30 +16,20 @@ const FRAME_WIDTH_PT = 120;
 /** From the middle of an edge to the centre of its label. */
 const LABEL_OFFSET_PT = { x: 46, y: 22 };
 
-interface SizeLabelsProps {
-  /** By default a tap opens the size fields. */
-  onPress?: () => void;
-}
-
 /** The selected layer's width above its top edge, and its height beside its right edge. */
-export function SizeLabels({ onPress }: SizeLabelsProps): ReactElement {
-  const { openSizeMode } = useEditor();
+export function SizeLabels(): ReactElement {
   return (
     <>
-      <SizeLabel dimension="width" onPress={onPress ?? openSizeMode} />
-      <SizeLabel dimension="height" onPress={onPress ?? openSizeMode} />
+      <SizeLabel dimension="width" />
+      <SizeLabel dimension="height" />
     </>
   );
 }
 
-interface SizeLabelProps {
-  dimension: 'width' | 'height';
-  onPress: () => void;
-}
-
-function SizeLabel({ dimension, onPress }: SizeLabelProps): ReactElement {
+function SizeLabel({ dimension }: { dimension: Dimension }): ReactElement {
   const { t } = useTranslation();
   const { formatMetres } = useFormat();
+  const { openSizeMode } = useEditor();
   const { layer, liveLayer } = useLayerEditor();
   const { photoBounds, visibleArea } = useCanvasValues();
   const isWidth = dimension === 'width';
@@ -72,7 +63,7 @@ function SizeLabel({ dimension, onPress }: SizeLabelProps): ReactElement {
       <Touchable
         testID={`size-label-${dimension}`}
         aria-label={`${t(`editor.size.${dimension}`)} ${text}`}
-        onPress={onPress}
+        onPress={() => openSizeMode(dimension)}
         style={styles.target}
       >
         <View style={styles.pill}>
@@ -98,7 +89,12 @@ const styles = StyleSheet.create({
     width: FRAME_WIDTH_PT,
     alignItems: 'center',
   },
-  target: { height: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    // On Android, Gesture Handler passes touches through a view that has no background drawable.
+    borderRadius: radii.pill,
+  },
   pill: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,

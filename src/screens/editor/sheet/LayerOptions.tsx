@@ -2,36 +2,69 @@ import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Divider, ListRow, SwitchRow } from '../../../components/design-system';
+import { StyleSheet, View } from 'react-native';
+import {
+  Chip,
+  Divider,
+  ListRow,
+  SwitchRow,
+} from '../../../components/design-system';
+import { spacing } from '../../../theme/theme';
 import { useEditor } from '../context/EditorContext';
 import { useLayerEditor } from '../context/LayerEditorContext';
 
+interface LayerOptionsProps {
+  /** One row without hints, for a tab that has other controls above it. */
+  isCompact?: boolean;
+}
+
 /** The options that every layer kind has: "Keep in front" and "Display only". */
-export function LayerOptions(): ReactElement {
+export function LayerOptions({ isCompact }: LayerOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { openMaskMode } = useEditor();
   const { layer, updateLayer } = useLayerEditor();
-  return (
+  const keepInFrontProps = {
+    testID: 'layer-keep-in-front',
+    icon: BringToFront,
+    onPress: openMaskMode,
+  };
+  const displayOnlyProps = {
+    testID: 'layer-display-only',
+    title: t('editor.displayOnly'),
+    value: layer.isExcludedFromQuote,
+    onChange: (isExcludedFromQuote: boolean) =>
+      updateLayer(current => ({ ...current, isExcludedFromQuote })),
+  };
+
+  return isCompact ? (
+    <View style={styles.compactRow}>
+      <Chip {...keepInFrontProps} label={t('editor.keepInFront')} />
+      <View style={styles.compactSwitch}>
+        <SwitchRow {...displayOnlyProps} />
+      </View>
+    </View>
+  ) : (
     <View>
       <ListRow
-        testID="layer-keep-in-front"
-        icon={BringToFront}
+        {...keepInFrontProps}
         title={t('editor.keepInFront')}
         subtitle={t('editor.keepInFrontHint')}
-        onPress={openMaskMode}
       />
       <Divider />
       <SwitchRow
-        testID="layer-display-only"
+        {...displayOnlyProps}
         icon={ReceiptText}
-        title={t('editor.displayOnly')}
         subtitle={t('editor.displayOnlyHint')}
-        value={layer.isExcludedFromQuote}
-        onChange={isExcludedFromQuote =>
-          updateLayer(current => ({ ...current, isExcludedFromQuote }))
-        }
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  compactRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  compactSwitch: { flex: 1, maxWidth: '48%' },
+});

@@ -1,53 +1,71 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LiveDecimalField, Text } from '../../../components/design-system';
-import { setMeasuredSize, type Dimension } from '../../../domain/layers';
-import type { DecimalString, Layer } from '../../../domain/records';
+import { Text } from '../../../components/design-system';
+import {
+  isHorizontalSurface,
+  setMeasuredSize,
+  type Dimension,
+} from '../../../domain/layers';
+import type { Layer } from '../../../domain/records';
 import { SIZE_RULE } from '../../../domain/validation';
 import { sizes, spacing } from '../../../theme/theme';
 import { useLayerEditor } from '../context/LayerEditorContext';
 import { ApplySizesOffer } from './ApplySizesOffer';
+import { LayerDecimalField } from './LayerDecimalField';
 
-interface SizeFieldsProps {
-  /** Defaults to the trade's word for the layer's kind. */
-  heightLabel?: string;
-  autoFocus?: boolean;
-}
+const DIMENSIONS: Dimension[] = ['width', 'height'];
 
-function getHeightName({ kind }: Layer): 'drop' | 'length' | 'height' {
-  if (kind === 'curtain') {
+function getHeightName(layer: Layer): 'drop' | 'length' | 'height' {
+  if (layer.kind === 'curtain') {
     return 'drop';
   }
-  return kind === 'floor' || kind === 'tile' || kind === 'ceiling'
-    ? 'length'
-    : 'height';
+  return isHorizontalSurface(layer) ? 'length' : 'height';
+}
+
+function restoreSizes(
+  layer: Layer,
+  { widthM, heightM, isWidthMeasured, isHeightMeasured }: Layer,
+): Layer {
+  return { ...layer, widthM, heightM, isWidthMeasured, isHeightMeasured };
 }
 
 /** The selected layer's real width and height. A size shows "≈" until the user types it. */
 export function SizeFields({
-  heightLabel,
-  autoFocus,
-}: SizeFieldsProps): ReactElement {
+  focusedDimension,
+}: {
+  focusedDimension?: Dimension;
+}): ReactElement {
   const { t } = useTranslation();
   const { layer } = useLayerEditor();
   const [hasTyped, setHasTyped] = useState(false);
-  const handleChange = (): void => setHasTyped(true);
+
+  function renderField(dimension: Dimension): ReactElement {
+    const isWidth = dimension === 'width';
+    const isMeasured = isWidth ? layer.isWidthMeasured : layer.isHeightMeasured;
+    return (
+      <LayerDecimalField
+        key={dimension}
+        testID={`size-${dimension}`}
+        label={t(`editor.size.${isWidth ? 'width' : getHeightName(layer)}`)}
+        value={isWidth ? layer.widthM : layer.heightM}
+        rule={SIZE_RULE}
+        leading={isMeasured ? null : <Text color="textSecondary">≈</Text>}
+        suffix={t('common.unit.m')}
+        autoFocus={dimension === focusedDimension}
+        setValue={(current, lengthM) =>
+          setMeasuredSize(current, dimension, lengthM)
+        }
+        restoreValue={restoreSizes}
+        onChange={() => setHasTyped(true)}
+        style={styles.field}
+      />
+    );
+  }
+
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <SizeField
-          dimension="width"
-          label={t('editor.size.width')}
-          autoFocus={autoFocus}
-          onChange={handleChange}
-        />
-        <SizeField
-          dimension="height"
-          label={heightLabel ?? t(`editor.size.${getHeightName(layer)}`)}
-          onChange={handleChange}
-        />
-      </View>
+      <View style={styles.row}>{DIMENSIONS.map(renderField)}</View>
       {!(layer.isWidthMeasured && layer.isHeightMeasured) && (
         <Text variant="caption" color="textSecondary">
           {t('editor.size.estimateHint')}
@@ -55,71 +73,6 @@ export function SizeFields({
       )}
       {hasTyped && <ApplySizesOffer />}
     </View>
-  );
-}
-
-interface SizeFieldProps {
-  dimension: Dimension;
-  label: string;
-  autoFocus?: boolean;
-  onChange: () => void;
-}
-
-function SizeField({
-  dimension,
-  label,
-  autoFocus,
-  onChange,
-}: SizeFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { layer, updateLayer, amendLayer } = useLayerEditor();
-  // Set from the first keystroke until the field loses focus, which together are one undo step.
-  const layerBeforeTyping = useRef<Layer | null>(null);
-  const isWidth = dimension === 'width';
-  const isMeasured = isWidth ? layer.isWidthMeasured : layer.isHeightMeasured;
-
-  function applyLength(lengthM: DecimalString | null): void {
-    layerBeforeTyping.current ??= layer;
-    const applyUpdate =
-      layer === layerBeforeTyping.current ? updateLayer : amendLayer;
-    applyUpdate(current => setMeasuredSize(current, dimension, lengthM));
-    onChange();
-  }
-
-  function finishTyping(): void {
-    layerBeforeTyping.current = null;
-  }
-
-  /** Typing "270" applies "2" before the text becomes invalid. */
-  function restoreSizes(): void {
-    if (layerBeforeTyping.current) {
-      const { widthM, heightM, isWidthMeasured, isHeightMeasured } =
-        layerBeforeTyping.current;
-      amendLayer(current => ({
-        ...current,
-        widthM,
-        heightM,
-        isWidthMeasured,
-        isHeightMeasured,
-      }));
-    }
-    finishTyping();
-  }
-
-  return (
-    <LiveDecimalField
-      testID={`size-${dimension}`}
-      label={label}
-      value={isWidth ? layer.widthM : layer.heightM}
-      rule={SIZE_RULE}
-      leading={isMeasured ? null : <Text color="textSecondary">≈</Text>}
-      suffix={t('common.unit.m')}
-      autoFocus={autoFocus}
-      onChange={applyLength}
-      onCommit={finishTyping}
-      onReject={restoreSizes}
-      style={styles.field}
-    />
   );
 }
 

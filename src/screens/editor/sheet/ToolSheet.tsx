@@ -31,7 +31,7 @@ interface ToolSheetProps<Tab extends string> {
   onTabChange?: (tab: NoInfer<Tab>) => void;
   /** A row of chips: in the header on a wide tablet, otherwise above `children`. */
   accessory?: ReactNode;
-  /** A card: beside `children` on a tablet, otherwise under them. */
+  /** In a card beside `children` on a tablet, otherwise under them. */
   aside?: ReactNode;
   /** By default "Done" deselects the layer. With it, the header has no layer actions. */
   onDone?: () => void;
@@ -132,14 +132,12 @@ export function ToolSheet<Tab extends string>({
       {!isTablet && !isKeyboardOpen && tabControl}
       <SheetScrollView key={activeTab}>
         {!isAccessoryInHeader && accessory}
-        <View style={isTablet ? styles.columns : styles.stack}>
+        <View style={isTablet && styles.columns}>
           <View style={[styles.stack, isTablet && styles.fill]}>
             {children}
           </View>
           {aside ? (
-            <View style={[styles.aside, isTablet && styles.asideColumn]}>
-              {aside}
-            </View>
+            <View style={isTablet && styles.asideCard}>{aside}</View>
           ) : null}
         </View>
       </SheetScrollView>
@@ -167,11 +165,12 @@ const styles = StyleSheet.create({
   phoneTabs: { marginBottom: spacing.sm },
   stack: { gap: spacing.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
-  aside: {
+  asideCard: {
+    width: '36%',
+    minWidth: 300,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
-  asideColumn: { width: '36%', minWidth: 300 },
 });

@@ -1,6 +1,9 @@
+export { BrightnessSlider } from './BrightnessSlider';
 export { EstimateRow } from './EstimateRow';
+export { LayerDecimalField } from './LayerDecimalField';
 export { LayerOptions } from './LayerOptions';
 export { LiveSlider } from './LiveSlider';
+export { ParamSlider } from './ParamSlider';
 export { ScrollRow } from './ScrollRow';
 export { SizeFields } from './SizeFields';
 export { ToolButtonRow, type ToolButton } from './ToolButtonRow';

@@ -10,6 +10,7 @@ import {
   insertLayer,
   sortLayers,
   translateLayer,
+  type Dimension,
 } from '../../../domain/layers';
 import type { Layer, SchemeData } from '../../../domain/records';
 import { createOptionName } from '../../../domain/schemes/derive';
@@ -19,11 +20,15 @@ const MAX_UNDO_STEP_COUNT = 100;
 /** In fractions of the photo, so that a duplicate does not cover its original exactly. */
 const DUPLICATE_OFFSET = { x: 0.04, y: 0.02 };
 
+export type LayerMode =
+  | { type: 'tool' | 'mask' }
+  | { type: 'size'; dimension: Dimension };
+
 /** Which sheet is open: none, a tool's `NewLayerSheet`, or one that edits the selected layer. */
 export type EditorMode =
   | { type: 'browse' }
   | { type: 'newLayer'; toolId: ToolId }
-  | { type: 'tool' | 'mask' | 'size'; layerId: string };
+  | (LayerMode & { layerId: string });
 
 export interface EditorState {
   scheme: SchemeData;

@@ -12,6 +12,7 @@ import { readSmallPhotoPixels } from '../../../rendering/scene/renderScene';
 import type { EditorCommands } from '../context/EditorContext';
 import type { ToolId } from '../tools/EditorTool';
 import { EDITOR_TOOLS } from '../tools/editorTools';
+import type { LayerMode } from './editorReducer';
 import type { EditorSession } from './EditorSession';
 
 /** Returns commands that keep their identity between edits. */
@@ -76,10 +77,13 @@ export function useEditorCommands(
       );
     }
 
-    function setLayerMode(type: 'tool' | 'mask' | 'size'): void {
+    function setLayerMode(layerMode: LayerMode): void {
       const { mode } = getState().editor;
       if ('layerId' in mode) {
-        dispatch({ type: 'setMode', mode: { type, layerId: mode.layerId } });
+        dispatch({
+          type: 'setMode',
+          mode: { ...layerMode, layerId: mode.layerId },
+        });
       }
     }
 
@@ -114,9 +118,9 @@ export function useEditorCommands(
           type: 'setMode',
           mode: layerId ? { type: 'tool', layerId } : { type: 'browse' },
         }),
-      openMaskMode: () => setLayerMode('mask'),
-      closeMaskMode: () => setLayerMode('tool'),
-      openSizeMode: () => setLayerMode('size'),
+      openMaskMode: () => setLayerMode({ type: 'mask' }),
+      closeMaskMode: () => setLayerMode({ type: 'tool' }),
+      openSizeMode: dimension => setLayerMode({ type: 'size', dimension }),
       undo: () => applyHistoryStep('undo'),
       redo: () => applyHistoryStep('redo'),
     };

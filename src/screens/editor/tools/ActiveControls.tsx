@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Layer } from '../../../domain/records';
 import { LayerEditorProvider } from '../context/LayerEditorProvider';
 import { GestureSurface } from '../overlay';
@@ -12,15 +12,21 @@ interface ActiveControlsProps {
   selectedLayer: Layer | undefined;
 }
 
-function getLayerControls(mode: EditorMode, layer: Layer): ComponentType {
-  switch (mode.type) {
-    case 'mask':
-      return MaskControls;
-    case 'size':
-      return SizeControls;
-    default:
-      return getToolForLayer(layer).Controls;
+function LayerControls({
+  mode,
+  layer,
+}: {
+  mode: EditorMode;
+  layer: Layer;
+}): ReactElement {
+  if (mode.type === 'mask') {
+    return <MaskControls />;
   }
+  if (mode.type === 'size') {
+    return <SizeControls dimension={mode.dimension} />;
+  }
+  const { Controls } = getToolForLayer(layer);
+  return <Controls />;
 }
 
 /** The gestures, handles and sheet of the editor's current mode. */
@@ -29,10 +35,9 @@ export function ActiveControls({
   selectedLayer,
 }: ActiveControlsProps): ReactElement {
   if (selectedLayer) {
-    const Controls = getLayerControls(mode, selectedLayer);
     return (
       <LayerEditorProvider key={selectedLayer.id} layer={selectedLayer}>
-        <Controls />
+        <LayerControls mode={mode} layer={selectedLayer} />
       </LayerEditorProvider>
     );
   }

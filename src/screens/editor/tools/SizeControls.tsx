@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Dimension } from '../../../domain/layers';
 import { useEditor } from '../context/EditorContext';
 import { useLayerEditor } from '../context/LayerEditorContext';
 import { CornerHandles, GestureSurface } from '../overlay';
 import { SizeFields, ToolSheet } from '../sheet';
 
-/** What a tap on a size label opens. */
-export function SizeControls(): ReactElement {
+/** The sheet that a tap on the size label of `dimension` opens. */
+export function SizeControls({
+  dimension,
+}: {
+  dimension: Dimension;
+}): ReactElement {
   const { t } = useTranslation();
   const { selectLayer } = useEditor();
   const { layer } = useLayerEditor();
@@ -19,7 +24,7 @@ export function SizeControls(): ReactElement {
         subtitle={layer.name}
         onDone={() => selectLayer(layer.id)}
       >
-        <SizeFields autoFocus />
+        <SizeFields focusedDimension={dimension} />
       </ToolSheet>
     </>
   );

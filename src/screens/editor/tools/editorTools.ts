@@ -1,4 +1,4 @@
-import type { Layer } from '../../../domain/records';
+import type { Layer, ProductSnapshot } from '../../../domain/records';
 import { curtainTool } from './curtain/curtainTool';
 import type { EditorTool, ToolId } from './EditorTool';
 import { furnitureTool } from './furniture/furnitureTool';
@@ -14,6 +14,14 @@ export const EDITOR_TOOLS: Record<ToolId, EditorTool> = {
   hardFinish: hardFinishTool,
   furniture: furnitureTool,
 };
+
+export function findToolForProduct({
+  category,
+}: ProductSnapshot): EditorTool | undefined {
+  return Object.values(EDITOR_TOOLS).find(({ productCategories }) =>
+    productCategories.includes(category),
+  );
+}
 
 export function getToolForLayer({ kind }: Layer): EditorTool {
   const tool = Object.values(EDITOR_TOOLS).find(({ layerKinds }) =>

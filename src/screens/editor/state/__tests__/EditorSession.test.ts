@@ -189,10 +189,9 @@ describe('saving', () => {
 });
 
 describe('saving as a new option', () => {
-  it('leaves the original as it was last saved, without a draft', async () => {
+  it('leaves the original as it was last saved', async () => {
     const session = await openStoredScheme();
     renameLayer(session, 'Edited');
-    await session.writeDraft();
 
     await session.saveAsNewOption({ name: 'Option B' });
 
@@ -200,6 +199,15 @@ describe('saving as a new option', () => {
       'Living room': 'Original',
       'Option B': 'Edited',
     });
+  });
+
+  it('removes the draft of the original', async () => {
+    const session = await openStoredScheme();
+    renameLayer(session, 'Edited');
+    await session.writeDraft();
+
+    await session.saveAsNewOption({ name: 'Option B' });
+
     expect(draftStore.getDrafts()).toEqual([]);
   });
 

@@ -16,33 +16,17 @@ import type {
 import { useLayout } from '../../../../hooks/useLayout';
 import { useEditor } from '../../context/EditorContext';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { EstimateRow, LayerOptions, LiveSlider, ToolSheet } from '../../sheet';
+import {
+  BrightnessSlider,
+  EstimateRow,
+  LayerOptions,
+  ToolSheet,
+} from '../../sheet';
 import { ArrangeButtons } from './ArrangeButtons';
 import { CutoutControls } from './CutoutControls';
 import { FurnitureHandles } from './FurnitureHandles';
 
 const TABS = ['arrange', 'swap', 'options'] as const;
-
-function BrightnessSlider(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <LiveSlider<FurnitureLayer>
-      testID="furniture-brightness"
-      label={t('furniture.brightness')}
-      minimum={0.4}
-      maximum={2}
-      step={0.02}
-      formatValue={brightness =>
-        t('furniture.percent', { value: Math.round(100 * brightness) })
-      }
-      getValue={layer => layer.params.brightness}
-      setValue={(layer, brightness) => {
-        'worklet';
-        return { ...layer, params: { ...layer.params, brightness } };
-      }}
-    />
-  );
-}
 
 export function FurnitureControls(): ReactElement {
   const { t } = useTranslation();
@@ -65,6 +49,7 @@ export function FurnitureControls(): ReactElement {
   if (isEditingCutout) {
     return <CutoutControls onDone={() => setIsEditingCutout(false)} />;
   }
+  const brightnessSlider = <BrightnessSlider testID="furniture-brightness" />;
   return (
     <>
       <FurnitureHandles />
@@ -80,12 +65,12 @@ export function FurnitureControls(): ReactElement {
         aside={
           isTablet ? (
             <>
-              <BrightnessSlider />
+              {brightnessSlider}
               <Divider />
               <EstimateRow />
             </>
           ) : (
-            activeTab === 'arrange' && <BrightnessSlider />
+            activeTab === 'arrange' && brightnessSlider
           )
         }
       >

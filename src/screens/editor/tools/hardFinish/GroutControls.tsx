@@ -6,7 +6,7 @@ import type { HardFinishLayer } from '../../../../domain/records';
 import { GROUT_COLORS } from '../../../../domain/surface/defaults';
 import { colors, radii, sizes } from '../../../../theme/theme';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ParamSlider } from '../surface/ParamSlider';
+import { ParamSlider } from '../../sheet';
 
 const COLOR_NAMES = Object.keys(GROUT_COLORS) as (keyof typeof GROUT_COLORS)[];
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductStrip } from '../../../../components/products/ProductStrip';
+import { isHorizontalSurface } from '../../../../domain/layers';
 import type { HardFinishLayer } from '../../../../domain/records';
 import {
   HARD_FINISH_CATEGORIES,
@@ -14,6 +15,7 @@ import {
 } from '../surface/PatternControls';
 import { SurfaceControls } from '../surface/SurfaceControls';
 import type { SurfaceTab } from '../surface/SurfaceTab';
+import { ExtentChips } from './ExtentChips';
 import { GroutControls } from './GroutControls';
 import { LayoutTiles } from './LayoutTiles';
 import { PieceSizeChips, PieceSizeFields } from './PieceSizeControls';
@@ -29,6 +31,7 @@ export function HardFinishControls(): ReactElement {
     {
       value: 'finish',
       label: t('surface.hardFinish.tab.finish'),
+      accessory: isHorizontalSurface(layer) && <ExtentChips />,
       content: (
         <ProductStrip
           testID="hard-finish-products"

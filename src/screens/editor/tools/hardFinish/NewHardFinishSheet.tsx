@@ -1,5 +1,7 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../../components/design-system';
 import type { Quad } from '../../../../domain/geometry';
 import {
   createHardFinishLayer,
@@ -11,6 +13,7 @@ import type {
   HardFinishParams,
 } from '../../../../domain/surface/defaults';
 import { HARD_FINISH_KINDS } from '../../../../domain/surface/hardFinish';
+import { placeSurfaceInRoom } from '../../../../domain/surface/placement';
 import { useEditor } from '../../context/EditorContext';
 import { ScrollRow, ToolSheet } from '../../sheet';
 import { PatternTile } from '../surface/PatternTile';
@@ -49,15 +52,38 @@ const SAMPLE_PARAMS: Record<HardFinishKind, Partial<HardFinishParams>> = {
   featureWall: { layout: 'straight', pieceWidthM: 0.1 },
 };
 
+/** Opens a finish that the scheme already has, which a tile would add a second time. */
+function ExistingFinishChips(): ReactElement | null {
+  const { t } = useTranslation();
+  const { scheme, selectLayer } = useEditor();
+  const finishes = scheme.layers.filter(layer =>
+    HARD_FINISH_KINDS.some(kind => kind === layer.kind),
+  );
+  return finishes.length === 0 ? null : (
+    <ScrollRow>
+      {finishes.map(({ id, name }) => (
+        <Chip
+          key={id}
+          testID={`hard-finish-edit-${id}`}
+          icon={Pencil}
+          label={t('surface.hardFinish.edit', { name })}
+          onPress={() => selectLayer(id)}
+        />
+      ))}
+    </ScrollRow>
+  );
+}
+
 export function NewHardFinishSheet(): ReactElement {
   const { t } = useTranslation();
-  const { addLayer } = useEditor();
+  const { scheme, addLayer } = useEditor();
   const createLayer = (kind: HardFinishKind) =>
     createHardFinishLayer(kind, t(`surface.hardFinish.kind.${kind}`));
   return (
     <ToolSheet
       title={t('editor.tools.hardFinish')}
       subtitle={t('surface.hardFinish.chooseKind')}
+      accessory={<ExistingFinishChips />}
     >
       <ScrollRow hasTiles>
         {HARD_FINISH_KINDS.map(kind => (
@@ -71,7 +97,9 @@ export function NewHardFinishSheet(): ReactElement {
               SAMPLE_PARAMS[kind],
               ROOM_CORNERS[SURFACE_ORIENTATIONS[kind]],
             )}
-            onPress={() => addLayer(createLayer(kind))}
+            onPress={() =>
+              addLayer(placeSurfaceInRoom(createLayer(kind), scheme))
+            }
           >
             <TileGuides path={ROOM_GUIDES} color="border" />
           </PatternTile>

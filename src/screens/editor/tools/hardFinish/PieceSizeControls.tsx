@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Chip, LiveDecimalField } from '../../../../components/design-system';
+import { Chip } from '../../../../components/design-system';
 import type {
   DecimalString,
   HardFinishLayer,
@@ -11,7 +11,7 @@ import type { DecimalRule } from '../../../../domain/validation';
 import { useFormat } from '../../../../hooks/useFormat';
 import { sizes, spacing } from '../../../../theme/theme';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../../sheet';
+import { LayerDecimalField, ScrollRow } from '../../sheet';
 
 /** Width and length, in metres. */
 const COMMON_TILE_SIZES = [
@@ -39,6 +39,14 @@ const PIECE_SIZE_CM_RULE: DecimalRule = {
 
 function toCentimetres(lengthM: number): DecimalString {
   return Big(lengthM).times(100).round(2).toString();
+}
+
+function setPieceSize(
+  layer: HardFinishLayer,
+  field: (typeof PIECE_FIELDS)[number],
+  lengthM: number,
+): HardFinishLayer {
+  return { ...layer, params: { ...layer.params, [field]: lengthM } };
 }
 
 export function PieceSizeChips(): ReactElement {
@@ -74,22 +82,25 @@ export function PieceSizeChips(): ReactElement {
 
 export function PieceSizeFields(): ReactElement {
   const { t } = useTranslation();
-  const { layer, updateParams } = useLayerEditor<HardFinishLayer>();
+  const { layer } = useLayerEditor<HardFinishLayer>();
   return (
     <View style={styles.row}>
       {PIECE_FIELDS.map(field => (
-        <LiveDecimalField
+        <LayerDecimalField<HardFinishLayer>
           key={field}
           testID={`hard-finish-${field}`}
           label={t(`surface.hardFinish.piece.${field}`)}
           value={toCentimetres(layer.params[field])}
           rule={PIECE_SIZE_CM_RULE}
           suffix={t('surface.centimetreUnit')}
-          onChange={lengthCm => {
-            if (lengthCm) {
-              updateParams({ [field]: Big(lengthCm).div(100).toNumber() });
-            }
-          }}
+          setValue={(current, lengthCm) =>
+            lengthCm
+              ? setPieceSize(current, field, Big(lengthCm).div(100).toNumber())
+              : current
+          }
+          restoreValue={(current, previous) =>
+            setPieceSize(current, field, previous.params[field])
+          }
           style={styles.field}
         />
       ))}

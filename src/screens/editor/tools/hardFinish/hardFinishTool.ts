@@ -6,6 +6,7 @@ import {
   HARD_FINISH_KINDS,
   setHardFinishProduct,
 } from '../../../../domain/surface/hardFinish';
+import { placeSurfaceInRoom } from '../../../../domain/surface/placement';
 import type { EditorTool } from '../EditorTool';
 import { HardFinishControls } from './HardFinishControls';
 import { NewHardFinishSheet } from './NewHardFinishSheet';
@@ -17,15 +18,13 @@ export const hardFinishTool: EditorTool = {
   productCategories: HARD_FINISH_KINDS.map(
     kind => HARD_FINISH_CATEGORIES[kind][0],
   ),
-  createLayer: ({ product }) => {
+  createLayer: ({ scheme, product }) => {
     const kind =
       HARD_FINISH_KINDS.find(
         item => HARD_FINISH_CATEGORIES[item][0] === product?.category,
       ) ?? 'floor';
-    const layer = createHardFinishLayer(
-      kind,
-      t(`surface.hardFinish.kind.${kind}`),
-    );
+    const name = t(`surface.hardFinish.kind.${kind}`);
+    const layer = placeSurfaceInRoom(createHardFinishLayer(kind, name), scheme);
     return product ? setHardFinishProduct(layer, product) : layer;
   },
   Controls: HardFinishControls,

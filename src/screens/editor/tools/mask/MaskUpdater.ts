@@ -1,4 +1,4 @@
-import areDeeplyEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import { getPhotoSize } from '../../../../domain/layers';
 import type { Layer, MediaKey, SchemeData } from '../../../../domain/records';
 import { Emitter, type Unsubscribe } from '../../../../services/Emitter';
@@ -59,9 +59,9 @@ function serializeInputs(
 }
 
 /**
- * Keeps the masks of a session's layers in step with their areas and strokes. A result is filed under
- * its inputs and reaches only a layer that has those inputs, so a stale one never overwrites an edit,
- * and an undo needs no computation.
+ * Recomputes the masks of a session's layers when their areas or strokes change. A result is cached by
+ * its inputs and applied only to a layer that has those inputs, so a stale one never overwrites an
+ * edit, and an undo needs no computation.
  */
 export class MaskUpdater {
   private readonly session: EditorSession;
@@ -82,7 +82,7 @@ export class MaskUpdater {
     this.dependencies = dependencies;
   }
 
-  /** Follows the session until the returned function is called. */
+  /** Subscribes to the session until the returned function is called. */
   start(): Unsubscribe {
     this.isStarted = true;
     const unsubscribe = this.session.subscribe(this.update);
@@ -159,7 +159,7 @@ export class MaskUpdater {
       const completedLayer = result
         ? target.setResult(layer, result, photoSize)
         : layer;
-      if (!areDeeplyEqual(completedLayer, layer)) {
+      if (!isDeepEqual(completedLayer, layer)) {
         // The session then calls `update`, which applies the remaining results.
         this.session.completeLayer(layer.id, () => completedLayer);
         return;

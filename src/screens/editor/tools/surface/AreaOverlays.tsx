@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { addPoints, subtractPoints } from '../../../../domain/geometry';
+import { slideLayer } from '../../../../domain/layers';
 import type { SurfaceLayer } from '../../../../domain/records';
 import {
   MAX_POLYGON_POINT_COUNT,
   replaceCutout,
+  slideCutout,
 } from '../../../../domain/surface/cutouts';
-import { useLayerEditor } from '../../context/LayerEditorContext';
 import {
   CornerHandles,
   GestureSurface,
@@ -22,7 +22,11 @@ export function CornersOverlay({
 }): ReactElement {
   return (
     <>
-      {isMovable ? <LayerGestures /> : <GestureSurface />}
+      {isMovable ? (
+        <LayerGestures dragLayer={slideLayer} />
+      ) : (
+        <GestureSurface />
+      )}
       <CornerHandles />
       <SizeLabels />
     </>
@@ -53,19 +57,12 @@ export function CutoutOverlay({
 }: {
   cutoutIndex: number;
 }): ReactElement {
-  const cutout =
-    useLayerEditor<SurfaceLayer>().layer.params.cutouts[cutoutIndex];
   return (
     <>
       <LayerGestures<SurfaceLayer>
         dragLayer={(layer, start, end) => {
           'worklet';
-          const offset = subtractPoints(end, start);
-          return replaceCutout(
-            layer,
-            cutoutIndex,
-            cutout.map(point => addPoints(point, offset)),
-          );
+          return slideCutout(layer, cutoutIndex, start, end);
         }}
       />
       <OutlineHandles<SurfaceLayer>
@@ -73,8 +70,7 @@ export function CutoutOverlay({
         maxPointCount={MAX_POLYGON_POINT_COUNT}
         getPolygon={layer => {
           'worklet';
-          // The live layer receives a new cut-out one frame after the committed layer.
-          return layer.params.cutouts[cutoutIndex] ?? cutout;
+          return layer.params.cutouts[cutoutIndex];
         }}
         setPolygon={(layer, polygon) => {
           'worklet';

@@ -4,8 +4,7 @@ import { Chip, SwitchRow, Text } from '../../../../components/design-system';
 import type { SurfaceLayer } from '../../../../domain/records';
 import type { OldSurface } from '../../../../domain/surface/defaults';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { ScrollRow } from '../../sheet';
-import { ParamSlider } from './ParamSlider';
+import { BrightnessSlider, ParamSlider, ScrollRow } from '../../sheet';
 
 const OLD_SURFACES: OldSurface[] = ['automatic', 'patterned', 'pale'];
 
@@ -40,28 +39,18 @@ export function BlendControls(): ReactElement {
 
 export function BlendSliders(): ReactElement {
   const { t } = useTranslation();
-  const formatPercent = (value: number) => t('surface.percent', { value });
   return (
     <>
-      <ParamSlider
+      <ParamSlider<SurfaceLayer>
         testID="surface-blend"
         label={t('surface.blend.amount')}
         param="blendPercent"
         minimum={0}
         maximum={100}
         step={1}
-        formatValue={formatPercent}
+        formatValue={value => t('editor.percent', { value })}
       />
-      <ParamSlider
-        testID="surface-brightness"
-        label={t('surface.blend.brightness')}
-        param="brightness"
-        scale={100}
-        minimum={40}
-        maximum={200}
-        step={2}
-        formatValue={formatPercent}
-      />
+      <BrightnessSlider testID="surface-brightness" />
     </>
   );
 }

@@ -12,8 +12,7 @@ import {
 } from '../../../../domain/surface/plane';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import { DragHandle, LayerGestures } from '../../overlay';
-import { ScrollRow } from '../../sheet';
-import { ParamSlider } from './ParamSlider';
+import { ParamSlider, ScrollRow } from '../../sheet';
 
 /** Dragging the surface, or the handle at its centre, offsets the pattern. */
 export function PatternOverlay(): ReactElement {
@@ -75,7 +74,7 @@ export function PatternActions(): ReactElement {
 export function RotationSlider(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ParamSlider
+    <ParamSlider<SurfaceLayer>
       testID="pattern-rotation"
       label={t('surface.pattern.rotate')}
       param="rotationDegrees"

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -11,6 +11,7 @@ import {
   MAX_CUTOUT_COUNT,
   removeCutout,
 } from '../../../../domain/surface/cutouts';
+import { useLayout } from '../../../../hooks/useLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import { LayerOptions, ScrollRow, SizeFields } from '../../sheet';
 import { CornersOverlay, CutoutOverlay, OutlineOverlay } from './AreaOverlays';
@@ -70,7 +71,7 @@ function OutlineContent(): ReactElement {
           testID="area-reset-outline"
           icon={Undo2}
           label={t('surface.area.resetOutline')}
-          isDisabled={isEqual(layer.points, layer.corners)}
+          isDisabled={isDeepEqual(layer.points, layer.corners)}
           onPress={() =>
             updateLayer(current => ({ ...current, points: current.corners }))
           }
@@ -103,6 +104,7 @@ function CutoutContent({ cutoutIndex }: { cutoutIndex: number }): ReactElement {
 /** The tab that edits the plane and its size, the outline, or one cut-out. */
 export function useAreaTab(): SurfaceTab {
   const { t } = useTranslation();
+  const { isTablet, isNarrow } = useLayout();
   const { cutouts } = useLayerEditor<SurfaceLayer>().layer.params;
   const [requestedTarget, setTarget] = useState<AreaTarget>('corners');
   const isRemoved =
@@ -119,7 +121,7 @@ export function useAreaTab(): SurfaceTab {
       return {
         ...tab,
         content: <SizeFields />,
-        aside: <LayerOptions />,
+        aside: <LayerOptions isCompact={!isTablet && !isNarrow} />,
         overlay: <CornersOverlay isMovable />,
       };
     case 'outline':

@@ -1,5 +1,6 @@
 import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import { createWallLayer } from '../../../../domain/surface/createSurfaceLayers';
+import { placeSurfaceInRoom } from '../../../../domain/surface/placement';
 import { setBandProduct } from '../../../../domain/surface/wallBands';
 import type { EditorTool } from '../EditorTool';
 import { WALL_CATEGORIES, WallControls } from './WallControls';
@@ -9,8 +10,8 @@ export const wallTool: EditorTool = {
   icon: PaintRoller,
   layerKinds: ['wall'],
   productCategories: WALL_CATEGORIES,
-  createLayer: ({ name, product }) => {
-    const layer = createWallLayer(name);
+  createLayer: ({ scheme, name, product }) => {
+    const layer = placeSurfaceInRoom(createWallLayer(name), scheme);
     return product ? setBandProduct(layer, 0, product) : layer;
   },
   Controls: WallControls,

@@ -149,15 +149,21 @@ it('saves the mask of an edit that is still being computed', async () => {
   expect((await savedScheme).data.layers[0].maskKey).toBe(NEW_KEY);
 });
 
-it('reports a failure, and drops the mask that no longer fits', async () => {
-  await openScheme(maskedWall);
-  moveWall();
+describe('after a failed computation', () => {
+  beforeEach(async () => {
+    await openScheme(maskedWall);
+    moveWall();
+    computations[0].reject(new Error('The disk is full'));
+    await yieldToEventLoop();
+  });
 
-  computations[0].reject(new Error('The disk is full'));
-  await yieldToEventLoop();
+  it('reports the failure once', () => {
+    expect(reportFailure).toHaveBeenCalledTimes(1);
+  });
 
-  expect(reportFailure).toHaveBeenCalledTimes(1);
-  expect(getMaskKey()).toBeNull();
+  it('removes the stale mask', () => {
+    expect(getMaskKey()).toBeNull();
+  });
 });
 
 it('waits for a photo that is not downloaded', async () => {

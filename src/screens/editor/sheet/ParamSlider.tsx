@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { SliderProps } from '../../../../components/design-system';
-import type { SurfaceLayer } from '../../../../domain/records';
-import { LiveSlider } from '../../sheet';
+import type { SliderProps } from '../../../components/design-system';
+import type { Layer } from '../../../domain/records';
+import { LiveSlider } from './LiveSlider';
 
-interface ParamSliderProps<L extends SurfaceLayer>
+interface ParamSliderProps<L extends Layer>
   extends Omit<SliderProps, 'value' | 'onDrag' | 'onCommit'> {
   param: keyof L['params'] & string;
   /** Slider units per unit of the parameter, such as 100 for a percentage. */
@@ -11,7 +11,7 @@ interface ParamSliderProps<L extends SurfaceLayer>
 }
 
 /** A live slider for one numeric field of the selected layer's `params`. */
-export function ParamSlider<L extends SurfaceLayer>({
+export function ParamSlider<L extends Layer>({
   param,
   scale = 1,
   ...sliderProps

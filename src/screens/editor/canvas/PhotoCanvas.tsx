@@ -5,7 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { useCanvasValues } from '../context/CanvasContext';
 
 /** A canvas over the whole editor, whose Skia children draw in photo pixels. */
-export function OverlayCanvas({ children }: PropsWithChildren): ReactElement {
+export function PhotoCanvas({ children }: PropsWithChildren): ReactElement {
   const { photoBounds, photoSize } = useCanvasValues();
   const transform = useDerivedValue(() => {
     const { x, y, width } = photoBounds.get();
