@@ -8,16 +8,12 @@ import {
   capturePhotoPixels,
   dragHandle,
   dragOnPhoto,
-  openSchemeInEditor,
   pinchPhoto,
+  pressControls,
   waitForEditorFrame,
 } from './support/editor';
-import {
-  findLibraryItem,
-  saveAndFetchLayers,
-  seedSofaPhoto,
-} from './support/furniture';
-import { pressControls, SCHEME_NAME, seedRoom } from './support/surfaces';
+import { findLibraryItem, seedSofaPhoto } from './support/furniture';
+import { openWhiteRoom, saveAndFetchLayers } from './support/whiteRoom';
 
 const PHOTO_SIZE = getPhotoSize(buildSchemeData());
 /** Where the first piece of a room starts. */
@@ -27,16 +23,13 @@ function isGreen([red, green]: number[]): boolean {
   return green > red;
 }
 
-test.beforeEach(({ account }) => seedRoom(account));
-
 test('an own photo is cut out, corrected, copied and priced by the number placed', async ({
   page,
   device,
   account,
 }) => {
   const sofa = await seedSofaPhoto(account);
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
   const aboveSofa = { x: 0.62, y: 0.58 };
   const wallColor = (await capturePhotoPixels(page)).getColor(aboveSofa);
 
@@ -95,8 +88,7 @@ test('a library piece is moved, pinched and turned', async ({
   device,
   account,
 }) => {
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
   await pressControls(
     page,
     'tool-furniture',

@@ -4,16 +4,11 @@ import { expect, expectAccessible, test } from './support';
 import {
   capturePhotoPixels,
   dragHandle,
-  openSchemeInEditor,
+  pressControls,
 } from './support/editor';
 import { fillNameAndPrice } from './support/products';
-import {
-  getTexturePath,
-  pressControls,
-  SCHEME_NAME,
-  seedRoom,
-  seedSurfaceProduct,
-} from './support/surfaces';
+import { getTexturePath, seedSurfaceProduct } from './support/surfaces';
+import { openWhiteRoom } from './support/whiteRoom';
 
 const MIN_TINT = 25;
 
@@ -39,16 +34,13 @@ async function enterSize(
   await page.getByTestId('size-height').fill(heightM);
 }
 
-test.beforeEach(({ account }) => seedRoom(account));
-
 test('a wall has a draggable join and a cut-out, and counts its rolls', async ({
   page,
   device,
   account,
 }) => {
   const weaveId = await seedSurfaceProduct(account, 'indigo-grasscloth');
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
   const insideCutout = { x: 0.46, y: 0.42 };
   const besideCutout = { x: 0.62, y: 0.28 };
 
@@ -79,8 +71,7 @@ test('a combined panel has a finish for each region', async ({
 }) => {
   const hideId = await seedSurfaceProduct(account, 'cognac-leather');
   const plushId = await seedSurfaceProduct(account, 'teal-panel-velvet');
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
 
   await page.getByTestId('tool-panel').click();
   await enterSize(page, '3.4', '2');
@@ -104,8 +95,7 @@ test('"Photo finish" applies a new material photo to the panel', async ({
   device,
   account,
 }) => {
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
 
   await pressControls(
     page,
@@ -137,8 +127,7 @@ test('a tiled floor keeps its layout, size and grout, and counts its waste', asy
   account,
 }) => {
   const stoneId = await seedSurfaceProduct(account, 'nero-marble');
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
 
   await pressControls(
     page,

@@ -3,6 +3,7 @@ import { buildCustomerData } from '../../src/testing/factories/customer';
 import { captureScreenshot, expect, ROOM_PHOTO_PATH, test } from '../support';
 import {
   holdHandleAt,
+  holdLayerRowAt,
   openSchemeInEditor,
   waitForEditorFrame,
 } from '../support/editor';
@@ -75,6 +76,9 @@ test('editing a scheme', async ({ page, device, account }) => {
   }
   await pressAndCapture(page, `layer-visibility-${curtain.id}`, 'layers');
   await page.getByTestId('editor-undo').click();
+  await holdLayerRowAt(page, curtain.id, 36);
+  await captureScreenshot(page, 'editor-layers-drag');
+  await page.mouse.up();
 
   await pressAndCapture(page, 'editor-menu', 'menu');
   await pressAndCapture(page, 'editor-menu-discard', 'discard');

@@ -1,14 +1,13 @@
 import { captureScreenshot, test } from '../support';
-import { openSchemeInEditor } from '../support/editor';
+import { openLatestScheme, pressControls } from '../support/editor';
 import { findLibraryItem, seedSofaPhoto } from '../support/furniture';
 import { seedEditorRoom } from '../support/seedEditorRoom';
-import { pressControls } from '../support/surfaces';
 
 test('furniture tool', async ({ page, device, account }) => {
-  const { scheme } = await seedEditorRoom(account);
+  await seedEditorRoom(account);
   const sofa = await seedSofaPhoto(account);
   await device.launchApp(account);
-  await openSchemeInEditor(page, scheme.name);
+  await openLatestScheme(page);
 
   await pressControls(page, 'tool-furniture');
   await captureScreenshot(page, 'furniture-choose');

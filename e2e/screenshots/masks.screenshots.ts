@@ -2,21 +2,15 @@ import { captureScreenshot, test } from '../support';
 import {
   dragHandle,
   dragOnPhoto,
-  openSchemeInEditor,
+  pressControls,
   tapPhoto,
 } from '../support/editor';
-import {
-  pressControls,
-  SCHEME_NAME,
-  seedRoom,
-  seedSurfaceProduct,
-} from '../support/surfaces';
+import { seedSurfaceProduct } from '../support/surfaces';
+import { openWhiteRoom } from '../support/whiteRoom';
 
 test('keep in front', async ({ page, device, account }) => {
-  await seedRoom(account);
   const weaveId = await seedSurfaceProduct(account, 'indigo-grasscloth');
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
 
   await pressControls(page, 'tool-wall', `product-option-${weaveId}`);
   await dragHandle(page, 'corner-handle-1', { x: 0.92, y: 0.14 });

@@ -1,19 +1,12 @@
 import { captureScreenshot, test } from '../support';
-import { openSchemeInEditor } from '../support/editor';
-import {
-  pressControls,
-  SCHEME_NAME,
-  seedRoom,
-  seedSurfaceProduct,
-} from '../support/surfaces';
-
-test.beforeEach(({ account }) => seedRoom(account));
+import { pressControls } from '../support/editor';
+import { seedSurfaceProduct } from '../support/surfaces';
+import { openWhiteRoom } from '../support/whiteRoom';
 
 test('wall tool', async ({ page, device, account }) => {
   const leafId = await seedSurfaceProduct(account, 'ochre-ginkgo-wallpaper');
   const weaveId = await seedSurfaceProduct(account, 'indigo-grasscloth');
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
 
   await pressControls(page, 'tool-wall');
   await captureScreenshot(page, 'wall-paper');
@@ -40,8 +33,7 @@ test('wall tool', async ({ page, device, account }) => {
 test('panel tool', async ({ page, device, account }) => {
   const hideId = await seedSurfaceProduct(account, 'cognac-leather');
   const plushId = await seedSurfaceProduct(account, 'teal-panel-velvet');
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
 
   await pressControls(page, 'tool-panel');
   await captureScreenshot(page, 'panel-shape');
@@ -61,8 +53,7 @@ test('panel tool', async ({ page, device, account }) => {
 
 test('hard finish tool', async ({ page, device, account }) => {
   const stoneId = await seedSurfaceProduct(account, 'nero-marble');
-  await device.launchApp(account);
-  await openSchemeInEditor(page, SCHEME_NAME);
+  await openWhiteRoom(device, account);
 
   await pressControls(page, 'tool-hardFinish');
   await captureScreenshot(page, 'hard-finish-kinds');
@@ -88,4 +79,15 @@ test('hard finish tool', async ({ page, device, account }) => {
   await captureScreenshot(page, 'hard-finish-tile-layout');
   await pressControls(page, 'tool-tab-pieces');
   await captureScreenshot(page, 'hard-finish-tiles');
+  await pressControls(page, 'tool-sheet-done', 'tool-hardFinish');
+  await captureScreenshot(page, 'hard-finish-existing');
+  await pressControls(page, 'hard-finish-kind-ceiling');
+  await captureScreenshot(page, 'hard-finish-ceiling');
+  await pressControls(
+    page,
+    'editor-undo',
+    'tool-hardFinish',
+    'hard-finish-kind-featureWall',
+  );
+  await captureScreenshot(page, 'hard-finish-feature-wall');
 });

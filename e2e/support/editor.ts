@@ -7,6 +7,7 @@ import { toScreenPoint } from '../../src/screens/editor/canvas/viewport';
 // The first move activates the gesture. Each later one draws a frame, which is slow without a GPU.
 const DRAG_STEP_COUNT = 3;
 const PINCH_STEP_COUNT = 8;
+const RENDER_TIMEOUT_MS = 60_000;
 
 export interface PhotoPixels {
   /** Returns red, green and blue at a point in fractions of the photo. */
@@ -20,7 +21,7 @@ export async function waitForEditorFrame(page: Page): Promise<void> {
   let box = JSON.stringify(await photo.boundingBox());
   while (box !== previousBox) {
     await expect(photo).toHaveAttribute('aria-busy', 'false', {
-      timeout: 60_000,
+      timeout: RENDER_TIMEOUT_MS,
     });
     await page.evaluate(
       () =>
@@ -35,6 +36,14 @@ export async function waitForEditorFrame(page: Page): Promise<void> {
   }
 }
 
+async function waitForSchemeImages(page: Page): Promise<void> {
+  await waitForEditorFrame(page);
+  await expect(
+    page.getByTestId(/^editor-(status-missingPhoto|canvas-notice)$/),
+  ).toHaveCount(0, { timeout: RENDER_TIMEOUT_MS });
+  await waitForEditorFrame(page);
+}
+
 /** Opens a stored scheme from the Schemes tab. */
 export async function openSchemeInEditor(
   page: Page,
@@ -47,11 +56,28 @@ export async function openSchemeInEditor(
     .first()
     .click();
   await page.getByTestId('scheme-open').click();
-  await waitForEditorFrame(page);
+  await waitForSchemeImages(page);
+}
+
+/** Opens the most recently changed scheme from the Design tab. */
+export async function openLatestScheme(page: Page): Promise<void> {
+  await page.getByTestId('continue-scheme').first().click();
+  await waitForSchemeImages(page);
+}
+
+/** Presses each control in turn, then waits for the photo and the thumbnails. */
+export async function pressControls(
+  page: Page,
+  ...testIDs: string[]
+): Promise<void> {
+  for (const testID of testIDs) {
+    await page.getByTestId(testID).click();
+  }
   await expect(
-    page.getByTestId(/^editor-(status-missingPhoto|canvas-notice)$/),
-  ).toHaveCount(0, { timeout: 60_000 });
+    page.getByTestId('tool-sheet').locator('[aria-busy="true"]'),
+  ).toHaveCount(0, { timeout: RENDER_TIMEOUT_MS });
   await waitForEditorFrame(page);
+  await expect(page.getByTestId('editor-canvas-notice')).toHaveCount(0);
 }
 
 async function findScreenPoints(
@@ -83,6 +109,21 @@ export async function dragHandle(
   await holdHandleAt(page, testID, point);
   await page.mouse.up();
   await waitForEditorFrame(page);
+}
+
+/** Long-presses a row of the layers panel, drags it down by `offsetPt` and keeps holding it. */
+export async function holdLayerRowAt(
+  page: Page,
+  layerId: string,
+  offsetPt: number,
+): Promise<void> {
+  const row = page.getByTestId(`sortable-row-${layerId}`);
+  const box = (await row.boundingBox())!;
+  const [x, y] = [box.x + box.width / 3, box.y + box.height / 2];
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(row).toHaveCSS('z-index', '1');
+  await page.mouse.move(x, y + offsetPt, { steps: DRAG_STEP_COUNT });
 }
 
 export async function dragOnPhoto(

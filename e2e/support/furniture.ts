@@ -1,10 +1,9 @@
 import { join } from 'node:path';
-import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { AccountSeeder } from '../../dev/AccountSeeder';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import manifest from '../../server/library-content/manifest.json';
-import type { Layer, ProductSnapshot } from '../../src/domain/records';
+import type { ProductSnapshot } from '../../src/domain/records';
 import { seedFabric } from './seedEditorRoom';
 
 export function findLibraryItem(slug: string): (typeof manifest.items)[number] {
@@ -41,20 +40,4 @@ export async function seedSofaPhoto(
     textureWidthM: '2.2',
     textureHeightM: null,
   });
-}
-
-/** Closes the open sheet, saves, and returns the layers that reach the server. */
-export async function saveAndFetchLayers(
-  page: Page,
-  account: AccountSeeder,
-): Promise<Layer[]> {
-  await page.getByTestId('tool-sheet-done').click();
-  await page.getByTestId('editor-save').click();
-  let layers: Layer[] = [];
-  await expect(async () => {
-    const [{ data }] = await account.fetchRecords('scheme');
-    expect(data.thumbKey).toBeTruthy();
-    layers = data.layers;
-  }).toPass();
-  return layers;
 }

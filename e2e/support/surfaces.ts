@@ -1,13 +1,8 @@
 import { join } from 'node:path';
-import { expect, type Page } from '@playwright/test';
 import type { AccountSeeder } from '../../dev/AccountSeeder';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
-import type { Layer, ProductData } from '../../src/domain/records';
+import type { ProductData } from '../../src/domain/records';
 import { buildProductData } from '../../src/testing/factories/product';
-import { buildSchemeData } from '../../src/testing/factories/scheme';
-import { waitForEditorFrame } from './editor';
-
-export const SCHEME_NAME = 'Sitting room';
 
 const WALLPAPER = {
   category: 'wallpaper',
@@ -61,33 +56,4 @@ export async function seedSurfaceProduct(
       imageKeys: [textureKey],
     }),
   );
-}
-
-/** Stores a scheme on a path-traced room with a white wall and a wooden floor. */
-export async function seedRoom(
-  account: AccountSeeder,
-  layers: Layer[] = [],
-): Promise<void> {
-  const photoKey = await account.uploadImage(
-    join(ROOT_DIRECTORY, 'tools/render-surface/ground-truth/white/before.png'),
-  );
-  await account.saveRecord(
-    'scheme',
-    buildSchemeData({ name: SCHEME_NAME, photoKey, layers }),
-  );
-}
-
-/** Presses each control in turn, then waits for the photo and the thumbnails. */
-export async function pressControls(
-  page: Page,
-  ...testIDs: string[]
-): Promise<void> {
-  for (const testID of testIDs) {
-    await page.getByTestId(testID).click();
-  }
-  await expect(
-    page.getByTestId('tool-sheet').locator('[aria-busy="true"]'),
-  ).toHaveCount(0, { timeout: 60_000 });
-  await waitForEditorFrame(page);
-  await expect(page.getByTestId('editor-canvas-notice')).toHaveCount(0);
 }
