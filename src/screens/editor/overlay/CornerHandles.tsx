@@ -4,6 +4,7 @@ import { listBaySnapPoints } from '../../../domain/curtain/bay';
 import { mapQuad, type Quad } from '../../../domain/geometry';
 import { getVisibleLayers, moveLayerCorners } from '../../../domain/layers';
 import type { Layer, PhotoPoint } from '../../../domain/records';
+import { listSurfaceSnapPoints } from '../../../domain/surface/snapPoints';
 import { useEditor } from '../context/EditorContext';
 import { useLayerEditor } from '../context/LayerEditorContext';
 import { DragHandle } from './DragHandle';
@@ -21,16 +22,13 @@ function getCorners(layer: Layer): Quad {
   return layer.corners;
 }
 
-/** The curtains of a bay meet one another; so do the walls, floor and ceiling of a room. */
 function findSnapPoints(layer: Layer, layers: readonly Layer[]): PhotoPoint[] {
   const otherLayers = getVisibleLayers(layers).filter(
     ({ id }) => id !== layer.id,
   );
   return layer.kind === 'curtain'
     ? listBaySnapPoints(layer, otherLayers)
-    : otherLayers
-        .filter(({ kind }) => kind !== 'curtain' && kind !== 'furniture')
-        .flatMap(getCorners);
+    : listSurfaceSnapPoints(layer, otherLayers);
 }
 
 /** The quad that sets the selected layer's plane, with a handle on each corner. */
