@@ -62,6 +62,9 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
       dsn,
       attachScreenshot: false,
       attachViewHierarchy: false,
+      // `beforeSend` does not apply to native crashes, so `startCrashReporting` in android/ and
+      // ios/ starts the native SDK with its own filter. Starting it again would remove that filter.
+      autoInitializeNativeSdk: false,
       enableAutoPerformanceTracing: false,
       enableAutoSessionTracking: false,
       enableCaptureFailedRequests: false,
