@@ -136,6 +136,18 @@ const restrictedSyntax = [
   },
   {
     selector:
+      "CallExpression[callee.property.name='fromBytes'] CallExpression[callee.property.name='subarray']",
+    message:
+      "Use slice: on a device, Skia.Data.fromBytes copies the view's whole buffer.",
+  },
+  {
+    selector:
+      "CallExpression[callee.property.name='saveLayer'][arguments.length>1]:not([arguments.1.raw='null'])",
+    message:
+      'Clip before saveLayer instead: on a device, a plain bounds object is read after it is freed.',
+  },
+  {
+    selector:
       "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]",
     message:
       'Hermes implements only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',

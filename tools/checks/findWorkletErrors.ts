@@ -2,6 +2,7 @@ import { relative } from 'node:path';
 import ts from 'typescript';
 import {
   findWorklet,
+  isAssignmentTarget,
   isFunctionNode,
   isScheduledOnJsThread,
   isWorklet,
@@ -115,6 +116,22 @@ function findUncapturedVariables(
     });
 }
 
+/** A worklet has its own copy of each captured variable, so no other code sees an assignment. */
+function findCapturedAssignments(
+  checker: ts.TypeChecker,
+  workletNodes: ts.Node[],
+): string[] {
+  return workletNodes
+    .filter(node => ts.isIdentifier(node) && isAssignmentTarget(node))
+    .filter(node => {
+      const declaration = checker.getSymbolAtLocation(node)?.valueDeclaration;
+      return declaration && findWorklet(declaration) !== findWorklet(node);
+    })
+    .map(node =>
+      formatError(node, 'is assigned in a worklet that only has a copy of it'),
+    );
+}
+
 /** A parameter of a worklet runs on its caller's thread, so its argument can be any function. */
 function isWorkletParameterType(signatureNode: ts.Node): boolean {
   return (
@@ -190,6 +207,7 @@ export function findWorkletErrors(program: ts.Program): string[] {
     ...findMissingDirectives(checker, workletNodes),
     ...findLibraryCalls(checker, workletNodes),
     ...findUncapturedVariables(checker, workletNodes),
+    ...findCapturedAssignments(checker, workletNodes),
     ...findOrdinaryCallbacks(checker, workletNodes, allNodes),
   ];
 }

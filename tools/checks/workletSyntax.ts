@@ -59,6 +59,21 @@ export function isScheduledOnJsThread(node: ts.Node): boolean {
   );
 }
 
+export function isAssignmentTarget(node: ts.Node): boolean {
+  const { parent } = node;
+  const { FirstAssignment, LastAssignment, MinusMinusToken, PlusPlusToken } =
+    ts.SyntaxKind;
+  if (ts.isBinaryExpression(parent) && parent.left === node) {
+    const { kind } = parent.operatorToken;
+    return kind >= FirstAssignment && kind <= LastAssignment;
+  }
+  return (
+    (ts.isPrefixUnaryExpression(parent) ||
+      ts.isPostfixUnaryExpression(parent)) &&
+    (parent.operator === PlusPlusToken || parent.operator === MinusMinusToken)
+  );
+}
+
 /** Lists every node under `root`, without those in types and imports. */
 export function listValueNodes(root: ts.Node): ts.Node[] {
   const nodes: ts.Node[] = [];

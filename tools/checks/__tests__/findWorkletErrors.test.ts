@@ -66,6 +66,27 @@ it('reports a worklet that is defined below its caller', () => {
   ]);
 });
 
+it.each(['frameCount = 1', 'frameCount += 1', 'frameCount++'])(
+  'reports %s on a captured variable',
+  statement => {
+    const errors = checkSource(
+      `let frameCount = 0; function draw() { 'worklet'; ${statement}; }`,
+    );
+
+    expect(errors).toEqual([
+      expect.stringMatching(/"frameCount" is assigned in a worklet/),
+    ]);
+  },
+);
+
+it("accepts an assignment to the worklet's own variable", () => {
+  const errors = checkSource(
+    `function draw() { 'worklet'; let frameCount = 0; frameCount += 1; }`,
+  );
+
+  expect(errors).toEqual([]);
+});
+
 it('reports a call into a library that has no worklets', () => {
   const errors = checkSource(
     `import { round } from 'decimal'; function draw() { 'worklet'; round(); }`,
