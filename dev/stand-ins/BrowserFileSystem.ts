@@ -70,12 +70,8 @@ export class BrowserFileSystem implements FileSystem {
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
-    await this.copyFile(sourcePath, destinationPath);
-    await this.remove(sourcePath);
-  }
-
-  async copyFile(sourcePath: string, destinationPath: string): Promise<void> {
     await this.writeBlob(destinationPath, this.getBlob(sourcePath));
+    await this.remove(sourcePath);
   }
 
   async remove(path: string): Promise<void> {

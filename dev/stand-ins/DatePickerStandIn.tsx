@@ -4,8 +4,6 @@ import type { DatePickerDialogProps } from '../../src/platform/PlatformServices'
 
 export function DatePickerStandIn({
   value,
-  minimumDate,
-  maximumDate,
   confirmLabel,
   cancelLabel,
   onConfirm,
@@ -21,8 +19,6 @@ export function DatePickerStandIn({
             aria-label="Selected date"
             data-testid="date-picker-input"
             required
-            min={minimumDate}
-            max={maximumDate}
             value={selectedDate}
             onChange={event => setSelectedDate(event.target.value)}
           />

@@ -13,12 +13,10 @@ export function getBrowserLocale(): Locale {
   const { baseName, region = 'US' } = new Intl.Locale(
     new Intl.NumberFormat().resolvedOptions().locale,
   ).maximize();
-  const parts = new Intl.NumberFormat(baseName).formatToParts(10000.5);
+  const parts = new Intl.NumberFormat(baseName).formatToParts(0.5);
   return {
     languageTag: baseName,
-    countryCode: region,
     currencyCode: CURRENCIES_BY_COUNTRY[region] ?? 'USD',
     decimalSeparator: parts.find(part => part.type === 'decimal')?.value ?? '.',
-    groupingSeparator: parts.find(part => part.type === 'group')?.value ?? ',',
   };
 }

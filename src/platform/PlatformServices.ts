@@ -56,7 +56,7 @@ export interface SecureStorage {
 export type EncodedImage = Uint8Array | string;
 
 /**
- * A write, move or copy creates missing parent directories and replaces an existing file.
+ * A write or move creates missing parent directories and replaces an existing file.
  * Methods reject with `fileNotFound` or `diskFull`.
  */
 export interface FileSystem {
@@ -71,7 +71,6 @@ export interface FileSystem {
   /** Resolves the digest in lowercase hexadecimal. */
   computeSha256(path: string): Promise<string>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
-  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file, or a directory with its contents. An absent path is not an error. */
   remove(path: string): Promise<void>;
   /** Resolves an empty list for an absent directory. */
@@ -90,7 +89,6 @@ export interface TransferRequest {
   /** The transfer rejects with `timeout` after this long without progress. */
   timeoutMs: number;
   signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
 }
 
 export interface TransferResponse {
@@ -199,8 +197,6 @@ export interface Links {
 /** Dates are calendar dates in the form YYYY-MM-DD. */
 export interface DatePickerDialogProps {
   value: string;
-  minimumDate?: string;
-  maximumDate?: string;
   confirmLabel: string;
   cancelLabel: string;
   onConfirm(date: string): void;
@@ -221,12 +217,9 @@ export interface NetworkStatus {
 export interface Locale {
   /** BCP 47, such as en-GB. */
   languageTag: string;
-  /** ISO 3166, such as GB. */
-  countryCode: string;
   /** ISO 4217, such as GBP. */
   currencyCode: string;
   decimalSeparator: string;
-  groupingSeparator: string;
 }
 
 export interface FallbackFonts {

@@ -49,10 +49,8 @@ export function createInMemoryPlatformServices(
     links: { openDialer: async () => true, openMap: async () => true },
     locale: {
       languageTag: 'en-GB',
-      countryCode: 'GB',
       currencyCode: 'GBP',
       decimalSeparator: '.',
-      groupingSeparator: ',',
     },
     network: new SettableNetworkStatus(),
     permissions: {

@@ -1,13 +1,15 @@
+import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import type { PlatformServices } from '../PlatformServices';
+import { AndroidDatePickerDialog } from './AndroidDatePickerDialog';
 import { createCrashReporter } from './createCrashReporter';
 import { createNetworkStatus } from './createNetworkStatus';
-import { DatePickerDialog } from './DatePickerDialog';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { fileTransfer } from './fileTransfer';
 import { getLocale } from './getLocale';
 import { imageResizer } from './imageResizer';
+import { IosDatePickerDialog } from './IosDatePickerDialog';
 import { keyValueStorage } from './keyValueStorage';
 import { links } from './links';
 import { permissions } from './permissions';
@@ -24,7 +26,10 @@ export function createNativePlatformServices(
     crashReporter: createCrashReporter(sentryDsn),
     appVersion: version,
     camera: { Viewfinder },
-    datePicker: { Dialog: DatePickerDialog },
+    datePicker: {
+      Dialog:
+        Platform.OS === 'ios' ? IosDatePickerDialog : AndroidDatePickerDialog,
+    },
     documentPicker,
     fallbackFonts: { loadFonts: async () => [] },
     files,

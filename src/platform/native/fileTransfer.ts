@@ -18,7 +18,7 @@ function isSuccessStatus(status: number): boolean {
 
 /** Applies the timeout from a timer, because the library sets no read timeout on Android downloads. */
 async function runTask(
-  { url, timeoutMs, signal, onProgress }: TransferRequest,
+  { url, timeoutMs, signal }: TransferRequest,
   startTask: () => StatefulPromise<FetchBlobResponse>,
 ): Promise<TransferResponse> {
   if (signal?.aborted) {
@@ -37,16 +37,13 @@ async function runTask(
     cancelTask('cancelled');
   }
 
-  function handleProgress(transferredBytes: number, totalBytes: number): void {
+  function restartTimer(): void {
     clearTimeout(timer);
     timer = setTimeout(() => cancelTask('timeout'), timeoutMs);
-    if (totalBytes > 0) {
-      onProgress?.(transferredBytes / totalBytes);
-    }
   }
 
-  task.progress(handleProgress);
-  task.uploadProgress(handleProgress);
+  task.progress(restartTimer);
+  task.uploadProgress(restartTimer);
   signal?.addEventListener('abort', handleAbort);
   try {
     const response = await task;

@@ -23,7 +23,7 @@ async function remove(path: string): Promise<void> {
   }
 }
 
-/** iOS refuses to move or copy onto an existing file. */
+/** iOS refuses to move onto an existing file. */
 async function prepareDestination(path: string): Promise<void> {
   await fs.mkdir(path.slice(0, path.lastIndexOf('/'))).catch(rethrowWriteError);
   await remove(path);
@@ -77,11 +77,6 @@ export const files: FileSystem = {
     await assertFileExists(sourcePath);
     await prepareDestination(destinationPath);
     await fs.moveFile(sourcePath, destinationPath).catch(rethrowWriteError);
-  },
-  async copyFile(sourcePath, destinationPath) {
-    await assertFileExists(sourcePath);
-    await prepareDestination(destinationPath);
-    await fs.copyFile(sourcePath, destinationPath).catch(rethrowWriteError);
   },
   async listFileNames(directory) {
     const items = (await fs.exists(directory))

@@ -1,5 +1,4 @@
 import {
-  getCountry,
   getCurrencies,
   getLocales,
   getNumberFormatSettings,
@@ -9,8 +8,7 @@ import type { Locale } from '../PlatformServices';
 export function getLocale(): Locale {
   return {
     languageTag: getLocales()[0].languageTag,
-    countryCode: getCountry(),
     currencyCode: getCurrencies()[0],
-    ...getNumberFormatSettings(),
+    decimalSeparator: getNumberFormatSettings().decimalSeparator,
   };
 }

@@ -32,6 +32,11 @@ export const printer: Printer = {
     }
     const filePath = `${files.cacheDirectory}/print.pdf`;
     await files.writeBytes(filePath, await pdf.save());
-    await NativePrint.print({ filePath, jobName: title });
+    try {
+      await NativePrint.print({ filePath, jobName: title });
+    } finally {
+      // The file holds a customer's details, and is outside the directories erased with an account.
+      await files.remove(filePath);
+    }
   },
 };

@@ -1,5 +1,4 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import { PlatformError } from '../../platform/PlatformError';
 import type { FileSystem } from '../../platform/PlatformServices';
 import { getImageSize, renderOffscreen } from '../scene';
 import { CacheLease } from '../scene/imageCache';
@@ -13,12 +12,6 @@ export async function flattenToJpeg(
   const lease = new CacheLease();
   try {
     const image = await lease.loadImage([path], () => files.readImage(path));
-    if (!image) {
-      throw new PlatformError(
-        'unreadableImage',
-        `Cannot decode the image at path ${path}`,
-      );
-    }
     const opaqueImage = await lease.deriveImage(['flattened', path], () =>
       renderOffscreen(getImageSize(image), canvas => {
         canvas.drawColor(Skia.Color('white'));

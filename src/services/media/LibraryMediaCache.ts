@@ -30,8 +30,8 @@ export class LibraryMediaCache extends ImageDirectory {
     keys.forEach(key => this.requestDownload(key));
   }
 
-  /** Resolves the image's local URI, without a request if it is already cached. */
-  async downloadImage(key: MediaKey): Promise<string> {
+  /** Makes no request if the image is cached or is already being downloaded. */
+  async downloadImage(key: MediaKey): Promise<void> {
     if (!this.hasImage(key) && !this.activeDownloads.has(key)) {
       const download = this.storeDownload(key, path =>
         this.api.downloadLibraryMedia(key, path),
@@ -42,7 +42,6 @@ export class LibraryMediaCache extends ImageDirectory {
       );
     }
     await this.activeDownloads.get(key);
-    return this.platform.files.getUri(this.getPath(key));
   }
 
   /** Copies the image to the account's media, so that a record can name it. The key is unchanged. */

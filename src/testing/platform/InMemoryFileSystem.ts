@@ -39,12 +39,8 @@ export class InMemoryFileSystem implements FileSystem {
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
-    await this.copyFile(sourcePath, destinationPath);
-    this.bytesByPath.delete(sourcePath);
-  }
-
-  async copyFile(sourcePath: string, destinationPath: string): Promise<void> {
     await this.writeBytes(destinationPath, await this.readBytes(sourcePath));
+    this.bytesByPath.delete(sourcePath);
   }
 
   async remove(path: string): Promise<void> {

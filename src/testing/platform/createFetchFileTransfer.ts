@@ -7,7 +7,7 @@ import type {
 } from '../../platform/PlatformServices';
 
 async function sendRequest(
-  { url, headers, timeoutMs, signal, onProgress }: TransferRequest,
+  { url, headers, timeoutMs, signal }: TransferRequest,
   body?: Uint8Array,
 ): Promise<{ response: TransferResponse; bytes?: Uint8Array }> {
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
@@ -23,7 +23,6 @@ async function sendRequest(
       return { response: { status, errorBody: await response.text() } };
     }
     const bytes = new Uint8Array(await response.arrayBuffer());
-    onProgress?.(1);
     return { response: { status, errorBody: '' }, bytes };
   } catch (error) {
     if (signal?.aborted) {

@@ -22,11 +22,12 @@ async function writeFile(path, base64) {
   disk.base64ByPath.set(path, base64);
 }
 
-async function copyFile(sourcePath, destinationPath) {
+async function moveFile(sourcePath, destinationPath) {
   if (disk.base64ByPath.has(destinationPath)) {
     throw new Error('An item with the same name already exists');
   }
   await writeFile(destinationPath, disk.base64ByPath.get(sourcePath));
+  disk.base64ByPath.delete(sourcePath);
 }
 
 async function unlink(path) {
@@ -38,13 +39,11 @@ async function unlink(path) {
 export const reactNativeFsMock = {
   DocumentDirectoryPath: '/documents',
   CachesDirectoryPath: '/cache',
-  copyFile,
   exists: async path =>
     disk.base64ByPath.has(path) || disk.directories.has(path),
   getFSInfo: async () => ({ freeSpace: disk.freeSpace }),
   mkdir: async path => disk.directories.add(path),
-  moveFile: (sourcePath, destinationPath) =>
-    copyFile(sourcePath, destinationPath).then(() => unlink(sourcePath)),
+  moveFile,
   readDir: async directory =>
     [...disk.base64ByPath.keys(), ...disk.directories]
       .filter(path => getParent(path) === directory)

@@ -1,14 +1,12 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Button, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Button, Modal, StyleSheet, View } from 'react-native';
 import { parseCalendarDate, toCalendarDate } from '../../domain/dates';
 import { colors, radii, spacing } from '../../theme/theme';
 import type { DatePickerDialogProps } from '../PlatformServices';
 
-export function DatePickerDialog({
+export function IosDatePickerDialog({
   value,
-  minimumDate,
-  maximumDate,
   confirmLabel,
   cancelLabel,
   onConfirm,
@@ -17,24 +15,6 @@ export function DatePickerDialog({
   const [selectedDate, setSelectedDate] = useState(() =>
     parseCalendarDate(value),
   );
-  const sharedProps = {
-    testID: 'date-picker',
-    value: selectedDate,
-    minimumDate: minimumDate ? parseCalendarDate(minimumDate) : undefined,
-    maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,
-  };
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...sharedProps}
-        positiveButton={{ label: confirmLabel }}
-        negativeButton={{ label: cancelLabel }}
-        onValueChange={(_event, date) => onConfirm(toCalendarDate(date))}
-        onDismiss={onCancel}
-      />
-    );
-  }
 
   return (
     <Modal
@@ -46,7 +26,8 @@ export function DatePickerDialog({
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <DateTimePicker
-            {...sharedProps}
+            testID="date-picker"
+            value={selectedDate}
             display="inline"
             accentColor={colors.accent}
             onValueChange={(_event, date) => setSelectedDate(date)}
