@@ -70,7 +70,12 @@ def build_settings(database_url, redis_url, media_directory):
 def enqueued_tasks(monkeypatch):
     """Records jobs, which a running development worker would otherwise consume."""
     tasks = []
-    monkeypatch.setattr("pelmet.jobs.queue.enqueue_task", lambda _queue, *task: tasks.append(task))
+
+    def record_task(_task_queue, *task):
+        tasks.append(task)
+        return True
+
+    monkeypatch.setattr("pelmet.jobs.queue.enqueue_task", record_task)
     return tasks
 
 

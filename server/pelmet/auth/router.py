@@ -15,7 +15,8 @@ from pelmet.auth.schemas import (
 )
 from pelmet.core.errors import describe_error_responses
 from pelmet.core.resources import AppResources
-from pelmet.jobs.queue import enqueue_account_media_deletion, enqueue_mail
+from pelmet.jobs.mail import dispatch_mail
+from pelmet.jobs.queue import enqueue_account_media_deletion
 from pelmet.sync.notifications import publish_change
 
 router = APIRouter(tags=["auth"], responses=describe_error_responses(400, 413, 422))
@@ -64,7 +65,7 @@ def request_password_reset(
     code = password_reset.create_reset_code(resources, body.email)
     if code is not None:
         message = build_reset_code_message(body.email, code)
-        background_tasks.add_task(enqueue_mail, resources.task_queue, message)
+        background_tasks.add_task(dispatch_mail, resources, message)
 
 
 @router.post("/auth/password-reset/confirm", responses=describe_error_responses(429))
@@ -88,4 +89,4 @@ def delete_account(
     message = build_account_deleted_message(deleted_user.email)
     background_tasks.add_task(publish_change, resources.redis, user_id)
     background_tasks.add_task(enqueue_account_media_deletion, resources.task_queue)
-    background_tasks.add_task(enqueue_mail, resources.task_queue, message)
+    background_tasks.add_task(dispatch_mail, resources, message)

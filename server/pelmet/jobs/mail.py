@@ -5,8 +5,9 @@ from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail
 
+from pelmet.core.resources import Resources
 from pelmet.core.settings import Settings
-from pelmet.jobs.queue import MailMessage
+from pelmet.jobs.queue import MailMessage, enqueue_mail
 
 
 class MailDeliveryError(Exception):
@@ -39,3 +40,9 @@ def deliver_mail(settings: Settings, message: MailMessage) -> None:
             f"Delivery through {settings.smtp_host}:{settings.smtp_port} "
             f"failed with {type(error.__context__ or error).__name__}"
         ) from None
+
+
+def dispatch_mail(resources: Resources, message: MailMessage) -> None:
+    """Enqueues `message` for the worker or, while Redis is down, attempts one delivery here."""
+    if not enqueue_mail(resources.task_queue, message):
+        deliver_mail(resources.settings, message)

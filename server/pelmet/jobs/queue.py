@@ -26,16 +26,19 @@ def create_task_queue(settings: Settings) -> Celery:
     return task_queue
 
 
-def enqueue_task(task_queue: Celery, task_name: str, *arguments: object) -> None:
+def enqueue_task(task_queue: Celery, task_name: str, *arguments: object) -> bool:
+    """Returns `False` if Redis is unavailable."""
     try:
         # Celery logs `argsrepr` in place of the arguments.
         task_queue.send_task(task_name, arguments, argsrepr="(redacted)")
     except OperationalError:
         logger.warning("Redis is unavailable: task %s was not enqueued", task_name)
+        return False
+    return True
 
 
-def enqueue_mail(task_queue: Celery, message: MailMessage) -> None:
-    enqueue_task(task_queue, SEND_MAIL_TASK, message)
+def enqueue_mail(task_queue: Celery, message: MailMessage) -> bool:
+    return enqueue_task(task_queue, SEND_MAIL_TASK, message)
 
 
 def enqueue_account_media_deletion(task_queue: Celery) -> None:

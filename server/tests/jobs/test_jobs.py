@@ -6,8 +6,7 @@ from unittest.mock import Mock
 import pytest
 
 from pelmet.core.resources import create_resources
-from pelmet.jobs.mail import MailDeliveryError, deliver_mail
-from pelmet.jobs.queue import enqueue_mail
+from pelmet.jobs.mail import MailDeliveryError, deliver_mail, dispatch_mail
 from tests.support.factories import build_image
 from tests.support.outage_proxy import reserve_closed_port
 
@@ -23,13 +22,16 @@ def worker(build_settings, monkeypatch):
     return worker_module
 
 
-def test_enqueue_logs_a_broker_outage_without_raising(build_settings, caplog):
+def test_mail_is_delivered_directly_during_a_broker_outage(build_settings, monkeypatch):
+    deliver_mock = Mock()
+    monkeypatch.setattr("pelmet.jobs.mail.deliver_mail", deliver_mock)
+
     with reserve_closed_port() as port:
         settings = build_settings(redis_url=f"redis://127.0.0.1:{port}")
         with closing(create_resources(settings)) as resources:
-            enqueue_mail(resources.task_queue, MESSAGE)
+            dispatch_mail(resources, MESSAGE)
 
-    assert "task send_mail was not enqueued" in caplog.text
+    deliver_mock.assert_called_once_with(settings, MESSAGE)
 
 
 def test_smtp_outage_raises_a_delivery_error_without_the_recipient(build_settings):
