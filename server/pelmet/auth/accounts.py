@@ -13,7 +13,7 @@ from pelmet.auth.schemas import Session
 from pelmet.auth.sessions import start_session
 from pelmet.core.errors import ApiError
 from pelmet.core.resources import Resources
-from pelmet.sync.models import ChangeRow, RecordRow
+from pelmet.sync.models import RecordRow, ReplacedChangeRow
 
 
 class InvalidCredentialsError(ApiError):
@@ -66,6 +66,6 @@ def delete_account(
     with resources.session_factory.begin() as session:
         session.delete(lock_user(session, user_id))
         session.execute(delete(RecordRow).where(RecordRow.owner_id == user_id))
-        session.execute(delete(ChangeRow).where(ChangeRow.owner_id == user_id))
+        session.execute(delete(ReplacedChangeRow).where(ReplacedChangeRow.owner_id == user_id))
         session.add(DeletedAccountRow(user_id=user_id))
     return user

@@ -3,17 +3,24 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, text
 from sqlalchemy.orm import Session
 
-from pelmet.auth.models import DeletedAccountRow, TokenFamilyRow, UserRow
+from pelmet.auth.models import DeletedAccountRow, UserRow
 from pelmet.auth.tokens import AccessTokenClaims, TokenInvalidError, decode_access_token
 from pelmet.core.errors import ApiError
-from pelmet.core.resources import AppResources, Resources
+from pelmet.core.resources import AppResources
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
+
+# Every sync request runs these, and building a statement takes longer than executing it.
+LOCK_USER = select(UserRow).where(UserRow.id == bindparam("user_id")).with_for_update()
+SELECT_FAMILY_USER_ID = text("""
+    SELECT users.id FROM users JOIN token_families ON token_families.user_id = users.id
+    WHERE token_families.id = :family_id
+""")
 
 
 def build_unauthorized_error(session: Session, user_id: UUID) -> ApiError:
@@ -26,29 +33,34 @@ def build_unauthorized_error(session: Session, user_id: UUID) -> ApiError:
 
 def lock_user(session: Session, user_id: UUID) -> UserRow:
     """Locks the user's row, which serialises all writes to the account."""
-    user = session.get(UserRow, user_id, with_for_update=True)
+    user = session.scalar(LOCK_USER, {"user_id": user_id})
     if user is None:
         raise build_unauthorized_error(session, user_id)
     return user
 
 
-def authenticate_access_token(resources: Resources, token: str) -> AccessTokenClaims:
-    claims = decode_access_token(resources.settings, token)
-    with resources.autocommit_session_factory() as session:
-        user_id = session.scalar(
-            select(UserRow.id)
-            .join(TokenFamilyRow, TokenFamilyRow.user_id == UserRow.id)
-            .where(TokenFamilyRow.id == claims.family_id)
-        )
-        if user_id != claims.user_id:
-            raise build_unauthorized_error(session, claims.user_id)
-    return claims
+def check_token_is_active(session: Session, claims: AccessTokenClaims) -> None:
+    """Raises 401 if the token has been revoked or its account deleted."""
+    if session.scalar(SELECT_FAMILY_USER_ID, {"family_id": claims.family_id}) != claims.user_id:
+        raise build_unauthorized_error(session, claims.user_id)
 
 
-def get_current_user_id(resources: AppResources, credentials: BearerCredentials) -> UUID:
+async def decode_bearer_token(
+    resources: AppResources, credentials: BearerCredentials
+) -> AccessTokenClaims:
     if credentials is None:
         raise TokenInvalidError
-    return authenticate_access_token(resources, credentials.credentials).user_id
+    return decode_access_token(resources.settings, credentials.credentials)
 
 
-CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+# For a route that calls `check_token_is_active` on its own connection. Others use `CurrentUserId`.
+UncheckedClaims = Annotated[AccessTokenClaims, Depends(decode_bearer_token)]
+
+
+def authenticate_user(resources: AppResources, claims: UncheckedClaims) -> UUID:
+    with resources.autocommit_session_factory() as session:
+        check_token_is_active(session, claims)
+    return claims.user_id
+
+
+CurrentUserId = Annotated[UUID, Depends(authenticate_user)]

@@ -16,6 +16,7 @@ from pelmet.auth.tokens import (
 )
 from pelmet.core.resources import Resources
 from pelmet.core.settings import Settings
+from pelmet.core.timestamps import format_timestamp
 
 # An old token received this soon after a rotation is a delayed request, not a stolen token.
 REUSE_GRACE_PERIOD = timedelta(seconds=60)
@@ -25,7 +26,9 @@ def issue_tokens(settings: Settings, user: UserRow, family: TokenFamilyRow) -> s
     return schemas.Session(
         access_token=encode_access_token(settings, user.id, family.id),
         refresh_token=encode_refresh_token(settings, family.id, family.generation),
-        user=schemas.User(id=user.id, email=user.email, created_at=user.created_at),
+        user=schemas.User(
+            id=user.id, email=user.email, created_at=format_timestamp(user.created_at)
+        ),
     )
 
 

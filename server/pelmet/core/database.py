@@ -1,7 +1,9 @@
+from collections.abc import Iterable, Sequence
+from contextlib import closing
 from datetime import datetime
 
 from sqlalchemy import BigInteger, DateTime, Engine, MetaData, Text, create_engine, make_url
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from pelmet.core.settings import DatabaseSettings
 
@@ -34,3 +36,13 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+
+
+def copy_rows(session: Session, statement: str, rows: Iterable[Sequence[object]]) -> None:
+    """Runs a `COPY ... FROM STDIN`. PostgreSQL inserts while `rows` is still being produced."""
+    with (
+        closing(session.connection().connection.cursor()) as cursor,
+        cursor.copy(statement) as copy,
+    ):
+        for row in rows:
+            copy.write_row(row)

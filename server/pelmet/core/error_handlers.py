@@ -3,6 +3,7 @@
 import logging
 import traceback
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -16,7 +17,12 @@ from pelmet.core.errors import ApiError, ErrorCode, ErrorResponse, format_valida
 logger = logging.getLogger(__name__)
 
 ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {404: "notFound", 413: "bodyTooLarge"}
-DATABASE_OUTAGE_ERRORS = (database_errors.OperationalError, database_errors.TimeoutError)
+DATABASE_OUTAGE_ERRORS = (
+    database_errors.OperationalError,
+    database_errors.TimeoutError,
+    # `copy_rows` calls the driver directly, so SQLAlchemy does not wrap its errors.
+    psycopg.OperationalError,
+)
 
 
 def convert_to_api_error(error: Exception) -> ApiError:

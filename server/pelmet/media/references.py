@@ -2,9 +2,6 @@
 
 import re
 from collections import Counter
-from collections.abc import Iterator
-from itertools import repeat
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select, text
@@ -15,6 +12,8 @@ from pelmet.records.fields import MEDIA_KEY_PATTERN
 
 MAX_MISSING_KEYS = 1000
 MEDIA_KEY_REGEX = re.compile(MEDIA_KEY_PATTERN)
+# Captures a string or a list. Text inside a value cannot match, because its quotes are escaped.
+MEDIA_FIELD_REGEX = re.compile(r'Keys?":("[^"]*"|\[[^\]{]*)')
 
 UPSERT_REFERENCES = text("""
     INSERT INTO media (owner_id, key, reference_count, retained)
@@ -28,15 +27,14 @@ UPSERT_REFERENCES = text("""
 """)
 
 
-def iterate_media_keys(container: dict[str, Any] | list[Any], list_name: str = "") -> Iterator[str]:
-    """Yields the media keys in fields that end in `Key` or `Keys`, at any depth of `container`."""
-    fields = container.items() if isinstance(container, dict) else zip(repeat(list_name), container)
-    for field_name, value in fields:
-        if isinstance(value, str):
-            if field_name.endswith(("Key", "Keys")) and MEDIA_KEY_REGEX.fullmatch(value):
-                yield value
-        elif isinstance(value, (dict, list)):
-            yield from iterate_media_keys(value, field_name)
+def find_media_keys(data_json: str) -> set[str]:
+    """Returns the media keys in fields that end in `Key` or `Keys`, at any depth."""
+    return {
+        value
+        for field_json in MEDIA_FIELD_REGEX.findall(data_json)
+        for value in field_json.split('"')
+        if MEDIA_KEY_REGEX.fullmatch(value)
+    }
 
 
 def update_references(

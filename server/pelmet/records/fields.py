@@ -14,8 +14,10 @@ class CamelCaseModel(BaseModel):
 
 
 def require_decimal_range(minimum: str, maximum: str) -> AfterValidator:
+    lower_bound, upper_bound = Decimal(minimum), Decimal(maximum)
+
     def validate_range(value: str) -> str:
-        if not Decimal(minimum) <= Decimal(value) <= Decimal(maximum):
+        if not lower_bound <= Decimal(value) <= upper_bound:
             raise ValueError(f"must be between {minimum} and {maximum}, received {value}")
         return value
 

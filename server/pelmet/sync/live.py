@@ -9,8 +9,8 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
 
-from pelmet.auth.authentication import authenticate_access_token
-from pelmet.auth.tokens import AccessTokenClaims
+from pelmet.auth.authentication import authenticate_user
+from pelmet.auth.tokens import AccessTokenClaims, decode_access_token
 from pelmet.core.error_handlers import DATABASE_OUTAGE_ERRORS
 from pelmet.core.errors import ApiError
 from pelmet.core.resources import AppResources, Resources
@@ -27,7 +27,9 @@ async def authenticate_websocket(websocket: WebSocket, resources: Resources) -> 
     """The token is the first message, because Uvicorn logs a query string."""
     message = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
     token = LiveAuthentication.model_validate_json(message.get("text") or "").access_token
-    return await run_in_threadpool(authenticate_access_token, resources, token)
+    claims = decode_access_token(resources.settings, token)
+    await run_in_threadpool(authenticate_user, resources, claims)
+    return claims
 
 
 async def send_notifications(websocket: WebSocket, change_event: asyncio.Event) -> None:

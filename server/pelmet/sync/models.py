@@ -25,10 +25,13 @@ class RecordRow(Base):
     record_json: Mapped[str]
 
 
-class ChangeRow(Base):
-    """One accepted change. Never pruned: it makes retries idempotent and reveals a restore."""
+class ReplacedChangeRow(Base):
+    """An accepted change that a later one has replaced in `records`.
 
-    __tablename__ = "changes"
+    Never pruned: it makes retries idempotent and reveals a restore.
+    """
+
+    __tablename__ = "replaced_changes"
     __table_args__ = (UniqueConstraint("owner_id", "version"),)
 
     owner_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -3,25 +3,26 @@
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Literal, NamedTuple
-from uuid import UUID
 
-from pelmet.core.timestamps import UNIX_EPOCH, truncate_to_milliseconds
+from pelmet.core.timestamps import UNIX_EPOCH, Timestamp, format_timestamp
 from pelmet.sync.schemas import AcceptedResult, RecordKey, StaleResult, SyncRecord
 
-ChangeKey = tuple[RecordKey, UUID]
+MIN_TIMESTAMP = format_timestamp(UNIX_EPOCH)
+
+ChangeKey = tuple[RecordKey, str]
 
 
 class AcceptedChange(NamedTuple):
     version: int
-    updated_at: datetime
+    updated_at: Timestamp
 
 
-def clamp_timestamp(updated_at: datetime, now: datetime) -> datetime:
-    return truncate_to_milliseconds(max(UNIX_EPOCH, min(updated_at, now)))
+def clamp_timestamp(updated_at: Timestamp, now: Timestamp) -> Timestamp:
+    return max(MIN_TIMESTAMP, min(updated_at, now))
 
 
 def resolve_concurrent_edit(
-    pushed: SyncRecord, stored: SyncRecord, now: datetime
+    pushed: SyncRecord, stored: SyncRecord, now: Timestamp
 ) -> Literal["accepted", "superseded", "conflict"]:
     if pushed.type == "scheme":
         return "conflict"
@@ -31,11 +32,13 @@ def resolve_concurrent_edit(
     return "accepted" if is_later else "superseded"
 
 
-def calculate_updated_at(pushed: SyncRecord, stored: SyncRecord | None, now: datetime) -> datetime:
+def calculate_updated_at(
+    pushed: SyncRecord, stored: SyncRecord | None, now: Timestamp
+) -> Timestamp:
     updated_at = clamp_timestamp(pushed.updated_at, now)
-    if stored is None:
+    if stored is None or updated_at > stored.updated_at:
         return updated_at
-    return max(updated_at, stored.updated_at + timedelta(milliseconds=1))
+    return format_timestamp(datetime.fromisoformat(stored.updated_at) + timedelta(milliseconds=1))
 
 
 def calculate_next_version(last_version: int, now: datetime) -> int:
@@ -48,17 +51,18 @@ class PushPlan:
     """Collects the writes of one batch, given the account's state under its lock."""
 
     stored_records: dict[RecordKey, SyncRecord]
-    accepted_changes: dict[ChangeKey, AcceptedChange]
+    replaced_changes: dict[ChangeKey, AcceptedChange]
     next_version: int
-    now: datetime
+    now: Timestamp
     records_to_write: list[SyncRecord] = field(default_factory=list)
+    replaced_records: list[SyncRecord] = field(default_factory=list)
 
     def add_record(self, pushed: SyncRecord) -> AcceptedResult | StaleResult:
         stored = self.stored_records.get(pushed.key)
         if stored is None:
             return self._add_write(pushed, stored)
 
-        repeated_change = self.accepted_changes.get((pushed.key, pushed.change_id))
+        repeated_change = self._find_repeated_change(pushed, stored)
         if repeated_change is not None:
             return AcceptedResult(
                 status="accepted",
@@ -78,12 +82,21 @@ class PushPlan:
             result.overwritten_record = stored
         return result
 
+    def _find_repeated_change(
+        self, pushed: SyncRecord, stored: SyncRecord
+    ) -> AcceptedChange | None:
+        if pushed.change_id == stored.change_id:
+            return AcceptedChange(stored.version, stored.updated_at)
+        return self.replaced_changes.get((pushed.key, pushed.change_id))
+
     def _add_write(self, pushed: SyncRecord, stored: SyncRecord | None) -> AcceptedResult:
         """Gives `pushed` its server version and timestamp in place."""
         pushed.version = self.next_version
         pushed.updated_at = calculate_updated_at(pushed, stored, self.now)
         self.next_version += 1
         self.records_to_write.append(pushed)
+        if stored is not None:
+            self.replaced_records.append(stored)
         return AcceptedResult(
             status="accepted", version=pushed.version, updated_at=pushed.updated_at
         )

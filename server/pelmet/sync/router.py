@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Query, Response
 
-from pelmet.auth.authentication import CurrentUserId
+from pelmet.auth.authentication import UncheckedClaims
 from pelmet.core.errors import describe_error_responses
 from pelmet.core.resources import AppResources
 from pelmet.sync.notifications import publish_change
@@ -15,7 +15,7 @@ router = APIRouter(tags=["sync"], responses=describe_error_responses(401, 403, 4
 
 @router.get("/sync", response_model=PullResponse)
 def pull_records(
-    query: Annotated[PullQuery, Query()], user_id: CurrentUserId, resources: AppResources
+    query: Annotated[PullQuery, Query()], claims: UncheckedClaims, resources: AppResources
 ) -> Response:
     """Returns the records changed after `since`, in version order.
 
@@ -23,7 +23,7 @@ def pull_records(
     server sends `{ type: "changed" }`, and closes with 4401 when the token is invalid or expires.
     """
     return Response(
-        pull_page_json(resources, user_id, query),
+        pull_page_json(resources, claims, query),
         media_type="application/json",
         headers={"Cache-Control": "no-store"},
     )
@@ -39,14 +39,14 @@ def pull_records(
 )
 def push_records(
     body: PushRequest,
-    user_id: CurrentUserId,
+    claims: UncheckedClaims,
     resources: AppResources,
     background_tasks: BackgroundTasks,
 ) -> Response:
-    push_response = push_batch(resources, user_id, body)
+    push_response = push_batch(resources, claims, body)
     statuses = {result.status for result in push_response.results}
     if "accepted" in statuses:
-        background_tasks.add_task(publish_change, resources.redis, user_id)
+        background_tasks.add_task(publish_change, resources.redis, claims.user_id)
     return Response(
         push_response.model_dump_json(by_alias=True, exclude_none=True),
         status_code=409 if "conflict" in statuses else 200,

@@ -3,7 +3,6 @@
 from typing import Any
 
 from pydantic import ValidationError
-from pydantic_core import from_json, to_json
 
 from pelmet.core.errors import format_validation_error
 from pelmet.core.limits import MAX_RECORD_BYTES
@@ -13,7 +12,14 @@ from pelmet.records.order import OrderData, OrderStatusData, PaymentData
 from pelmet.records.product import ProductData
 from pelmet.records.scheme import SchemeData
 from pelmet.records.settings import SettingsData
-from pelmet.sync.schemas import RecordKey, RecordType, RejectedResult, RejectionCode, SyncRecord
+from pelmet.sync.schemas import (
+    SYNC_RECORD_ADAPTER,
+    RecordKey,
+    RecordType,
+    RejectedResult,
+    RejectionCode,
+    SyncRecord,
+)
 
 DATA_MODELS_BY_TYPE: dict[RecordType, type[CamelCaseModel]] = {
     "product": ProductData,
@@ -37,37 +43,22 @@ def build_validation_rejection(error: ValidationError, root_name: str) -> Reject
     return build_rejection("recordInvalid", message)
 
 
-def encode_storable_json(data: dict[str, Any]) -> bytes | None:
-    """Returns `None` if `data` is nested too deeply or holds NUL, NaN or a lone surrogate."""
-    try:
-        data_json = to_json(data)
-        from_json(data_json, allow_inf_nan=False)
-    except ValueError:
-        return None
-    # Escaped backslashes are removed first, so that a literal backslash before "u0000" passes.
-    has_nul = rb"\u0000" in data_json.replace(rb"\\", b"")
-    return None if has_nul else data_json
-
-
 def validate_record(raw_record: dict[str, Any]) -> SyncRecord | RejectedResult:
     try:
-        record = SyncRecord.model_validate(raw_record)
+        record = SYNC_RECORD_ADAPTER.validate_python(raw_record)
     except ValidationError as error:
         return build_validation_rejection(error, "record")
 
-    data_json = encode_storable_json(record.data)
-    if data_json is None:
-        message = "data: must not contain NUL, a lone surrogate, NaN, infinity or deep nesting"
-        return build_rejection("recordInvalid", message)
-    if len(data_json) > MAX_RECORD_BYTES:
-        message = f"data: must be at most {MAX_RECORD_BYTES} bytes, received {len(data_json)}"
+    byte_count = len(record.data_json.encode())
+    if byte_count > MAX_RECORD_BYTES:
+        message = f"data: must be at most {MAX_RECORD_BYTES} bytes, received {byte_count}"
         return build_rejection("recordTooLarge", message)
 
     if record.deleted:
         return record
     try:
         # Strict, because `data` is stored as sent: "true" must not pass for a boolean.
-        DATA_MODELS_BY_TYPE[record.type].model_validate_json(data_json, strict=True)
+        DATA_MODELS_BY_TYPE[record.type].model_validate_json(record.data_json, strict=True)
     except ValidationError as error:
         return build_validation_rejection(error, "data")
     return record

@@ -7,9 +7,9 @@ from sqlalchemy import delete, func, select
 from pelmet.auth.models import UserRow
 from pelmet.jobs.queue import DELETE_ACCOUNT_MEDIA_TASK, SEND_MAIL_TASK
 from pelmet.media.models import MediaRow
-from pelmet.sync.models import ChangeRow, RecordRow
+from pelmet.sync.models import RecordRow, ReplacedChangeRow
 from tests.support.api_client import ApiClient, get_error, post_refresh, post_sign_in, post_sign_up
-from tests.support.factories import build_customer, build_image, build_scheme
+from tests.support.factories import build_customer, build_image, build_scheme, build_update
 
 
 def test_sign_in_ignores_email_case_and_surrounding_spaces(http_client):
@@ -74,9 +74,9 @@ def test_delete_account_refuses_wrong_password(api_client):
     assert api_client.get_pull().status_code == 200
 
 
-@pytest.mark.parametrize("model", [UserRow, RecordRow, ChangeRow, MediaRow])
+@pytest.mark.parametrize("model", [UserRow, RecordRow, ReplacedChangeRow, MediaRow])
 def test_delete_account_deletes_its_rows(api_client, session_factory, model):
-    api_client.push_record(build_scheme())
+    api_client.push_record(build_update(api_client.push_record(build_scheme())))
 
     api_client.delete_account()
 

@@ -8,6 +8,7 @@ from sqlalchemy import update
 from pelmet.auth.models import TokenFamilyRow
 from pelmet.auth.tokens import load_jwt_key
 from tests.support.api_client import get_error, post_refresh, post_sign_in
+from tests.support.factories import build_image
 
 BACKDATE_ROTATION = update(TokenFamilyRow).values(
     rotated_at=TokenFamilyRow.rotated_at - timedelta(days=5)
@@ -75,11 +76,24 @@ def test_refresh_token_with_an_altered_generation_is_refused(http_client, api_cl
     assert get_error(post_refresh(http_client, altered_token)) == (401, "tokenInvalid")
 
 
-def test_sign_out_revokes_both_tokens(http_client, api_client):
+def test_sign_out_revokes_the_refresh_token(http_client, api_client):
     http_client.post("/auth/signout", json={"refreshToken": api_client.refresh_token})
 
     assert post_refresh(http_client, api_client.refresh_token).status_code == 401
-    assert api_client.get_pull().status_code == 401
+
+
+def test_sign_out_revokes_the_access_token_on_every_private_route(http_client, api_client):
+    http_client.post("/auth/signout", json={"refreshToken": api_client.refresh_token})
+
+    responses = [
+        api_client.get_pull(),
+        api_client.post_push([]),
+        api_client.get_media(build_image().key),
+        api_client.put_media(build_image()),
+        api_client.delete_account(),
+    ]
+
+    assert {get_error(response) for response in responses} == {(401, "tokenInvalid")}
 
 
 def test_sign_out_keeps_other_devices_signed_in(http_client, api_client):

@@ -68,12 +68,14 @@ def test_logs_hold_no_credentials_or_customer_data(http_client, api_client, capl
     api_client.push_record(build_customer(name="Mara Ellis"))
 
     secrets = [PASSWORD, api_client.email, api_client.access_token, api_client.refresh_token]
-    assert "INSERT INTO records" in caplog.text
+    assert "FROM records" in caplog.text
     assert [text for text in [*secrets, "Mara Ellis"] if text in caplog.text] == []
 
 
 def test_unhandled_error_is_logged_without_its_message(api_client, caplog, monkeypatch):
-    monkeypatch.setattr("pelmet.sync.push.update_references", Mock(side_effect=KeyError("Mara")))
+    monkeypatch.setattr(
+        "pelmet.sync.push_storage.update_references", Mock(side_effect=KeyError("Mara"))
+    )
 
     response = api_client.post_push([build_customer()])
 
@@ -83,7 +85,7 @@ def test_unhandled_error_is_logged_without_its_message(api_client, caplog, monke
 
 
 def test_failed_push_writes_nothing(api_client, monkeypatch):
-    monkeypatch.setattr("pelmet.sync.push.update_references", Mock(side_effect=KeyError))
+    monkeypatch.setattr("pelmet.sync.push_storage.update_references", Mock(side_effect=KeyError))
 
     api_client.post_push([build_customer()])
 

@@ -1,7 +1,8 @@
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from pelmet.media.references import iterate_media_keys
+from pelmet.media.references import find_media_keys
+from pelmet.sync.storable_json import encode_storable_json
 from tests.support.api_client import ApiClient
 from tests.support.factories import build_image, build_product, build_scheme, build_update
 
@@ -14,13 +15,19 @@ record_edits = st.tuples(
 def test_media_keys_are_found_at_any_depth():
     data = {"layers": [{"maskKey": MEDIA_KEYS[0], "params": {"imageKeys": MEDIA_KEYS[1:]}}]}
 
-    assert list(iterate_media_keys(data)) == MEDIA_KEYS
+    assert find_media_keys(encode_storable_json(data)) == set(MEDIA_KEYS)
 
 
 def test_other_fields_and_malformed_keys_are_ignored():
     data = {"notes": MEDIA_KEYS[0], "photoKey": "../photo.png", "maskKey": None}
 
-    assert list(iterate_media_keys(data)) == []
+    assert find_media_keys(encode_storable_json(data)) == set()
+
+
+def test_text_that_resembles_a_media_field_is_ignored():
+    data = {"notes": encode_storable_json({"photoKey": MEDIA_KEYS[0]})}
+
+    assert find_media_keys(encode_storable_json(data)) == set()
 
 
 def test_referenced_key_is_missing_until_it_is_uploaded(api_client):

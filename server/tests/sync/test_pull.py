@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from sqlalchemy import delete
 
 from pelmet.core.limits import MAX_JSON_BODY_BYTES, MAX_RECORDS_PER_BATCH
-from pelmet.sync.models import ChangeRow, RecordRow
+from pelmet.sync.models import RecordRow, ReplacedChangeRow
 from tests.support.api_client import get_error
 from tests.support.factories import build_customer, build_scheme, build_update
 
@@ -96,7 +96,7 @@ def test_device_ahead_of_a_restored_backup_gets_410_even_after_new_writes(
 ):
     lost_version = api_client.push_record(build_customer())["version"]
     execute_statement(delete(RecordRow))
-    execute_statement(delete(ChangeRow))
+    execute_statement(delete(ReplacedChangeRow))
     api_client.push_record(build_customer())
 
     pull_response = api_client.get_pull(knownVersion=lost_version)

@@ -48,7 +48,15 @@ def test_rejection_names_the_invalid_data_field(api_client, field_name, value):
 
 @pytest.mark.parametrize(
     ("field_name", "value"),
-    [("type", "invoice"), ("id", "1"), ("version", 2**53), ("updatedAt", "today"), ("data", [])],
+    [
+        ("type", "invoice"),
+        ("id", "1"),
+        ("version", 2**53),
+        ("updatedAt", "today"),
+        ("updatedAt", "2024-03-01T10:00:00.000+01:00"),
+        ("updatedAt", "2024-02-30T10:00:00.000Z"),
+        ("data", []),
+    ],
 )
 def test_rejection_names_the_invalid_envelope_field(api_client, field_name, value):
     result = api_client.get_push_result(build_customer() | {field_name: value})
