@@ -6,9 +6,9 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 
-Color = NDArray[np.float32]  # Shape (3,).
-Field = NDArray[np.float32]  # Shape (height, width).
-Pixels = NDArray[np.float32]  # Shape (height, width, channel_count).
+Color = NDArray[np.floating]  # Shape (3,).
+Field = NDArray[np.floating]  # Shape (height, width).
+Pixels = NDArray[np.floating]  # Shape (height, width, channel_count).
 
 GAMMA = 2.2
 

@@ -1,10 +1,11 @@
 """Mesh primitives. A model stands on z = 0 and faces -y."""
 
 from math import radians
+from typing import cast
 
 import bpy
 import numpy as np
-from bpy.types import Material, Object
+from bpy.types import BevelModifier, Material, Mesh, Object
 from numpy.typing import ArrayLike, NDArray
 
 from pelmet_library.blender.scene import ORIGIN, Triple, add_object
@@ -29,7 +30,12 @@ def _project_texture_coordinates(vertices: Vectors, quads: Quads) -> Scalars:
     return np.take_along_axis(corners, quad_axes[:, None, :], axis=2) + piece_offset
 
 
-def add_mesh(
+def get_mesh(instance: Object) -> Mesh:
+    assert isinstance(instance.data, Mesh)
+    return instance.data
+
+
+def _add_mesh(
     vertices: Vectors, quads: Quads, material: Material, vertex_uvs: Scalars | None = None
 ) -> Object:
     mesh = bpy.data.meshes.new("mesh")
@@ -51,12 +57,12 @@ def add_grid(
     lower, upper = indices[..., :-1, :], indices[..., 1:, :]
     quads = np.stack([lower[..., :-1], lower[..., 1:], upper[..., 1:], upper[..., :-1]], axis=-1)
     vertex_uvs = None if uvs is None else uvs.reshape(-1, 2)
-    return add_mesh(points.reshape(-1, 3), quads.reshape(-1, 4), material, vertex_uvs)
+    return _add_mesh(points.reshape(-1, 3), quads.reshape(-1, 4), material, vertex_uvs)
 
 
 def add_box(center: Triple, size: Triple, material: Material, bevel: float = 0.003) -> None:
-    box = add_mesh(BOX_CORNERS * size + center, BOX_QUADS, material)
-    modifier = box.modifiers.new("bevel", "BEVEL")
+    box = _add_mesh(BOX_CORNERS * size + center, BOX_QUADS, material)
+    modifier = cast(BevelModifier, box.modifiers.new("bevel", "BEVEL"))
     modifier.width = bevel
     modifier.segments = 3
     modifier.harden_normals = True
@@ -74,7 +80,8 @@ def add_lathe(
     angles = np.linspace(0, 2 * np.pi, max(72, 8 * rib_count), endpoint=False)
     radii = radii * (1 + rib_depth * np.abs(np.sin(angles * rib_count / 2)))
     points = stack_vectors(radii * np.cos(angles), radii * np.sin(angles), heights) + location
-    add_grid(points, material, is_closed=True).data.set_sharp_from_angle(angle=radians(35))
+    lathe = add_grid(points, material, is_closed=True)
+    get_mesh(lathe).set_sharp_from_angle(angle=radians(35))
 
 
 def add_disc(center: Triple, radius: float, thickness: float, material: Material) -> None:
@@ -105,4 +112,4 @@ def add_tube(path: ArrayLike, radii: list[float], material: Material) -> None:
     rings = create_tube_points(points, path_radii, 16)
     start_cap, end_cap = np.broadcast_to(points[[0, -1], None, None], (2, *rings[:1].shape))
     tube = add_grid(np.concatenate([start_cap, rings, end_cap]), material, is_closed=True)
-    tube.data.set_sharp_from_angle(angle=radians(50))
+    get_mesh(tube).set_sharp_from_angle(angle=radians(50))

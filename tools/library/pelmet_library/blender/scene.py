@@ -3,15 +3,17 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from math import radians
+from typing import Any, cast
 
 import bpy
 import numpy as np
-from bpy.types import ID, Object
+from bpy.types import ID, AreaLight, NodeSocketColor, Object, Scene, SunLight
 from mathutils import Vector
 
 from pelmet_library.images import Pixels, encode_srgb
 from pelmet_library.paths import DRAFT_DIRECTORY
 
+Pair = tuple[float, float]
 Triple = tuple[float, float, float]
 
 ORIGIN: Triple = (0, 0, 0)
@@ -20,16 +22,31 @@ SENSOR_WIDTH_MM = 36
 HIGHLIGHT_KNEE = 0.55
 
 
+def get_scene() -> Scene:
+    assert bpy.context.scene is not None
+    return bpy.context.scene
+
+
+def _get_cycles_settings() -> Any:  # noqa: ANN401
+    """Cycles is an add-on, so Blender's type stubs do not describe its settings."""
+    return get_scene().cycles
+
+
+def update_world_matrices() -> None:
+    """Blender recalculates `matrix_world` only when it evaluates the view layer."""
+    get_scene().view_layers[0].update()
+
+
 def reset_scene() -> None:
     bpy.ops.wm.read_factory_settings(use_empty=True)
-    scene = bpy.context.scene
+    scene = get_scene()
     scene.world = bpy.data.worlds.new("world")
-    scene.render.engine = "CYCLES"
+    scene.render.engine = "CYCLES"  # type: ignore[assignment]  # The stubs omit add-on engines.
     scene.render.threads_mode = "FIXED"
     scene.render.threads = THREAD_COUNT
     scene.render.image_settings.file_format = "OPEN_EXR"
     scene.render.image_settings.color_mode = "RGBA"
-    cycles = scene.cycles
+    cycles = _get_cycles_settings()
     cycles.max_bounces = 4
     cycles.diffuse_bounces = 3
     cycles.glossy_bounces = 2
@@ -43,14 +60,16 @@ def reset_scene() -> None:
 
 
 def set_sky_color(linear_color: Triple) -> None:
-    background = bpy.context.scene.world.node_tree.nodes["Background"]
-    background.inputs["Color"].default_value = (*linear_color, 1)
+    node_tree = bpy.data.worlds["world"].node_tree
+    assert node_tree is not None
+    color_input = cast(NodeSocketColor, node_tree.nodes["Background"].inputs["Color"])
+    color_input.default_value = (*linear_color, 1)
 
 
 def add_object(data: ID | None, location: Triple = ORIGIN) -> Object:
     instance = bpy.data.objects.new("object", data)
     instance.location = location
-    bpy.context.scene.collection.objects.link(instance)
+    get_scene().collection.objects.link(instance)
     return instance
 
 
@@ -72,11 +91,11 @@ def transform_group(
 def add_area_light(
     location: Triple,
     target: Triple,
-    size: tuple[float, float],
+    size: Pair,
     power_w: float,
     linear_color: Triple = (1, 1, 1),
 ) -> None:
-    light = bpy.data.lights.new("area", "AREA")
+    light = cast(AreaLight, bpy.data.lights.new("area", "AREA"))
     light.shape = "RECTANGLE"
     light.size, light.size_y = size
     light.energy = power_w
@@ -89,16 +108,14 @@ def add_area_light(
 
 
 def add_sun(direction: Triple, strength: float, linear_color: Triple) -> None:
-    light = bpy.data.lights.new("sun", "SUN")
+    light = cast(SunLight, bpy.data.lights.new("sun", "SUN"))
     light.energy = strength
     light.color = linear_color
     light.angle = radians(1.6)
     add_object(light).rotation_euler = Vector(direction).to_track_quat("-Z", "Y").to_euler()
 
 
-def add_level_camera(
-    location: Triple, yaw: float, lens_mm: float, shift: tuple[float, float]
-) -> None:
+def add_level_camera(location: Triple, yaw: float, lens_mm: float, shift: Pair) -> None:
     """Add a camera that looks along +y at yaw 0. `shift` is in image widths."""
     camera = bpy.data.cameras.new("camera")
     camera.sensor_fit = "HORIZONTAL"
@@ -107,19 +124,21 @@ def add_level_camera(
     camera.shift_x, camera.shift_y = shift
     instance = add_object(camera, location)
     instance.rotation_euler = (radians(90), 0, radians(yaw))
-    bpy.context.scene.camera = instance
+    get_scene().camera = instance
 
 
 def render_scene(name: str, width_px: int, height_px: int, sample_count: int) -> Pixels:
     """Return the denoised image as linear RGBA with premultiplied alpha."""
-    scene = bpy.context.scene
+    scene = get_scene()
     scene.render.resolution_x = width_px
     scene.render.resolution_y = height_px
     scene.render.filepath = str(DRAFT_DIRECTORY / f"{name}.exr")
-    scene.cycles.samples = sample_count
+    _get_cycles_settings().samples = sample_count
     bpy.ops.render.render(write_still=True)
     pixels = np.empty(width_px * height_px * 4, np.float32)
-    bpy.data.images.load(scene.render.filepath).pixels.foreach_get(pixels)
+    image = bpy.data.images.load(scene.render.filepath)
+    # The stubs declare `Image.pixels` as one float.
+    image.pixels.foreach_get(pixels)  # type: ignore[attr-defined]
     return pixels.reshape(height_px, width_px, 4)[::-1]
 
 

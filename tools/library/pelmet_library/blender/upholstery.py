@@ -1,11 +1,13 @@
 """Cushions, pillows and draped cloth."""
 
+from typing import cast
+
 import bpy
 import numpy as np
-from bpy.types import Material
+from bpy.types import Material, SmoothModifier, SolidifyModifier
 
 from pelmet_library.blender.meshes import add_grid, add_tube
-from pelmet_library.blender.scene import Triple, transform_group
+from pelmet_library.blender.scene import Pair, Triple, transform_group
 from pelmet_library.blender.vectors import (
     UP,
     Vectors,
@@ -16,10 +18,9 @@ from pelmet_library.blender.vectors import (
     stack_vectors,
 )
 
-Extent = tuple[float, float]
-
 FACE_RING_COUNT = 36
 PIPING_RADIUS_M = 0.004
+CLOTH_STEP_M = 0.011
 
 
 def _get_noise_offset() -> float:
@@ -62,13 +63,15 @@ def add_cushion(
     points = core + normals * (radius + 0.008 * softness * (1 - w**2))[..., None]
     points[..., 2] += crown * w * ((1 - np.abs(u) ** 2.6) * (1 - np.abs(v) ** 2.6)).clip(0) ** 0.65
 
-    seeded = points + _get_noise_offset()
+    noise_points = points + _get_noise_offset()
     seam_distances = (1 - np.abs(cube)) * half_size
-    puckers = sample_noise(seeded * (42, 6, 8)) * np.exp(-seam_distances[..., 1] / 0.05)
-    puckers += sample_noise(seeded * (6, 42, 8)) * np.exp(-seam_distances[..., 0] / 0.05)
-    puckers *= (0.5 + sample_noise(seeded * 6)).clip(0)
-    relief = 0.004 * puckers + 0.0045 * sample_creases(seeded * (4, 9, 6))
-    points += softness * (normals * relief[..., None] + 0.006 * sample_vector_noise(seeded * 4.5))
+    puckers = sample_noise(noise_points * (42, 6, 8)) * np.exp(-seam_distances[..., 1] / 0.05)
+    puckers += sample_noise(noise_points * (6, 42, 8)) * np.exp(-seam_distances[..., 0] / 0.05)
+    puckers *= (0.5 + sample_noise(noise_points * 6)).clip(0)
+    relief = 0.004 * puckers + 0.0045 * sample_creases(noise_points * (4, 9, 6))
+    points += softness * (
+        normals * relief[..., None] + 0.006 * sample_vector_noise(noise_points * 4.5)
+    )
     with transform_group(center, pitch=pitch, roll=roll):
         add_grid(points, material, is_closed=True)
         add_piping(points[FACE_RING_COUNT - 1], material)
@@ -76,7 +79,7 @@ def add_cushion(
 
 
 def add_pillow(
-    center: Triple, size: Extent, material: Material, pitch: float = 70, yaw: float = 0
+    center: Triple, size: Pair, material: Material, pitch: float = 70, yaw: float = 0
 ) -> None:
     """Add a knife-edge feather pillow. It lies flat at `pitch` 0."""
     steps = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 80))
@@ -87,11 +90,12 @@ def add_pillow(
     y = (v * (1 - 0.08 * (1 - u**2)) - top_dent) * size[1] / 2
     sides = []
     for side in (1, -1):
-        seeded = stack_vectors(x, y, side) + _get_noise_offset()
+        noise_points = stack_vectors(x, y, side) + _get_noise_offset()
         puckers = (
-            sample_noise(seeded * (38, 6, 1)) * v**4 + sample_noise(seeded * (6, 38, 1)) * u**4
+            sample_noise(noise_points * (38, 6, 1)) * v**4
+            + sample_noise(noise_points * (6, 38, 1)) * u**4
         )
-        relief = 0.013 * puckers + 0.009 * sample_creases(seeded * (10, 6, 1))
+        relief = 0.013 * puckers + 0.009 * sample_creases(noise_points * (10, 6, 1))
         sides.append(
             stack_vectors(x, y, side * fill * (0.19 * min(size) * (1 - 0.22 * v) + relief))
         )
@@ -106,16 +110,16 @@ def add_pillow(
 
 def add_draped_cloth(
     support_size: Triple,
-    extent_x: Extent,
-    extent_y: Extent,
+    extent_x: Pair,
+    extent_y: Pair,
     material: Material,
     thickness: float,
     lift: float = 0,
 ) -> None:
     """Drape cloth over a box centred on the origin. Layers `lift` metres apart share folds."""
     bend_radius = 0.09
-    steps = (np.arange(*extent, 0.011) for extent in (extent_x, extent_y))
-    flat = stack_vectors(*np.meshgrid(*steps), 0)
+    x, y = np.meshgrid(np.arange(*extent_x, CLOTH_STEP_M), np.arange(*extent_y, CLOTH_STEP_M))
+    flat = stack_vectors(x, y, 0)
     spread = flat + 0.03 * sample_vector_noise(flat * 2.2 + 90 * lift) * (1, 1, 0)
     limit = np.array([support_size[0] / 2 - bend_radius, support_size[1] / 2 - bend_radius, 0])
     anchors = np.clip(spread, -limit, limit)
@@ -132,5 +136,5 @@ def add_draped_cloth(
     points = anchors + normals * (bend_radius + lift + relief[..., None])
     points += drop * (outward * folds - UP) + UP * (support_size[2] - bend_radius)
     cloth = add_grid(points, material, uvs=flat[..., :2])
-    cloth.modifiers.new("thickness", "SOLIDIFY").thickness = thickness
-    cloth.modifiers.new("rounded hem", "SMOOTH").iterations = 2
+    cast(SolidifyModifier, cloth.modifiers.new("thickness", "SOLIDIFY")).thickness = thickness
+    cast(SmoothModifier, cloth.modifiers.new("rounded hem", "SMOOTH")).iterations = 2

@@ -4,15 +4,20 @@ import numpy as np
 from numpy.typing import ArrayLike, NDArray
 from scipy import interpolate, ndimage
 
-Vectors = NDArray[np.float64]
-Scalars = NDArray[np.float64]
+Vectors = NDArray[np.floating]
+Scalars = NDArray[np.floating]
 
 UP = np.array([0.0, 0.0, 1.0])
 
 _NOISE_LATTICE = np.random.default_rng(7).normal(0, 1.5, (32, 32, 32))
 
 
+def create_column(*values: float) -> Scalars:
+    return np.array(values, np.float64)[:, None]
+
+
 def stack_vectors(x: ArrayLike, y: ArrayLike, z: ArrayLike) -> Vectors:
+    """Broadcast the coordinates against each other: a row and a column give a grid."""
     return np.stack(np.broadcast_arrays(x, y, z), axis=-1).astype(np.float64)
 
 

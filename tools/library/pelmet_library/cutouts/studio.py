@@ -6,16 +6,18 @@ from bpy.types import Object
 from PIL import Image
 from scipy import ndimage
 
-from pelmet_library.blender.meshes import add_grid
+from pelmet_library.blender.meshes import add_grid, get_mesh
 from pelmet_library.blender.scene import (
     SENSOR_WIDTH_MM,
     add_area_light,
     add_level_camera,
     apply_tone_curve,
+    get_scene,
     render_scene,
     reset_scene,
     set_sky_color,
     transform_group,
+    update_world_matrices,
 )
 from pelmet_library.blender.shaders import create_matt_paint
 from pelmet_library.blender.vectors import Vectors
@@ -31,12 +33,13 @@ SHADOW_SAMPLE_COUNT = 16
 
 
 def _get_model_vertices() -> Vectors:
-    bpy.context.view_layer.update()
+    update_world_matrices()
     vertices = []
     for instance in bpy.data.objects:
         if instance.type == "MESH":
-            coordinates = np.empty(3 * len(instance.data.vertices), np.float32)
-            instance.data.vertices.foreach_get("co", coordinates)
+            mesh = get_mesh(instance)
+            coordinates = np.empty(3 * len(mesh.vertices), np.float32)
+            mesh.vertices.foreach_get("co", coordinates)
             matrix = np.array(instance.matrix_world)
             vertices.append(coordinates.reshape(-1, 3) @ matrix[:3, :3].T + matrix[:3, 3])
     return np.vstack(vertices)
@@ -92,7 +95,7 @@ def render_cutout(
     size_px = (round(frame.width * pixels_per_metre), round(frame.height * pixels_per_metre))
     _add_camera_and_lights(view, frame)
     support = _add_support(view) if view.shadow_reach > 0 else None
-    bpy.context.scene.render.film_transparent = True
+    get_scene().render.film_transparent = True
 
     pixels = render_scene("cutout", *size_px, sample_count)
     coverage = pixels[..., 3:].clip(0, 1)

@@ -11,7 +11,7 @@ from PIL import Image, ImageDraw
 from pelmet_library.images import Color, Pixels, convert_to_pixels
 from pelmet_library.materials.noise import TILE_SIZE_PX
 
-Points = NDArray[np.complex128]
+Points = NDArray[np.complexfloating]
 
 SUPERSAMPLING = 2
 CANVAS_SIZE_PX = TILE_SIZE_PX * SUPERSAMPLING
@@ -22,7 +22,7 @@ def _encode_color(color: Color, opacity: float) -> tuple[int, ...]:
     return tuple(round(255 * min(1, max(0, value))) for value in (*color.tolist(), opacity))
 
 
-def _list_tile_offsets(values: NDArray[np.float64]) -> range:
+def _list_tile_offsets(values: NDArray[np.floating]) -> range:
     return range(floor(values.min() - MAX_STROKE_WIDTH), floor(values.max() + MAX_STROKE_WIDTH) + 1)
 
 

@@ -49,7 +49,8 @@ def sample_field(field: Field, x: Field, y: Field) -> Field:
 
 def create_cell_edge_distance(random: Generator, cell_count: int, x: Field, y: Field) -> Field:
     """Return the distance from each (x, y) to a Voronoi cell edge, in cell diameters."""
-    tree = KDTree(random.random((cell_count, 2)), boxsize=1)
+    # SciPy's stubs reject the documented scalar `boxsize`.
+    tree = KDTree(random.random((cell_count, 2)), boxsize=1)  # type: ignore[call-overload]
     distances, _ = tree.query(np.dstack(create_coordinates(TILE_SIZE_PX // 2)), k=2)
     edge_distance = (distances[..., 1] - distances[..., 0]) * cell_count**0.5
     return sample_field(edge_distance.astype(np.float32), x, y)

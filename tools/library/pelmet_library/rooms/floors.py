@@ -6,10 +6,10 @@ from numpy.typing import NDArray
 
 from pelmet_library.blender.meshes import add_grid
 from pelmet_library.blender.shaders import create_finish, create_matt_paint
-from pelmet_library.blender.vectors import stack_vectors
+from pelmet_library.blender.vectors import create_column, stack_vectors
 from pelmet_library.rooms.layout import ROOM_DEPTH_M
 
-PlanPoints = NDArray[np.complex128]  # x + yj, in metres.
+PlanPoints = NDArray[np.complexfloating]  # x + yj, in metres.
 
 HALF_WIDTH_M = 4.5
 
@@ -35,7 +35,7 @@ def _add_pieces(
 
 
 def _add_subfloor(color: str) -> None:
-    points = stack_vectors((-HALF_WIDTH_M, HALF_WIDTH_M), [[-ROOM_DEPTH_M], [0]], -0.002)
+    points = stack_vectors((-HALF_WIDTH_M, HALF_WIDTH_M), create_column(-ROOM_DEPTH_M, 0), -0.002)
     add_grid(points, create_matt_paint(color))
 
 

@@ -16,6 +16,7 @@ from pelmet_library.blender.shaders import (
 )
 from pelmet_library.blender.vectors import (
     UP,
+    create_column,
     interpolate_path,
     normalize_vectors,
     sample_noise,
@@ -83,7 +84,7 @@ def _distribute_plant(random: Generator, parts: list[Object], planting: Planting
 
 def add_garden(seed: int) -> None:
     random = np.random.default_rng(seed)
-    lawn = stack_vectors((-200, 200), [[WALL_THICKNESS_M], [250]], 0.002)
+    lawn = stack_vectors((-200, 200), create_column(WALL_THICKNESS_M, 250), 0.002)
     add_grid(lawn, _create_outdoor_material("#6f7d4e", "#939863"))
     paving = create_finish("grey-limestone", 0.9)
     for x in np.arange(-4, 4, 0.9):

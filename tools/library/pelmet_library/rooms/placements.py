@@ -2,11 +2,10 @@
 
 from math import hypot
 
-import bpy
 from bpy_extras.object_utils import world_to_camera_view
 from mathutils import Vector
 
-from pelmet_library.blender.scene import SENSOR_WIDTH_MM, Triple
+from pelmet_library.blender.scene import SENSOR_WIDTH_MM, Triple, get_scene, update_world_matrices
 from pelmet_library.rooms.layout import Room
 from pelmet_library.rooms.window import create_head_points
 
@@ -16,7 +15,8 @@ DEPTH_STEP_M = 0.05
 
 
 def _project_point(point: Triple) -> dict[str, float]:
-    scene = bpy.context.scene
+    scene = get_scene()
+    assert scene.camera is not None
     projected = world_to_camera_view(scene, scene.camera, Vector(point))
     return {"x": round(projected.x, 4), "y": round(1 - projected.y, 4)}
 
@@ -47,9 +47,9 @@ def _get_level_corners(room: Room, z: float) -> list[Triple]:
 
 def describe_room(room: Room) -> dict[str, object]:
     """Return the entry of sampleRooms.json for `room`, whose camera must be the active one."""
-    scene = bpy.context.scene
+    scene = get_scene()
     scene.render.resolution_x, scene.render.resolution_y = WIDTH_PX, HEIGHT_PX
-    bpy.context.view_layer.update()
+    update_world_matrices()
     sensor_diagonal_mm = SENSOR_WIDTH_MM * hypot(1, HEIGHT_PX / WIDTH_PX)
     curtain_width, curtain_drop = room.curtain_size
     sill = [(side * room.window.width / 2, 0, room.window.sill_height) for side in (1, -1)]

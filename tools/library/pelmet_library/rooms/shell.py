@@ -3,10 +3,10 @@
 import numpy as np
 from bpy.types import Material
 
-from pelmet_library.blender.meshes import add_box, add_grid
+from pelmet_library.blender.meshes import add_box, add_grid, get_mesh
 from pelmet_library.blender.scene import add_area_light, add_sun, set_sky_color
 from pelmet_library.blender.shaders import create_matt_paint, create_paint
-from pelmet_library.blender.vectors import Vectors, stack_vectors
+from pelmet_library.blender.vectors import Vectors, create_column, stack_vectors
 from pelmet_library.rooms.layout import ROOM_DEPTH_M, WALL_THICKNESS_M, Room
 from pelmet_library.rooms.window import TRIM_COLOR, add_window, create_head_points
 
@@ -38,14 +38,16 @@ SIDE_WINDOW_Z = (0.5, 2.5)
 
 
 def _add_flat_surface(points: Vectors, material: Material) -> None:
-    add_grid(points, material).data.shade_flat()
+    get_mesh(add_grid(points, material)).shade_flat()
 
 
 def _add_window_wall(room: Room, paint: Material) -> None:
     half_width, sill_height = room.window.width / 2, room.window.sill_height
     for extent in ((room.left_x, -half_width), (half_width, room.right_x)):
-        _add_flat_surface(stack_vectors(extent, 0, [[0], [room.height]]), paint)
-    _add_flat_surface(stack_vectors((-half_width, half_width), 0, [[-0.1], [sill_height]]), paint)
+        _add_flat_surface(stack_vectors(extent, 0, create_column(0, room.height)), paint)
+    _add_flat_surface(
+        stack_vectors((-half_width, half_width), 0, create_column(-0.1, sill_height)), paint
+    )
     head = create_head_points(room.window)
     _add_flat_surface(np.array([head, stack_vectors(head[:, 0], 0, room.height)]), paint)
     sill = stack_vectors((half_width, -half_width), 0, sill_height)
@@ -56,8 +58,8 @@ def _add_window_wall(room: Room, paint: Material) -> None:
 def _add_right_wall(room: Room, paint: Material) -> None:
     (near_y, far_y), (bottom_z, top_z) = SIDE_WINDOW_Y, SIDE_WINDOW_Z
     for extent in ((-ROOM_DEPTH_M, near_y), (far_y, 0)):
-        _add_flat_surface(stack_vectors(room.right_x, extent, [[0], [room.height]]), paint)
-    for heights in ([[0], [bottom_z]], [[top_z], [room.height]]):
+        _add_flat_surface(stack_vectors(room.right_x, extent, create_column(0, room.height)), paint)
+    for heights in (create_column(0, bottom_z), create_column(top_z, room.height)):
         _add_flat_surface(stack_vectors(room.right_x, SIDE_WINDOW_Y, heights), paint)
     for y in np.linspace(near_y, far_y, 4)[1:-1]:
         add_box((room.right_x, y, room.height / 2), (0.05, 0.09, room.height), paint)
@@ -81,12 +83,12 @@ def _add_mouldings(room: Room) -> None:
 
 def add_shell(room: Room) -> None:
     paint = create_matt_paint(room.wall_color)
-    extent_x, heights = (room.left_x, room.right_x), [[0], [room.height]]
+    extent_x, heights = (room.left_x, room.right_x), create_column(0, room.height)
     _add_window_wall(room, paint)
     _add_right_wall(room, paint)
     _add_flat_surface(stack_vectors(room.left_x, (-ROOM_DEPTH_M, 0), heights), paint)
     _add_flat_surface(stack_vectors(extent_x, -ROOM_DEPTH_M, heights), paint)
-    ceiling = stack_vectors(extent_x, [[-ROOM_DEPTH_M], [WALL_THICKNESS_M]], room.height)
+    ceiling = stack_vectors(extent_x, create_column(-ROOM_DEPTH_M, WALL_THICKNESS_M), room.height)
     _add_flat_surface(ceiling, create_matt_paint("#efeeeb"))
     _add_mouldings(room)
     add_window(room.window)

@@ -3,13 +3,11 @@
 import numpy as np
 from bpy.types import Material
 
-from pelmet_library.blender.meshes import add_box, add_grid, add_tube
-from pelmet_library.blender.scene import transform_group
+from pelmet_library.blender.meshes import add_box, add_grid, add_tube, get_mesh
+from pelmet_library.blender.scene import Pair, transform_group
 from pelmet_library.blender.shaders import create_metal, create_paint
 from pelmet_library.blender.vectors import Vectors, stack_vectors
 from pelmet_library.rooms.layout import Window
-
-Extent = tuple[float, float]
 
 TRIM_COLOR = "#eeebe4"
 FRAME_Y = 0.16
@@ -25,9 +23,7 @@ def create_head_points(window: Window, arch_point_count: int = 49) -> Vectors:
     return stack_vectors(radius * np.cos(angles), 0, window.spring_height + radius * np.sin(angles))
 
 
-def _add_frame(
-    extent_x: Extent, extent_z: Extent, width: float, depth: float, paint: Material
-) -> None:
+def _add_frame(extent_x: Pair, extent_z: Pair, width: float, depth: float, paint: Material) -> None:
     (left, right), (bottom, top) = extent_x, extent_z
     for x in (left + width / 2, right - width / 2):
         add_box((x, FRAME_Y, (bottom + top) / 2), (width, depth, top - bottom), paint)
@@ -44,7 +40,7 @@ def _add_fanlight(window: Window, paint: Material) -> None:
             radii = outer_radius - np.array([0, width, width, 0])
             depths = np.array([-0.025, -0.025, 0.025, 0.025])
             arch = stack_vectors(radii * np.cos(angles), depths, radii * np.sin(angles))
-            add_grid(arch, paint, is_closed=True).data.shade_flat()
+            get_mesh(add_grid(arch, paint, is_closed=True)).shade_flat()
         for roll in (-45, 0, 45):
             with transform_group(roll=roll):
                 add_box(
