@@ -5,11 +5,11 @@ import {
   type Quad,
   type Size,
 } from '../geometry';
+import { MIN_FULL_HEIGHT_M, TYPICAL_CAMERA_HEIGHT_M } from '../layers';
 import type { Layer, SchemeData } from '../records';
 
 // Vertical positions and scales are in fractions of the photo's height.
 
-const CAMERA_HEIGHT_M = 1.35;
 /** A standing piece is nearer than the far wall, and so this much larger. */
 const FLOOR_MAGNIFICATION = 1.4;
 /** In its picture, the front of a piece and its shadow lie this share of its width below its centre. */
@@ -19,8 +19,6 @@ const MAX_PHOTO_SHARE = 0.85;
 const HANGING_HEIGHT_M = 1.5;
 /** A taller accessory is a floor lamp or a plant, and a wider one is a rug. */
 const MAX_HANGING_SIZE_M = { width: 1.5, height: 1.15 };
-/** A shorter curtain or panel does not show where the floor is. */
-const MIN_REFERENCE_HEIGHT_M = 2;
 /** Successive pieces take these positions, so that none hides another. */
 const CENTER_X_POSITIONS = [0.5, 0.22, 0.78, 0.36, 0.64];
 
@@ -35,7 +33,7 @@ function measureFarWall(layers: readonly Layer[]): FarWall {
   const [reference] = ['wall', 'featureWall', 'curtain'].flatMap(kind =>
     layers.filter(
       layer =>
-        layer.kind === kind && Number(layer.heightM) >= MIN_REFERENCE_HEIGHT_M,
+        layer.kind === kind && Number(layer.heightM) >= MIN_FULL_HEIGHT_M,
     ),
   );
   if (!reference) {
@@ -72,7 +70,7 @@ export function calculateStartingCorners(
   const baseY = isHanging
     ? wall.baseY - HANGING_HEIGHT_M * wall.scalePerMetre + height / 2
     : wall.baseY +
-      CAMERA_HEIGHT_M * wall.scalePerMetre * (FLOOR_MAGNIFICATION - 1) +
+      TYPICAL_CAMERA_HEIGHT_M * wall.scalePerMetre * (FLOOR_MAGNIFICATION - 1) +
       FOOTPRINT_DROP_SHARE * sizeM.width * scalePerMetre;
   const pieceCount = layers.filter(({ kind }) => kind === 'furniture').length;
   const centerX = CENTER_X_POSITIONS[pieceCount % CENTER_X_POSITIONS.length];

@@ -1,5 +1,5 @@
 import { createHomography } from './homography';
-import { addPoints, type Point, type Size } from './point';
+import { addPoints, type Size } from './point';
 import { mapQuad, type Quad } from './quad';
 
 // Focal lengths in millimetres are 35 mm equivalents.
@@ -16,7 +16,8 @@ interface LogEstimate {
   variance: number;
 }
 
-function toCenteredPixels(corners: Quad, { width, height }: Size): Quad {
+/** Converts fractions of the photo to pixels from its centre. */
+export function toCenteredPixels(corners: Quad, { width, height }: Size): Quad {
   'worklet';
   return mapQuad(corners, ({ x, y }) => ({
     x: (x - 0.5) * width,
@@ -85,62 +86,4 @@ export function estimateFocalLength(
     totalWeight += 1 / variance;
   }
   return Math.exp(weightedSum / totalWeight);
-}
-
-/** Estimates the real width divided by the real height of the rectangle that `corners` mark. */
-export function estimateAspectRatio(
-  corners: Quad,
-  photoSize: Size,
-  focalLengthPx: number,
-): number {
-  'worklet';
-  const [a, b, , d, e, , g, h] = createHomography(
-    toCenteredPixels(corners, photoSize),
-  );
-  return (
-    Math.hypot(a, d, focalLengthPx * g) / Math.hypot(b, e, focalLengthPx * h)
-  );
-}
-
-/** A position relative to a plane. `x` and `y` are fractions of the plane, from its top left corner. */
-interface OffPlanePoint extends Point {
-  /** Along the plane's normal, on the camera's side, in multiples of the plane's height. */
-  distance: number;
-}
-
-/** Returns where the photo shows `point`, or null when `point` is behind the camera. */
-export function projectOffPlanePoint(
-  point: OffPlanePoint,
-  corners: Quad,
-  photoSize: Size,
-  focalLengthPx: number,
-): Point | null {
-  const [a, b, c, d, e, f, g, h] = createHomography(
-    toCenteredPixels(corners, photoSize),
-  );
-  // The homography's columns are the plane's axes and origin in camera space, up to one scale.
-  const xAxis = [a, d, focalLengthPx * g];
-  const yAxis = [b, e, focalLengthPx * h];
-  const origin = [c, f, focalLengthPx];
-  const normal = [
-    yAxis[1] * xAxis[2] - yAxis[2] * xAxis[1],
-    yAxis[2] * xAxis[0] - yAxis[0] * xAxis[2],
-    yAxis[0] * xAxis[1] - yAxis[1] * xAxis[0],
-  ];
-  const normalScale =
-    (point.distance * Math.hypot(...yAxis)) / Math.hypot(...normal);
-  const [x, y, depth] = origin.map(
-    (coordinate, axis) =>
-      coordinate +
-      point.x * xAxis[axis] +
-      point.y * yAxis[axis] +
-      normalScale * normal[axis],
-  );
-  if (depth <= 0) {
-    return null;
-  }
-  return {
-    x: 0.5 + (focalLengthPx * x) / depth / photoSize.width,
-    y: 0.5 + (focalLengthPx * y) / depth / photoSize.height,
-  };
 }

@@ -1,11 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import type { Quad } from '../geometry';
 import type { DecimalString, Layer } from '../records';
+import { TYPICAL_WALL_HEIGHT_M } from './roomScale';
 
 /** The fields that every layer kind has. */
 export type BaseLayer = Omit<Layer, 'kind' | 'params'>;
-
-const ESTIMATED_HEIGHT_M = '2.5';
 
 interface BaseLayerInput {
   name: string;
@@ -18,7 +17,7 @@ interface BaseLayerInput {
 export function createBaseLayer({
   name,
   corners,
-  heightM = ESTIMATED_HEIGHT_M,
+  heightM = String(TYPICAL_WALL_HEIGHT_M),
   widthM = heightM,
 }: BaseLayerInput): BaseLayer {
   return {

@@ -3,4 +3,5 @@ export * from './layerGeometry';
 export * from './layerSize';
 export * from './layerStack';
 export * from './outlineExtent';
+export * from './roomScale';
 export * from './snapshots';

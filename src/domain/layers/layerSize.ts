@@ -7,6 +7,7 @@ import {
 } from '../geometry';
 import type { DecimalString, Layer, SchemeData } from '../records';
 import { SIZE_RULE } from '../validation';
+import { estimateLevelLengthM } from './roomScale';
 
 const MIN_SIZE_M = Number(SIZE_RULE.minimum);
 const MAX_SIZE_M = Number(SIZE_RULE.maximum);
@@ -31,11 +32,10 @@ export function toSizeString(lengthM: number): DecimalString {
   return clamp(lengthM, MIN_SIZE_M, MAX_SIZE_M).toFixed(2);
 }
 
-/** Derives the size that is not measured from the other size and the corners. */
+/** Estimates the sizes of `layer` that are not measured. It replaces any layer of `scheme` with its id. */
 export function estimateLayerSize<L extends Layer>(
   layer: L,
-  photoSize: Size,
-  focalLengthPx: number,
+  scheme: SchemeData,
 ): L {
   if (
     layer.kind === 'furniture' ||
@@ -43,14 +43,30 @@ export function estimateLayerSize<L extends Layer>(
   ) {
     return layer;
   }
+  const photoSize = getPhotoSize(scheme);
+  const layers = [...scheme.layers.filter(({ id }) => id !== layer.id), layer];
+  const focalLengthPx = estimateSharedFocalLength(layers, photoSize);
   const aspectRatio = estimateAspectRatio(
     layer.corners,
     photoSize,
     focalLengthPx,
   );
-  return layer.isWidthMeasured
-    ? { ...layer, heightM: toSizeString(Number(layer.widthM) / aspectRatio) }
-    : { ...layer, widthM: toSizeString(Number(layer.heightM) * aspectRatio) };
+  if (layer.isWidthMeasured) {
+    return {
+      ...layer,
+      heightM: toSizeString(Number(layer.widthM) / aspectRatio),
+    };
+  }
+
+  const levelLengthM = layer.isHeightMeasured
+    ? null
+    : estimateLevelLengthM(layer, layers, photoSize, focalLengthPx);
+  const heightM = levelLengthM ? toSizeString(levelLengthM) : layer.heightM;
+  return {
+    ...layer,
+    heightM,
+    widthM: toSizeString(Number(heightM) * aspectRatio),
+  };
 }
 
 export type Dimension = 'width' | 'height';
@@ -92,12 +108,7 @@ export function copyMeasuredSizes(
   if (isDeepEqual(measured, target)) {
     return null;
   }
-  const photoSize = getPhotoSize(scheme);
-  const resized = estimateLayerSize(
-    measured,
-    photoSize,
-    estimateSharedFocalLength(scheme.layers, photoSize),
-  );
+  const resized = estimateLayerSize(measured, scheme);
   return {
     ...scheme,
     layers: scheme.layers.map(layer => (layer === target ? resized : layer)),
@@ -106,12 +117,8 @@ export function copyMeasuredSizes(
 
 /** Estimates the sizes that are not measured, in every layer. */
 export function estimateSchemeSizes(scheme: SchemeData): SchemeData {
-  const photoSize = getPhotoSize(scheme);
-  const focalLengthPx = estimateSharedFocalLength(scheme.layers, photoSize);
   return {
     ...scheme,
-    layers: scheme.layers.map(layer =>
-      estimateLayerSize(layer, photoSize, focalLengthPx),
-    ),
+    layers: scheme.layers.map(layer => estimateLayerSize(layer, scheme)),
   };
 }

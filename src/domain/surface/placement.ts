@@ -14,14 +14,13 @@ import {
   estimateSharedFocalLength,
   getPhotoSize,
   getVisibleLayers,
+  SKIRTING_HEIGHT_M,
   toSizeString,
+  TYPICAL_WALL_HEIGHT_M,
 } from '../layers';
 import type { DecimalString, SchemeData, SurfaceLayer } from '../records';
 import { projectPlaneFraction } from './plane';
 
-/** A wall covering ends at the skirting board, and the floor starts below it. */
-const SKIRTING_HEIGHT_M = 0.1;
-const TYPICAL_WALL_HEIGHT_M = 2.5;
 const MAX_ROOM_DEPTH_M = 8;
 const DEPTH_STEP_M = 0.1;
 /** In fractions of the photo. Corners beyond it would shrink the view that shows every handle. */

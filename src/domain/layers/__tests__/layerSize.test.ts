@@ -1,7 +1,12 @@
 import { copyMeasuredSizes, estimateLayerSize } from '..';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import { buildSchemeData } from '../../../testing/factories/scheme';
+import {
+  buildHardFinishLayer,
+  buildWallLayer,
+} from '../../../testing/factories/surfaceLayers';
 import { createRectangleQuad } from '../../geometry';
+import { placeSurfaceInRoom } from '../../surface/placement';
 
 /** Estimates a frontal layer that is twice as wide as it is high. */
 function estimateWideLayer(overrides) {
@@ -13,8 +18,7 @@ function estimateWideLayer(overrides) {
   });
   return estimateLayerSize(
     buildCurtainLayer({ corners, ...overrides }),
-    { width: 1000, height: 1000 },
-    900,
+    buildSchemeData({ photoWidthPx: 1000, photoHeightPx: 1000 }),
   );
 }
 
@@ -42,6 +46,62 @@ describe('estimateLayerSize', () => {
     expect(
       estimateWideLayer({ heightM: '15', isWidthMeasured: false }).widthM,
     ).toBe('20.00');
+  });
+});
+
+describe('estimateLayerSize without a measured size', () => {
+  const UNMEASURED = { isWidthMeasured: false, isHeightMeasured: false };
+
+  it('scales a floor by a camera height of 1.35 m', () => {
+    // The far edge is as wide as it is far below the horizon.
+    const corners = [
+      { x: 0.4, y: 0.7 },
+      { x: 0.6, y: 0.7 },
+      { x: 0.7, y: 0.9 },
+      { x: 0.3, y: 0.9 },
+    ];
+
+    const { widthM } = estimateLayerSize(
+      buildHardFinishLayer({ ...UNMEASURED, corners }),
+      buildSchemeData({ photoWidthPx: 1000, photoHeightPx: 1000 }),
+    );
+
+    expect(widthM).toBe('1.35');
+  });
+
+  it.each(['floor', 'ceiling'])(
+    'gives a %s the width of the wall that it meets',
+    kind => {
+      const scheme = buildSchemeData({
+        layers: [buildWallLayer({ widthM: '5.19', heightM: '3' })],
+        photoWidthPx: 1500,
+        photoHeightPx: 1000,
+      });
+      const { corners } = placeSurfaceInRoom(
+        buildHardFinishLayer({ kind }),
+        scheme,
+      );
+
+      const { widthM } = estimateLayerSize(
+        buildHardFinishLayer({ ...UNMEASURED, kind, corners }),
+        scheme,
+      );
+
+      expect(Number(widthM)).toBeCloseTo(5.19, 1);
+    },
+  );
+
+  it('keeps the height of tiles on a wall', () => {
+    const { corners } = buildWallLayer();
+    const tiles = buildHardFinishLayer({
+      ...UNMEASURED,
+      kind: 'tile',
+      corners,
+    });
+
+    expect(estimateLayerSize(tiles, buildSchemeData()).heightM).toBe(
+      tiles.heightM,
+    );
   });
 });
 

@@ -4,9 +4,7 @@ import { isRug } from '../../../domain/furniture/layerOrder';
 import {
   attachSnapshots,
   estimateLayerSize,
-  estimateSharedFocalLength,
   findInsertionIndex,
-  getPhotoSize,
   insertLayer,
   sortLayers,
   translateLayer,
@@ -91,13 +89,7 @@ function pushUndoStep(state: EditorState, layers: Layer[]): EditorState {
 
 /** Recalculates a changed layer's snapshot list and estimated sizes. */
 function updateDerivedFields(scheme: SchemeData, layer: Layer): Layer {
-  const photoSize = getPhotoSize(scheme);
-  const otherLayers = scheme.layers.filter(({ id }) => id !== layer.id);
-  const focalLengthPx = estimateSharedFocalLength(
-    [...otherLayers, layer],
-    photoSize,
-  );
-  return estimateLayerSize(attachSnapshots(layer), photoSize, focalLengthPx);
+  return estimateLayerSize(attachSnapshots(layer), scheme);
 }
 
 function applyLayerUpdate(
