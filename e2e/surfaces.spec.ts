@@ -59,7 +59,7 @@ test('a wall has a draggable join and a cut-out, and counts its rolls', async ({
     'cool',
   ]);
   await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText(
-    'Indigo weave · 2 rolls',
+    '2 rolls · Indigo weave',
   );
   await expectAccessible(page);
 });
@@ -143,7 +143,7 @@ test('a tiled floor keeps its layout, size and grout, and counts its waste', asy
   await expectAccessible(page);
   await enterSize(page, '5', '2');
   await expect(page.getByTestId('tool-sheet-subtitle')).toHaveText(
-    'Diagonal · Black stone · 11.0 m²',
+    'Diagonal · 11.0 m² · Black stone',
   );
   await page.getByTestId('tool-sheet-done').click();
   await page.getByTestId('editor-back').click();

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text, Touchable } from '../../../components/design-system';
-import { getEdgeMidpoint } from '../../../domain/geometry';
+import {
+  addPoints,
+  calculateDistance,
+  interpolatePoints,
+  subtractPoints,
+  type Point,
+  type Rectangle,
+} from '../../../domain/geometry';
 import type { Dimension } from '../../../domain/layers';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radii, sizes, spacing } from '../../../theme/theme';
@@ -13,8 +20,31 @@ import { useEditor } from '../context/EditorContext';
 import { useLayerEditor } from '../context/LayerEditorContext';
 
 const FRAME_WIDTH_PT = 120;
-/** From the middle of an edge to the centre of its label. */
+/** From the middle of an upright (x) or a level (y) edge to the centre of its label. */
 const LABEL_OFFSET_PT = { x: 46, y: 22 };
+
+/** Returns a position outside the clockwise edge, or inside it when the label would leave `area`. */
+function calculateLabelCenter(
+  start: Point,
+  end: Point,
+  area: Rectangle,
+): Point {
+  'worklet';
+  const edgeLength = calculateDistance(start, end);
+  const normalX = (end.y - start.y) / edgeLength;
+  const normalY = (start.x - end.x) / edgeLength;
+  const distance =
+    Math.abs(normalX) * LABEL_OFFSET_PT.x +
+    Math.abs(normalY) * LABEL_OFFSET_PT.y;
+  const offset = { x: normalX * distance, y: normalY * distance };
+  const midpoint = interpolatePoints(start, end, 0.5);
+  const outside = addPoints(midpoint, offset);
+  const fitsOutside =
+    outside.x - LABEL_OFFSET_PT.x > area.x &&
+    outside.x + LABEL_OFFSET_PT.x < area.x + area.width &&
+    outside.y - LABEL_OFFSET_PT.y / 2 > area.y;
+  return fitsOutside ? outside : subtractPoints(midpoint, offset);
+}
 
 /** The selected layer's width above its top edge, and its height beside its right edge. */
 export function SizeLabels(): ReactElement {
@@ -40,19 +70,13 @@ function SizeLabel({ dimension }: { dimension: Dimension }): ReactElement {
     : t('pricing.approximate', { value: length });
 
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = toScreenPoint(
-      getEdgeMidpoint(liveLayer.get().corners, isWidth ? 0 : 1),
-      photoBounds.get(),
-    );
-    const area = visibleArea.get();
-    const fitsOutside = x + 2 * LABEL_OFFSET_PT.x < area.x + area.width;
-    const sideOffset = fitsOutside ? LABEL_OFFSET_PT.x : -LABEL_OFFSET_PT.x;
-    return {
-      transform: [
-        { translateX: isWidth ? x : x + sideOffset },
-        { translateY: isWidth ? y - LABEL_OFFSET_PT.y : y },
-      ],
-    };
+    const edgeIndex = isWidth ? 0 : 1;
+    const [start, end] = liveLayer
+      .get()
+      .corners.slice(edgeIndex, edgeIndex + 2)
+      .map(corner => toScreenPoint(corner, photoBounds.get()));
+    const { x, y } = calculateLabelCenter(start, end, visibleArea.get());
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
 
   return (

@@ -4,7 +4,7 @@ import { joinTextParts } from '../../../../domain/text';
 import { useSettings } from '../../../../hooks/useSettings';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 
-/** Returns the selected layer's products and their quantities: "Hessian weave · 3 rolls". */
+/** Returns the selected layer's quantities and products: "3 rolls · Hessian weave". */
 export function useUsageSummary(): string {
   const { layer } = useLayerEditor();
   const { formatQuantity } = useRowText();
@@ -15,8 +15,6 @@ export function useUsageSummary(): string {
     .map(formatQuantity)
     .filter(Boolean)
     .join(' + ');
-  // Several names would push the quantities off the line.
-  return joinTextParts(
-    names.length > 1 ? [quantities, ...names] : [...names, quantities],
-  );
+  // The quantities come first, so a long name does not push them off the line.
+  return joinTextParts([quantities, ...names]);
 }
