@@ -24,3 +24,14 @@ export function sortByText<Item>(
 ): Item[] {
   return sortByKey(items, item => normalizeSearchText(getText(item)));
 }
+
+export function moveItem<Item>(
+  items: readonly Item[],
+  item: Item,
+  targetIndex: number,
+): Item[] {
+  'worklet';
+  const reorderedItems = items.filter(other => other !== item);
+  reorderedItems.splice(targetIndex, 0, item);
+  return reorderedItems;
+}

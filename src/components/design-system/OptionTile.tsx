@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, typography } from '../../theme/theme';
+import { PictureCaption } from './PictureCaption';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,18 +48,7 @@ export function OptionTile({
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.picture, { width: size, height: size }]}>
           {children}
-          {caption ? (
-            <View style={styles.caption}>
-              <Text
-                variant="tab"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {caption}
-              </Text>
-            </View>
-          ) : null}
+          {caption ? <PictureCaption text={caption} /> : null}
         </View>
       </View>
       <Text
@@ -87,16 +77,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
-  },
-  caption: {
-    position: 'absolute',
-    left: 2,
-    bottom: 2,
-    maxWidth: '95%',
-    paddingHorizontal: spacing.xs + 1,
-    paddingVertical: 2,
-    borderRadius: radii.pill,
-    backgroundColor: colors.overlayLight,
   },
   label: { marginLeft: RING_INSET, marginTop: spacing.xs },
   // A strip would otherwise change height as longer names scroll into it.

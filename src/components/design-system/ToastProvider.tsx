@@ -141,9 +141,12 @@ const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
   toast: {
     flexShrink: 1,
+    // Over a header, a narrower toast would leave the ends of the title showing.
+    minWidth: 220,
     maxWidth: sizes.formMaxWidth,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

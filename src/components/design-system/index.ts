@@ -31,6 +31,7 @@ export { MenuButton } from './MenuButton';
 export { NoSearchResults } from './NoSearchResults';
 export { OptionTile } from './OptionTile';
 export { OverlayProvider } from './OverlayProvider';
+export { PictureCaption } from './PictureCaption';
 export { ProgressBar } from './ProgressBar';
 export { ReadOnlyBanner } from './ReadOnlyBanner';
 export { Screen } from './Screen';

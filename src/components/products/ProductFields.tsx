@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import {
   canHaveFixedHeight,
   CATEGORY_RULES,
-  hasRollField,
   isCutoutCategory,
+  listRollFields,
   ROLL_FIELDS,
 } from '../../domain/products/categories';
 import {
@@ -13,6 +13,7 @@ import {
   type ProductFormValues,
 } from '../../domain/products/productForm';
 import type { ProductCategory, Unit } from '../../domain/records';
+import { useSettings } from '../../hooks/useSettings';
 import { FieldRow, SelectField, type TextFieldRef } from '../design-system';
 import {
   FormChipField,
@@ -20,6 +21,7 @@ import {
   FormSwitchRow,
   FormTextField,
 } from '../forms';
+import { useCategoryOptions } from './useCategoryOptions';
 
 const CATEGORY_FIELDS = [
   ...ROLL_FIELDS,
@@ -42,7 +44,9 @@ export function ProductFields({
   const modelRef = useRef<TextFieldRef>(null);
   const priceRef = useRef<TextFieldRef>(null);
   const { units } = CATEGORY_RULES[category];
-  const rollFields = ROLL_FIELDS.filter(field => hasRollField(category, field));
+  const rollFields = listRollFields(category);
+  const categoryOptions = useCategoryOptions(categories);
+  const { currency } = useSettings();
 
   // react-final-form resets an unregistered field to its initial value when its control mounts.
   useEffect(() => {
@@ -68,10 +72,7 @@ export function ProductFields({
         <SelectField
           testID="product-category"
           label={t('products.fields.category')}
-          options={categories.map(value => ({
-            value,
-            label: t(`common.category.${value}`),
-          }))}
+          options={categoryOptions}
           value={category}
           onChange={selectCategory}
         />
@@ -100,10 +101,8 @@ export function ProductFields({
           name="price"
           ref={priceRef}
           testID="product-price"
-          label={t('products.fields.price')}
-          suffix={t('products.form.perUnit', {
-            unit: t(`common.unit.${unit}`),
-          })}
+          label={t('orders.row.pricePer', { unit: t(`common.unit.${unit}`) })}
+          suffix={currency}
         />
       </FieldRow>
       {units.length > 1 && (

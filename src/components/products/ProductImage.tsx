@@ -13,7 +13,7 @@ import { MediaImage } from '../media/MediaImage';
 interface ProductImageProps
   extends Pick<
     ComponentProps<typeof MediaImage>,
-    'size' | 'style' | 'isBadgeHidden'
+    'size' | 'style' | 'isBadgeHidden' | 'children'
   > {
   entry: CatalogueEntry;
   imageIndex?: number;

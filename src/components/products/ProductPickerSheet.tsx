@@ -71,8 +71,10 @@ function ProductPicker({
   const { chooseEntry, loadingId } = useChooseEntry(onSelect);
   const quickAdd = useQuickAdd({ categories, onSelect });
   const [query, setQuery] = useState('');
-  const [chosenSource, setSource] = useState<CatalogueSource | null>(null);
-  const source = chosenSource ?? (products.length > 0 ? 'own' : 'library');
+  const [selectedSource, setSelectedSource] = useState<CatalogueSource | null>(
+    null,
+  );
+  const source = selectedSource ?? (products.length > 0 ? 'own' : 'library');
   const gridProps = {
     layout,
     query,
@@ -88,7 +90,7 @@ function ProductPicker({
         <SourceControl
           testID="product-picker-source"
           value={source}
-          onChange={setSource}
+          onChange={setSelectedSource}
         />
         <View style={styles.searchRow}>
           <SearchField

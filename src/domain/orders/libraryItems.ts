@@ -1,5 +1,6 @@
 import { createProductSnapshot } from '../layers';
 import type { SpaceLines } from '../pricing/priceOrder';
+import { findLibraryCopy } from '../products/catalogue';
 import type {
   DecimalString,
   Product,
@@ -21,9 +22,7 @@ export function linkLibraryItems<Lines extends SpaceLines>(
     if (!isLibraryItem(snapshot)) {
       return undefined;
     }
-    const copy = products.find(
-      product => product.data.libraryItemId === snapshot.libraryItemId,
-    );
+    const copy = findLibraryCopy(products, snapshot.productId);
     return copy && createProductSnapshot(copy);
   });
 }

@@ -6,6 +6,7 @@ import type {
   ProductData,
   Scheme,
 } from '../records';
+import { sortByLastEdit } from '../schemes/options';
 import { createSearchIndex, type SearchIndex } from '../search';
 import { sortByKey, sortByText } from '../sorting';
 
@@ -34,6 +35,10 @@ export function getImageKeys(entry: CatalogueEntry): MediaKey[] {
   return isProduct(entry)
     ? entry.data.imageKeys
     : [...new Set([entry.imageKey, entry.textureKey ?? entry.imageKey])];
+}
+
+export function hasImage(entry: CatalogueEntry): boolean {
+  return getImageKeys(entry).length > 0;
 }
 
 export function filterByCategories<Entry extends CatalogueEntry>(
@@ -82,7 +87,10 @@ export function findLibraryCopy(
   return products.find(product => product.data.libraryItemId === libraryItemId);
 }
 
-/** Lists the products by name, then the uncopied library items in the order of `categories`. */
+/**
+ * Lists the products by name, then the uncopied library items in the order of `categories`.
+ * Products without an image, which a price list adds by the hundred, come last.
+ */
 export function listChoices({
   products,
   libraryItems,
@@ -92,16 +100,20 @@ export function listChoices({
   libraryItems: readonly LibraryItem[];
   categories: readonly ProductCategory[];
 }): CatalogueEntry[] {
-  const ownProducts = filterByCategories(products, categories);
+  const ownProducts = sortProducts(
+    filterByCategories(products, categories),
+    'name',
+  );
   const copiedIds = new Set(
     ownProducts.map(product => product.data.libraryItemId),
   );
   const uncopiedItems = libraryItems.filter(item => !copiedIds.has(item.id));
   return [
-    ...sortProducts(ownProducts, 'name'),
+    ...ownProducts.filter(hasImage),
     ...categories.flatMap(category =>
       filterByCategories(uncopiedItems, [category]),
     ),
+    ...ownProducts.filter(product => !hasImage(product)),
   ];
 }
 
@@ -129,5 +141,5 @@ export function selectSchemesUsing(
       layer.productIds.some(productId => matchesProductId(entry, productId)),
     ),
   );
-  return sortByKey(matchingSchemes, scheme => scheme.updatedAt, 'descending');
+  return sortByLastEdit(matchingSchemes);
 }

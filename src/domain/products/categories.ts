@@ -85,6 +85,10 @@ export function hasRollField(
   return field in CATEGORY_RULES[category].rollDefaults;
 }
 
+export function listRollFields(category: ProductCategory): RollField[] {
+  return ROLL_FIELDS.filter(field => hasRollField(category, field));
+}
+
 export function canHaveFixedHeight(category: ProductCategory): boolean {
   return CATEGORY_RULES[category].defaultFixedHeight !== undefined;
 }

@@ -34,6 +34,7 @@ export interface ProductFormValues extends Record<RollField, string> {
 const NO_IMAGES: ProductImages = {
   imageKeys: [],
   tile: NO_TEXTURE,
+  tileImageKeys: [],
   cutout: NO_TEXTURE,
 };
 
@@ -70,7 +71,7 @@ export function convertToFormValues(data: ProductData): ProductFormValues {
     imageKeys: data.imageKeys,
     ...(isCutoutCategory(data.category)
       ? { cutout: texture }
-      : { tile: texture }),
+      : { tile: texture, tileImageKeys: data.imageKeys }),
   };
   return {
     name: data.name,

@@ -1,4 +1,5 @@
 import type { MediaKey } from '../records';
+import { moveItem } from '../sorting';
 import { NO_TEXTURE, type ProductTexture } from './texture';
 
 export const MAX_IMAGE_COUNT = 9;
@@ -7,6 +8,8 @@ export const MAX_IMAGE_COUNT = 9;
 export interface ProductImages {
   imageKeys: MediaKey[];
   tile: ProductTexture;
+  /** The images that show the tile's material. For a stored product, these are all of its images. */
+  tileImageKeys: MediaKey[];
   cutout: ProductTexture;
 }
 
@@ -23,27 +26,29 @@ export function moveImage(
   key: MediaKey,
   targetIndex: number,
 ): ProductImages {
-  const imageKeys = images.imageKeys.filter(imageKey => imageKey !== key);
-  imageKeys.splice(targetIndex, 0, key);
-  return { ...images, imageKeys };
+  return { ...images, imageKeys: moveItem(images.imageKeys, key, targetIndex) };
 }
 
-/** The cut-out is removed with its image, and the tile with the last image. */
+/** The cut-out is removed with its image, and the tile with the last image that shows its material. */
 export function removeImage(
   images: ProductImages,
   key: MediaKey,
 ): ProductImages {
   const imageKeys = images.imageKeys.filter(imageKey => imageKey !== key);
   const isEmpty = imageKeys.length === 0;
+  const hasTileImage = imageKeys.some(imageKey =>
+    images.tileImageKeys.includes(imageKey),
+  );
   return {
+    ...images,
     imageKeys,
-    tile: isEmpty ? NO_TEXTURE : images.tile,
+    tile: hasTileImage ? images.tile : NO_TEXTURE,
     cutout:
       isEmpty || images.cutout.textureKey === key ? NO_TEXTURE : images.cutout,
   };
 }
 
-/** Also lists the tile as an image: in place of the previous tile, or else before its photo. */
+/** Also lists the tile as an image: instead of the previous tile, or else before its photo. */
 export function setTile(
   images: ProductImages,
   tile: ProductTexture & { textureKey: MediaKey },
@@ -58,17 +63,27 @@ export function setTile(
   } else if (imageKeys.length < MAX_IMAGE_COUNT) {
     imageKeys.splice(imageKeys.indexOf(photoKey), 0, tile.textureKey);
   }
-  return { ...images, imageKeys: [...new Set(imageKeys)], tile };
+  return {
+    ...images,
+    imageKeys: [...new Set(imageKeys)],
+    tile,
+    tileImageKeys: [tile.textureKey, photoKey],
+  };
 }
 
 export function setCutout(images: ProductImages, key: MediaKey): ProductImages {
   return { ...images, cutout: { ...NO_TEXTURE, textureKey: key } };
 }
 
-/** Returns the first image that is not the tile itself, if there is one. */
+/** Returns the photo that the tile was made from, or else the first image. */
 export function findTilePhoto({
   imageKeys,
   tile,
+  tileImageKeys,
 }: ProductImages): MediaKey | undefined {
-  return imageKeys.find(key => key !== tile.textureKey) ?? imageKeys[0];
+  return (
+    imageKeys.find(
+      key => key !== tile.textureKey && tileImageKeys.includes(key),
+    ) ?? imageKeys[0]
+  );
 }

@@ -6,6 +6,7 @@ import { PRODUCT_SCHEMA } from '../../domain/products/productValidation';
 import type { LibraryItem } from '../../domain/records';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useImportLibraryItem } from '../../hooks/useImportLibraryItem';
+import { useSettings } from '../../hooks/useSettings';
 
 const PRICE_SCHEMA = PRODUCT_SCHEMA.pick(['price']);
 
@@ -21,6 +22,7 @@ export function AddLibraryItemSheet({
 }: AddLibraryItemSheetProps): ReactElement {
   const { t } = useTranslation();
   const { recordStore } = useAccountServices();
+  const { currency } = useSettings();
   const importLibraryItem = useImportLibraryItem();
 
   async function copyItem({ price }: { price: string }): Promise<boolean> {
@@ -56,9 +58,7 @@ export function AddLibraryItemSheet({
         name="price"
         testID="add-library-item-price"
         label={t('library.price')}
-        suffix={t('products.form.perUnit', {
-          unit: t(`common.unit.${item.unit}`),
-        })}
+        suffix={t(`common.unitPrice.${item.unit}`, { price: currency })}
         autoFocus
       />
     </FormSheet>

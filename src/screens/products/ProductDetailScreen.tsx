@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   IconButton,
   MenuButton,
@@ -18,9 +19,12 @@ import {
 } from '../../components/design-system';
 import { MissingProductScreen } from '../../components/products/showroom/MissingProductScreen';
 import { Showroom } from '../../components/products/showroom/Showroom';
+import { MAX_IMAGE_COUNT } from '../../domain/products/productImages';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecord';
+import { spacing } from '../../theme/theme';
+import { AddPhotoButtons } from './AddPhotoButtons';
 
 export function ProductDetailScreen({
   route,
@@ -104,6 +108,9 @@ export function ProductDetailScreen({
       testID="product-detail"
       entry={product}
       headerActions={headerActions}
+      emptyGalleryContent={
+        !product.isReadOnly && <PhotoPrompt productId={productId} />
+      }
     >
       <Text testID="product-detail-price" variant="heading">
         {formatUnitPrice(price, unit)}
@@ -113,3 +120,26 @@ export function ProductDetailScreen({
     </Showroom>
   );
 }
+
+function PhotoPrompt({ productId }: { productId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.photoPrompt}>
+      <Text color="textSecondary" align="center">
+        {t('products.images.prompt')}
+      </Text>
+      <AddPhotoButtons
+        variant="surface"
+        limit={MAX_IMAGE_COUNT}
+        onImport={imageKeys =>
+          navigation.navigate('ProductForm', { productId, imageKeys })
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoPrompt: { width: '100%', maxWidth: 340, gap: spacing.md },
+});

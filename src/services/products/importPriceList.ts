@@ -15,27 +15,11 @@ import type { FileSystem } from '../../platform/PlatformServices';
 import { yieldToEventLoop } from '../../rendering/yieldToEventLoop';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { RecordInput, RecordStore } from '../storage/RecordStore';
+import { decodeUtf8 } from './decodeUtf8';
 
 const BYTES_PER_MB = 1024 * 1024;
-/** Well below the number of arguments that a call can take. */
-const BYTES_PER_CHUNK = 8192;
 const ROWS_PER_YIELD = 250;
 const ROWS_PER_SAVE = 400;
-
-/** Returns null unless `bytes` is UTF-8 text. React Native provides no `TextDecoder`. */
-function decodeUtf8(bytes: Uint8Array): string | null {
-  const chunks: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_CHUNK) {
-    const chunk = bytes.subarray(offset, offset + BYTES_PER_CHUNK);
-    chunks.push(escape(Reflect.apply(String.fromCharCode, null, chunk)));
-  }
-  try {
-    // UTF-16 without a byte order mark is valid UTF-8, with a zero byte beside each letter.
-    return bytes.includes(0) ? null : decodeURIComponent(chunks.join(''));
-  } catch {
-    return null;
-  }
-}
 
 /** Reads and removes the picker's temporary file. */
 export async function readPriceList(

@@ -1,12 +1,12 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   createCatalogueIndex,
   matchesProductId,
   type CatalogueEntry,
 } from '../../../domain/products/catalogue';
-import { searchItems } from '../../../domain/search';
 import { useLayout } from '../../../hooks/useLayout';
+import { useSearchResults } from '../../../hooks/useSearchResults';
 import { NoSearchResults, ScreenScrollView } from '../../design-system';
 import { ProductTile, useTileHeight } from './ProductTile';
 import { TILE_GAP, type GridLayout } from './useGridLayout';
@@ -42,7 +42,7 @@ export function ProductGrid({
 }: ProductGridProps): ReactElement {
   const { margin, tabBarInset } = useLayout();
   const listRef = useRef<FlatList<CatalogueEntry>>(null);
-  const matches = useMatches(entries, query);
+  const matches = useSearchResults(entries, createCatalogueIndex, query);
   // Rows have a calculated height. Under another screen they measure as 0, which would
   // mount all of them.
   const rowHeight = useTileHeight(layout.tileSize);
@@ -95,22 +95,6 @@ export function ProductGrid({
         paddingBottom,
       }}
     />
-  );
-}
-
-/** The index is built at the first keystroke, so browsing and sync do not pay for it. */
-function useMatches(
-  entries: readonly CatalogueEntry[],
-  query: string,
-): readonly CatalogueEntry[] {
-  const isSearching = query !== '';
-  const index = useMemo(
-    () => (isSearching ? createCatalogueIndex(entries) : null),
-    [entries, isSearching],
-  );
-  return useMemo(
-    () => (index ? searchItems(index, query) : entries),
-    [entries, index, query],
   );
 }
 

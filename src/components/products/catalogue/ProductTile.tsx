@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   getEntryData,
+  hasImage,
   isProduct,
   type CatalogueEntry,
 } from '../../../domain/products/catalogue';
@@ -74,7 +75,13 @@ export function ProductTile({
       style={{ width: size, height }}
     >
       <View style={styles.picture}>
-        <ProductImage entry={entry} style={[styles.image, { height: size }]} />
+        <ProductImage entry={entry} style={[styles.image, { height: size }]}>
+          {!hasImage(entry) && (
+            <Text aria-hidden variant="caption" color="textSecondary">
+              {t('products.images.none')}
+            </Text>
+          )}
+        </ProductImage>
         <View style={styles.badges}>
           {isSelected && (
             <View

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Size } from '../../../domain/geometry';
@@ -18,17 +18,22 @@ import { ImagePager, type ImagePagerHandle } from './ImagePager';
 interface ProductGalleryProps {
   entry: CatalogueEntry;
   size: Size;
+  /** Shown when the entry has no image. */
+  emptyContent?: ReactNode;
 }
 
 export function ProductGallery({
   entry,
   size,
+  emptyContent,
 }: ProductGalleryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pagerRef = useRef<ImagePagerHandle>(null);
-  const [pageIndex, setPageIndex] = useState(0);
+  const [scrolledIndex, setScrolledIndex] = useState(0);
   const imageKeys = getImageKeys(entry);
+  // An edit can remove the image that was on screen.
+  const pageIndex = Math.min(scrolledIndex, imageKeys.length - 1);
 
   function openViewer(initialIndex: number): void {
     navigation.navigate('ProductImages', {
@@ -40,7 +45,17 @@ export function ProductGallery({
   }
 
   if (imageKeys.length === 0) {
-    return <ProductImage entry={entry} style={[styles.frame, size]} />;
+    return (
+      <View
+        style={[
+          styles.frame,
+          styles.emptyFrame,
+          { width: size.width, minHeight: size.height },
+        ]}
+      >
+        {emptyContent}
+      </View>
+    );
   }
 
   return (
@@ -49,9 +64,9 @@ export function ProductGallery({
         ref={pagerRef}
         testID="product-gallery"
         pageCount={imageKeys.length}
-        pageIndex={Math.min(pageIndex, imageKeys.length - 1)}
+        pageIndex={pageIndex}
         size={size}
-        onPageChange={setPageIndex}
+        onPageChange={setScrolledIndex}
         renderPage={index => (
           <Touchable
             testID={`gallery-image-${index}`}
@@ -113,6 +128,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },
+  emptyFrame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.md,
+  },
   zoomHint: {
     position: 'absolute',
     right: spacing.md,
@@ -130,7 +150,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.thumb,
   },
-  selectedThumbnail: { backgroundColor: colors.primary },
+  selectedThumbnail: {
+    backgroundColor: colors.primary,
+    boxShadow: `0 0 0 2px ${colors.surface}`,
+  },
   thumbnailImage: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   getEntryData,
-  getImageKeys,
+  hasImage,
   selectSchemesUsing,
   type CatalogueEntry,
 } from '../../../domain/products/catalogue';
@@ -40,6 +40,8 @@ interface ShowroomProps {
   headerActions?: ReactNode;
   /** A button beside "Try in a room". */
   footerAction?: ReactNode;
+  /** Replaces the gallery when the entry has no image. */
+  emptyGalleryContent?: ReactNode;
   /** Shown under the name. */
   children: ReactNode;
   testID: string;
@@ -50,6 +52,7 @@ export function Showroom({
   entry,
   headerActions,
   footerAction,
+  emptyGalleryContent,
   children,
   testID,
 }: ShowroomProps): ReactElement {
@@ -78,11 +81,18 @@ export function Showroom({
   };
   const topGallerySize = {
     width: contentWidth,
-    height:
-      getImageKeys(entry).length > 0
-        ? Math.min(contentWidth, height * MAX_GALLERY_HEIGHT_FRACTION)
-        : EMPTY_GALLERY_HEIGHT_PT,
+    height: hasImage(entry)
+      ? Math.min(contentWidth, height * MAX_GALLERY_HEIGHT_FRACTION)
+      : EMPTY_GALLERY_HEIGHT_PT,
   };
+
+  const gallery = (
+    <ProductGallery
+      entry={entry}
+      size={isLandscape ? sideGallerySize : topGallerySize}
+      emptyContent={emptyGalleryContent}
+    />
+  );
 
   return (
     <Screen testID={testID}>
@@ -90,14 +100,12 @@ export function Showroom({
       <View style={styles.panes}>
         {isLandscape && (
           <View style={[styles.sideGallery, { marginLeft: margin }]}>
-            <ProductGallery entry={entry} size={sideGallerySize} />
+            {gallery}
           </View>
         )}
         <View style={styles.details}>
           <ScreenScrollView>
-            {!isLandscape && (
-              <ProductGallery entry={entry} size={topGallerySize} />
-            )}
+            {!isLandscape && gallery}
             <View style={styles.summary}>
               <Text variant="caption" color="textSecondary">
                 {joinTextParts([

@@ -55,7 +55,10 @@ it('sorts prices as numbers', () => {
 
 it('lists a copied library item once, as the product', () => {
   const [copiedItem, otherItem] = [buildLibraryItem(), buildLibraryItem()];
-  const copy = buildProduct({ libraryItemId: copiedItem.id });
+  const copy = buildProduct({
+    libraryItemId: copiedItem.id,
+    imageKeys: [copiedItem.imageKey],
+  });
 
   const choices = listChoices({
     products: [copy],
@@ -64,6 +67,18 @@ it('lists a copied library item once, as the product', () => {
   });
 
   expect(choices).toEqual([copy, otherItem]);
+});
+
+it('lists a product without an image after the library', () => {
+  const [product, item] = [buildProduct({ imageKeys: [] }), buildLibraryItem()];
+
+  const choices = listChoices({
+    products: [product],
+    libraryItems: [item],
+    categories: ['curtainFabric'],
+  });
+
+  expect(choices).toEqual([item, product]);
 });
 
 it('counts a scheme that used the library item before it was copied', () => {

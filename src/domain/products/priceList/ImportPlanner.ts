@@ -1,8 +1,8 @@
-import areDeepEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import { groupByKey } from '../../grouping';
 import type { Product, ProductData } from '../../records';
 import { normalizeSearchText } from '../../search';
-import { convertRow, createBlankProduct, type CellRefusal } from './convertRow';
+import { applyRow, createProductFromRow, type CellRefusal } from './convertRow';
 import { getCell, type ImportOptions } from './importOptions';
 import type { PriceListRow } from './parsePriceList';
 import { parseCategory } from './vocabulary';
@@ -108,10 +108,13 @@ export class ImportPlanner {
       return { code: 'readOnly' };
     }
 
-    const baseData = product
-      ? { ...product.data, category: rowCategory ?? product.data.category }
-      : createBlankProduct(rowCategory ?? defaultCategory);
-    const result = convertRow(baseData, { row, headers, options });
+    const input = { row, headers, options };
+    const result = product
+      ? applyRow(
+          { ...product.data, category: rowCategory ?? product.data.category },
+          input,
+        )
+      : createProductFromRow(rowCategory ?? defaultCategory, input);
     if ('refusal' in result) {
       return result.refusal;
     }
@@ -122,7 +125,7 @@ export class ImportPlanner {
     if (!product) {
       return { rowNumber, action: 'create', data };
     }
-    const action = areDeepEqual(data, product.data) ? 'keep' : 'update';
+    const action = isDeepEqual(data, product.data) ? 'keep' : 'update';
     return { rowNumber, action, product, data };
   }
 }

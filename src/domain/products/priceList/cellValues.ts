@@ -8,19 +8,32 @@ const CURRENCY_PATTERN =
   /[A-Z]{0,2}\p{Sc}|^[A-Z]{3}|[A-Z]{3}$|(kr|Fr|Rs)\.?|zł|Kč|[元円]|[.,]-$/gu;
 
 const METRES_PER_UNIT: Record<string, string> = {
-  m: '1',
-  cm: '0.01',
   mm: '0.001',
+  cm: '0.01',
+  m: '1',
   in: '0.0254',
+  inch: '0.0254',
   inches: '0.0254',
   '"': '0.0254',
+  ft: '0.3048',
+  feet: '0.3048',
+  yd: '0.9144',
+  yard: '0.9144',
 };
-const CELL_UNIT_PATTERN = /(mm|cm|m|inches|in|")$/i;
-const HEADER_UNIT_PATTERN = /[^a-z](mm|cm|inches|in)[)\]]?$/i;
+const UNIT_SOURCE = `(${Object.keys(METRES_PER_UNIT).join('|')})s?`;
+const CELL_UNIT_PATTERN = new RegExp(`${UNIT_SOURCE}$`, 'i');
+const HEADER_UNIT_PATTERN = new RegExp(`[^a-z]${UNIT_SOURCE}[.)\\]]*$`, 'i');
+
+const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+)?E\+\d+$|^\d[.,]\d+E-\d+$/i;
 
 // A spreadsheet can export a calculated 19.99 as 19.989999999999998.
 const FLOATING_POINT_NOISE_PATTERN = /\.\d{9}/;
 const MAX_EXACT_DECIMAL_PLACES = 8;
+
+/** A spreadsheet exports what it displays: "1.28E+03" can be any value from 1275 to 1285. */
+export function isScientificNotation(text: string): boolean {
+  return SCIENTIFIC_NOTATION_PATTERN.test(text);
+}
 
 /** Returns a decimal string, or other text for validation to reject. */
 export function normalizePrice(

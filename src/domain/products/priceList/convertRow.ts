@@ -7,17 +7,30 @@ import {
 import {
   canHaveFixedHeight,
   CATEGORY_RULES,
-  hasRollField,
-  ROLL_FIELDS,
+  listRollFields,
+  type RollField,
 } from '../categories';
 import {
   PRODUCT_DECIMAL_RULES,
   PRODUCT_TEXT_RULES,
 } from '../productValidation';
-import { normalizeLength, normalizePrice } from './cellValues';
+import {
+  isScientificNotation,
+  normalizeLength,
+  normalizePrice,
+} from './cellValues';
 import { getCell, type ImportOptions } from './importOptions';
 import type { PriceListRow } from './parsePriceList';
-import { parseUnit, parseYesOrNo, type ImportField } from './vocabulary';
+import { namesOtherCurrency } from './priceCurrency';
+import {
+  findPriceUnitText,
+  parseUnit,
+  parseYesOrNo,
+  type ImportField,
+} from './vocabulary';
+
+/** A narrower roll is too short for most drops when it is turned sideways. */
+const MIN_FIXED_HEIGHT_ROLL_WIDTH_M = 2.5;
 
 export type CellRefusal =
   | {
@@ -26,8 +39,12 @@ export type CellRefusal =
       text: string;
       error: ValidationError;
     }
+  | { code: 'scientificNotation'; field: ImportField; text: string }
+  | { code: 'otherCurrency'; text: string; currency: string }
   | { code: 'wrongUnit'; text: string; category: ProductCategory }
   | { code: 'notYesOrNo'; text: string };
+
+type RowResult = { data: ProductData } | { refusal: CellRefusal };
 
 interface RowInput {
   row: PriceListRow;
@@ -35,15 +52,24 @@ interface RowInput {
   options: ImportOptions;
 }
 
-/** Writes a group of a row's cells to `data`, or returns why one is refused. */
-type CellReader = (
-  data: ProductData,
-  input: RowInput,
-) => CellRefusal | undefined;
+function getHeader({ headers, options }: RowInput, field: ImportField): string {
+  const columnIndex = options.mapping[field];
+  return columnIndex === undefined
+    ? ''
+    : headers[columnIndex].normalize('NFKC');
+}
 
-const readTextCells: CellReader = (data, { row, options }) => {
+// Each reader writes some of a row's cells to `data`, or returns why one is refused.
+
+function readTextCells(
+  data: ProductData,
+  { row, options }: RowInput,
+): CellRefusal | undefined {
   for (const field of ['name', 'model', 'notes'] as const) {
     const text = getCell(row, options.mapping, field);
+    if (field === 'model' && isScientificNotation(text)) {
+      return { code: 'scientificNotation', field, text };
+    }
     if (text) {
       data[field] = (
         field === 'notes' ? text : text.replace(/\s+/g, ' ')
@@ -55,27 +81,30 @@ const readTextCells: CellReader = (data, { row, options }) => {
     }
   }
   return undefined;
-};
+}
 
-const readNumberCells: CellReader = (data, { row, headers, options }) => {
-  const { mapping, decimalSeparator } = options;
-  const rollFields = ROLL_FIELDS.filter(field =>
-    hasRollField(data.category, field),
-  );
-  for (const field of ['price', ...rollFields] as const) {
-    const text = getCell(row, mapping, field);
-    const previousValue = data[field] ?? '';
-    let value = previousValue;
-    if (text) {
-      value =
-        field === 'price'
-          ? normalizePrice(text, decimalSeparator)
-          : normalizeLength(
-              text,
-              headers[mapping[field] ?? 0],
-              decimalSeparator,
-            );
+function normalizeNumber(
+  text: string,
+  field: RollField | 'price',
+  input: RowInput,
+): string {
+  const { decimalSeparator } = input.options;
+  return field === 'price'
+    ? normalizePrice(text, decimalSeparator)
+    : normalizeLength(text, getHeader(input, field), decimalSeparator);
+}
+
+function readNumberCells(
+  data: ProductData,
+  input: RowInput,
+): CellRefusal | undefined {
+  for (const field of ['price', ...listRollFields(data.category)] as const) {
+    const text = getCell(input.row, input.options.mapping, field);
+    if (isScientificNotation(text)) {
+      return { code: 'scientificNotation', field, text };
     }
+    const previousValue = data[field] ?? '';
+    const value = text ? normalizeNumber(text, field, input) : previousValue;
     const error = validateDecimal(value, PRODUCT_DECIMAL_RULES[field]);
     if (error) {
       return { code: 'invalidValue', field, text, error };
@@ -86,11 +115,16 @@ const readNumberCells: CellReader = (data, { row, headers, options }) => {
     }
   }
   return undefined;
-};
+}
 
-const readUnitCell: CellReader = (data, { row, options }) => {
+function readUnitCell(
+  data: ProductData,
+  input: RowInput,
+): CellRefusal | undefined {
   const { units } = CATEGORY_RULES[data.category];
-  const text = getCell(row, options.mapping, 'unit');
+  const text =
+    getCell(input.row, input.options.mapping, 'unit') ||
+    findPriceUnitText(getHeader(input, 'price'));
   const unit = text ? parseUnit(text.replace(/^per /i, '')) : data.unit;
   const allowedUnit = units.find(candidate => candidate === unit);
   if (text && !allowedUnit) {
@@ -98,9 +132,12 @@ const readUnitCell: CellReader = (data, { row, options }) => {
   }
   data.unit = allowedUnit ?? units[0];
   return undefined;
-};
+}
 
-const readFixedHeightCell: CellReader = (data, { row, options }) => {
+function readFixedHeightCell(
+  data: ProductData,
+  { row, options }: RowInput,
+): CellRefusal | undefined {
   const text = getCell(row, options.mapping, 'fixedHeight');
   if (!canHaveFixedHeight(data.category)) {
     data.fixedHeight = false;
@@ -112,30 +149,52 @@ const readFixedHeightCell: CellReader = (data, { row, options }) => {
     data.fixedHeight = parsedFlag === 'yes';
   }
   return undefined;
-};
+}
 
-/** It has no roll sizes: an assumed size would give a wrong quote, while a missing one is asked for. */
-export function createBlankProduct(category: ProductCategory): ProductData {
-  return {
-    name: '',
-    category,
-    price: '',
-    unit: CATEGORY_RULES[category].units[0],
-    fixedHeight: false,
-    imageKeys: [],
-  };
+function checkCurrency(input: RowInput): CellRefusal | undefined {
+  const { mapping, currency } = input.options;
+  if (!currency) {
+    return undefined;
+  }
+  const text = [
+    getCell(input.row, mapping, 'price'),
+    getHeader(input, 'price'),
+  ].find(candidate => namesOtherCurrency(candidate, currency));
+  return text ? { code: 'otherCurrency', text, currency } : undefined;
 }
 
 /** Returns `baseData` with the row's values. An empty cell keeps the value of `baseData`. */
-export function convertRow(
-  baseData: ProductData,
-  input: RowInput,
-): { data: ProductData } | { refusal: CellRefusal } {
+export function applyRow(baseData: ProductData, input: RowInput): RowResult {
   const data = { ...baseData };
   const refusal =
     readTextCells(data, input) ??
+    checkCurrency(input) ??
     readNumberCells(data, input) ??
     readUnitCell(data, input) ??
     readFixedHeightCell(data, input);
   return refusal ? { refusal } : { data };
+}
+
+/** It assumes no roll size: an assumed size would give a wrong quote, while a missing one is asked for. */
+export function createProductFromRow(
+  category: ProductCategory,
+  input: RowInput,
+): RowResult {
+  const { units, defaultFixedHeight = false } = CATEGORY_RULES[category];
+  const rollWidthText = getCell(input.row, input.options.mapping, 'rollWidthM');
+  const isNarrowRoll =
+    rollWidthText !== '' &&
+    Number(normalizeNumber(rollWidthText, 'rollWidthM', input)) <
+      MIN_FIXED_HEIGHT_ROLL_WIDTH_M;
+  return applyRow(
+    {
+      name: '',
+      category,
+      price: '',
+      unit: units[0],
+      fixedHeight: defaultFixedHeight && !isNarrowRoll,
+      imageKeys: [],
+    },
+    input,
+  );
 }

@@ -8,13 +8,15 @@ import {
   type ImportField,
 } from './vocabulary';
 
-/** How a price list is read. The user can correct each option. */
+/** How a price list is read. */
 export interface ImportOptions {
   mapping: ColumnMapping;
   /** For a new product whose row names no known category. */
   defaultCategory: ProductCategory;
   /** Decides only a number such as "1,200". */
   decimalSeparator: DecimalSeparator;
+  /** The account's currency. A price that names another is refused. */
+  currency?: string;
 }
 
 /** Matches what price lists put in a cell that has no value. */

@@ -108,13 +108,28 @@ export const parseYesOrNo = createTermParser({
   no: ['n', 'false', '0'],
 });
 
+const PRICE_UNIT_PATTERN =
+  /(?:[\s_(]per[\s_]|\/)\s*((?:sq\.?|square|linear)?[\s_]?[a-z0-9]+)/i;
+const IMPERIAL_UNIT_PATTERN = /(yard|yd|foot|ft)$/i;
+
+/** Returns "metre" for "Price per metre". "Price per unit" suits any product, so it names no unit. */
+export function findPriceUnitText(priceHeader: string): string {
+  const text = PRICE_UNIT_PATTERN.exec(priceHeader)?.[1] ?? '';
+  const unit = parseUnit(text);
+  return (unit && unit !== 'piece') || IMPERIAL_UNIT_PATTERN.test(text)
+    ? text
+    : '';
+}
+
 /** Matches a trailing qualifier, as in "Width (cm)", "width_cm", "Price per metre" or "Price GBP". */
 const HEADER_QUALIFIER_PATTERN =
-  /[([/].*|[\s_](per|inc|incl|ex|excl)[\s_.].*|[\s_-](mm|cm|m|inches|usd|eur|gbp)$/is;
+  /[([/].*|[\s_](per|inc|incl|ex|excl)[\s_.].*|[\s_-](mm|cm|m|inches|ft|yd|usd|eur|gbp)$/is;
 
 export function matchColumns(headers: readonly string[]): ColumnMapping {
   const terms = headers.map(header =>
-    normalizeTerm(header.replace(HEADER_QUALIFIER_PATTERN, '')),
+    normalizeTerm(
+      header.normalize('NFKC').replace(HEADER_QUALIFIER_PATTERN, ''),
+    ),
   );
   const mapping: ColumnMapping = {};
   for (const field of IMPORT_FIELDS) {

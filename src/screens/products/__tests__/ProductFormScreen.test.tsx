@@ -44,6 +44,6 @@ it('says that sizes are in metres when the roll width is 140', async () => {
   await submitRollWidth('140');
 
   expect(screen.getByTestId('product-rollWidthM-error')).toHaveTextContent(
-    /Sizes are in metres/,
+    /Use metres/,
   );
 });

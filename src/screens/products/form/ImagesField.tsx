@@ -1,21 +1,15 @@
-import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
 import { useField, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
-  Button,
-  ButtonRow,
   FieldFrame,
   ListGroup,
   ListRow,
-  OptionTile,
 } from '../../../components/design-system';
 import { MediaImage } from '../../../components/media/MediaImage';
 import { TextureSheet } from '../../../components/products/texture/TextureSheet';
-import { useProductPhotos } from '../../../components/products/useProductPhotos';
 import { useTextureSizeText } from '../../../components/products/useTextureSizeText';
 import { isCutoutCategory } from '../../../domain/products/categories';
 import type { ProductFormValues } from '../../../domain/products/productForm';
@@ -23,12 +17,15 @@ import {
   addImages,
   findTilePhoto,
   MAX_IMAGE_COUNT,
+  moveImage,
   setCutout,
   setTile,
   type ProductImages,
 } from '../../../domain/products/productImages';
 import type { MediaKey, ProductCategory } from '../../../domain/records';
-import { radii, sizes, spacing } from '../../../theme/theme';
+import { radii, sizes } from '../../../theme/theme';
+import { AddPhotoButtons } from '../AddPhotoButtons';
+import { ImageGrid } from './ImageGrid';
 import { ImageMenu } from './ImageMenu';
 
 /** The product's photos, and the tile or cut-out that designs take from one of them. */
@@ -42,10 +39,6 @@ export function ImagesField(): ReactElement {
   const [menuKey, setMenuKey] = useState<MediaKey | null>(null);
   const [texturePhotoKey, setTexturePhotoKey] = useState<MediaKey | null>(null);
   const remainingCount = MAX_IMAGE_COUNT - imageKeys.length;
-  const { takePhoto, choosePhotos, isImporting } = useProductPhotos(
-    remainingCount,
-    keys => onChange(addImages(form.getState().values.images, keys)),
-  );
   const isCutout = isCutoutCategory(category);
   const cutoutKey = isCutout ? cutout.textureKey ?? imageKeys[0] : null;
   const tilePhotoKey = findTilePhoto(images);
@@ -54,55 +47,32 @@ export function ImagesField(): ReactElement {
     <>
       <FieldFrame
         testID="product-images"
-        label={t('products.images.label', {
-          imageCount: imageKeys.length,
-          maximum: MAX_IMAGE_COUNT,
-        })}
+        label={t(
+          imageKeys.length > 1
+            ? 'products.images.reorderLabel'
+            : 'products.images.label',
+          {
+            imageCount: imageKeys.length,
+            maximum: MAX_IMAGE_COUNT,
+          },
+        )}
       >
-        <View style={styles.tiles}>
-          {imageKeys.map((key, index) => (
-            <OptionTile
-              key={key}
-              testID={`product-image-${index}`}
-              label={
-                index === 0
-                  ? t('products.images.cover')
-                  : t('products.images.numbered', { number: index + 1 })
-              }
-              caption={
-                key === cutoutKey ? t('products.images.inDesigns') : undefined
-              }
-              onPress={() => setMenuKey(key)}
-            >
-              <MediaImage
-                mediaKey={key}
-                resizeMode={isCutout ? 'contain' : 'cover'}
-                style={StyleSheet.absoluteFill}
-              />
-            </OptionTile>
-          ))}
-        </View>
+        {imageKeys.length > 0 && (
+          <ImageGrid
+            imageKeys={imageKeys}
+            cutoutKey={cutoutKey}
+            onPress={setMenuKey}
+            onMove={(key, index) => onChange(moveImage(images, key, index))}
+          />
+        )}
         {remainingCount > 0 && (
-          <ButtonRow>
-            <Button
-              testID="product-take-photo"
-              variant="secondary"
-              size="small"
-              icon={Camera}
-              label={t('products.images.camera')}
-              isDisabled={isImporting}
-              onPress={takePhoto}
-            />
-            <Button
-              testID="product-choose-photos"
-              variant="secondary"
-              size="small"
-              icon={ImagePlus}
-              label={t('products.images.choose')}
-              isLoading={isImporting}
-              onPress={choosePhotos}
-            />
-          </ButtonRow>
+          <AddPhotoButtons
+            variant="secondary"
+            limit={remainingCount}
+            onImport={keys =>
+              onChange(addImages(form.getState().values.images, keys))
+            }
+          />
         )}
       </FieldFrame>
       {!isCutout && tilePhotoKey !== undefined && (
@@ -152,14 +122,6 @@ export function ImagesField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin offsets each tile's selection ring.
-  tiles: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.sm,
-    marginHorizontal: -spacing.xs,
-    marginBottom: spacing.xs,
-  },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

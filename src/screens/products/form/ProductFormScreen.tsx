@@ -15,6 +15,7 @@ import {
   createFormValues,
   type ProductFormValues,
 } from '../../../domain/products/productForm';
+import { addImages } from '../../../domain/products/productImages';
 import { PRODUCT_SCHEMA } from '../../../domain/products/productValidation';
 import type {
   MediaKey,
@@ -36,6 +37,7 @@ type ProductFormParams = {
   /** The product to duplicate. */
   sourceProductId?: string;
   category?: ProductCategory;
+  /** Photos to add to the product. */
   imageKeys?: MediaKey[];
 };
 
@@ -49,16 +51,20 @@ export function ProductFormScreen({
     productId,
     sourceProductId,
     category = PRODUCT_CATEGORIES[0],
-    imageKeys,
+    imageKeys = [],
   } = route.params;
   const storedProduct = useRecord('product', productId ?? sourceProductId);
-  const [initialValues] = useState(() => {
+  const [baseValues] = useState(() => {
     if (!storedProduct) {
-      return createFormValues(category, imageKeys);
+      return createFormValues(category);
     }
     return productId
       ? convertToFormValues(storedProduct.data)
       : createDuplicateValues(storedProduct.data, t('products.copySuffix'));
+  });
+  const [initialValues] = useState({
+    ...baseValues,
+    images: addImages(baseValues.images, imageKeys),
   });
   useMediaHold(initialValues);
 
@@ -70,7 +76,7 @@ export function ProductFormScreen({
 
   function saveProduct(values: ProductFormValues): Promise<Product> {
     return productId
-      ? updateProduct(services, productId, initialValues, values)
+      ? updateProduct(services, productId, baseValues, values)
       : createProduct(services, values);
   }
 

@@ -8,7 +8,7 @@ import {
   Section,
   SelectField,
 } from '../../../components/design-system';
-import { PRODUCT_CATEGORIES } from '../../../domain/products/categories';
+import { useCategoryOptions } from '../../../components/products/useCategoryOptions';
 import {
   setColumn,
   type ImportOptions,
@@ -39,6 +39,7 @@ export function ImportOptionFields({
   onChange,
 }: ImportOptionFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const categoryOptions = useCategoryOptions();
   const columnOptions = [
     { value: NO_COLUMN, label: t('products.import.notImported') },
     ...priceList.headers.map((header, index) => ({
@@ -76,10 +77,7 @@ export function ImportOptionFields({
           testID="import-category"
           label={t('products.import.defaultCategory')}
           hint={t('products.import.defaultCategoryHint')}
-          options={PRODUCT_CATEGORIES.map(value => ({
-            value,
-            label: t(`common.category.${value}`),
-          }))}
+          options={categoryOptions}
           value={options.defaultCategory}
           onChange={defaultCategory =>
             onChange({ ...options, defaultCategory })

@@ -10,13 +10,17 @@ import {
   Skeleton,
   useSaveFeedback,
 } from '../../../components/design-system';
-import { createImportOptions } from '../../../domain/products/priceList/importOptions';
+import {
+  createImportOptions,
+  type ImportOptions,
+} from '../../../domain/products/priceList/importOptions';
 import type { ImportPlan } from '../../../domain/products/priceList/ImportPlanner';
 import type { PriceList } from '../../../domain/products/priceList/parsePriceList';
 import type { ProductCategory } from '../../../domain/records';
 import { useAccountServices } from '../../../hooks/useAccountServices';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
+import { useSettings } from '../../../hooks/useSettings';
 import { applyImportPlan } from '../../../services/products/importPriceList';
 import { sizes, spacing } from '../../../theme/theme';
 import { ImportOptionFields } from './ImportOptionFields';
@@ -40,14 +44,19 @@ export function ImportReview({
   const { decimalSeparator, formatNumber } = useFormat();
   const { isWide } = useLayout();
   const runSave = useSaveFeedback();
-  const [options, setOptions] = useState(() =>
-    createImportOptions(priceList, initialCategory, decimalSeparator),
-  );
+  const { currency } = useSettings();
+  const [options, setOptions] = useState<ImportOptions>(() => ({
+    ...createImportOptions(priceList, initialCategory, decimalSeparator),
+    currency,
+  }));
   const [progress, setProgress] = useState<number | null>(null);
   const { plan, isCurrent } = useImportPlan(priceList, options);
-  const count =
+  const changedRowCount =
     plan?.acceptedRows.filter(row => row.action !== 'keep').length ?? 0;
-  const countOptions = { count, formattedCount: formatNumber(String(count)) };
+  const countOptions = {
+    count: changedRowCount,
+    formattedCount: formatNumber(String(changedRowCount)),
+  };
 
   async function importProducts(currentPlan: ImportPlan): Promise<void> {
     setProgress(0);
@@ -71,7 +80,7 @@ export function ImportReview({
     if (!isCurrent) {
       return t('products.import.checking');
     }
-    return count > 0
+    return changedRowCount > 0
       ? t('products.import.submit', countOptions)
       : t('products.import.nothingToImport');
   }
@@ -116,7 +125,7 @@ export function ImportReview({
             testID="import-submit"
             label={getSubmitLabel()}
             isLoading={progress !== null || !isCurrent}
-            isDisabled={count === 0}
+            isDisabled={changedRowCount === 0}
             onPress={() => plan && importProducts(plan)}
           />
         </View>

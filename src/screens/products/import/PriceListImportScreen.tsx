@@ -30,9 +30,10 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { readPriceList } from '../../../services/products/importPriceList';
 import { sizes } from '../../../theme/theme';
+import { ExampleTable } from './ExampleTable';
 import { ImportReview } from './ImportReview';
 
-interface ChosenFile {
+interface SelectedFile {
   id: string;
   name: string;
   result: PriceListResult | { status: 'unreadable'; rowNumber?: number };
@@ -45,7 +46,7 @@ export function PriceListImportScreen({
   const navigation = useNavigation();
   const { documentPicker, files } = usePlatform();
   const { formatNumber } = useFormat();
-  const [file, setFile] = useState<ChosenFile | null>(null);
+  const [file, setFile] = useState<SelectedFile | null>(null);
   const [isReading, setIsReading] = useState(false);
   const limits = {
     rowCount: formatNumber(String(MAX_ROW_COUNT)),
@@ -122,6 +123,7 @@ export function PriceListImportScreen({
           title={t('products.import.introTitle')}
           message={t('products.import.introMessage')}
         />
+        <ExampleTable />
         <Text variant="caption" color="textSecondary" align="center">
           {t('products.import.limits', limits)}
         </Text>

@@ -37,6 +37,16 @@ export function RefusedRows({
               reason: formatValidationError(refusal.error),
             });
       }
+      case 'scientificNotation':
+        return t('products.import.refusals.scientificNotation', {
+          field: t(`products.fields.${refusal.field}`),
+          text: abbreviateCell(refusal.text),
+        });
+      case 'otherCurrency':
+        return t('products.import.refusals.otherCurrency', {
+          text: abbreviateCell(refusal.text),
+          currency: refusal.currency,
+        });
       case 'wrongUnit':
         return t('products.import.refusals.wrongUnit', {
           text: abbreviateCell(refusal.text),

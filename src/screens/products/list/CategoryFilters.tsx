@@ -7,12 +7,12 @@ import {
   Touchable,
   type ChoiceOption,
 } from '../../../components/design-system';
+import { useCategoryOptions } from '../../../components/products/useCategoryOptions';
 import { groupByKey } from '../../../domain/grouping';
 import {
   getEntryData,
   type CatalogueEntry,
 } from '../../../domain/products/catalogue';
-import { PRODUCT_CATEGORIES } from '../../../domain/products/categories';
 import type { ProductCategory } from '../../../domain/records';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
@@ -27,20 +27,15 @@ interface CategoryFilterProps {
   onChange: (value: CategoryFilter) => void;
 }
 
-function useCategoryOptions(): ChoiceOption<CategoryFilter>[] {
+function useFilterOptions(): ChoiceOption<CategoryFilter>[] {
   const { t } = useTranslation();
-  return [
-    { value: 'all', label: t('common.all') },
-    ...PRODUCT_CATEGORIES.map(value => ({
-      value,
-      label: t(`common.category.${value}`),
-    })),
-  ];
+  const categoryOptions = useCategoryOptions();
+  return [{ value: 'all', label: t('common.all') }, ...categoryOptions];
 }
 
 export function CategoryChips(props: CategoryFilterProps): ReactElement {
   const { margin } = useLayout();
-  const options = useCategoryOptions();
+  const options = useFilterOptions();
   return (
     <ChipGroup
       {...props}
@@ -59,7 +54,7 @@ export function CategorySidebar({
 }: CategoryFilterProps & { entries: readonly CatalogueEntry[] }): ReactElement {
   const { margin, tabBarInset } = useLayout();
   const { formatNumber } = useFormat();
-  const options = useCategoryOptions();
+  const options = useFilterOptions();
   const entriesByCategory = useMemo(
     () => groupByKey(entries, entry => getEntryData(entry).category),
     [entries],

@@ -18,7 +18,10 @@ async function planFile(content, products = []) {
   return planImport({
     priceList,
     products,
-    options: createImportOptions(priceList, 'curtainFabric', '.'),
+    options: {
+      ...createImportOptions(priceList, 'curtainFabric', '.'),
+      currency: 'EUR',
+    },
   });
 }
 
@@ -37,7 +40,7 @@ describe('reading', () => {
     ['a BOM and CRLF', '\ufeff"Name",Price,Width\r\nBouclé,1250.5,1.4\r\n'],
     ['semicolons and decimal commas', 'Name;Price;Width\nBouclé;1.250,5;1,4'],
     ['tabs', 'Name\tPrice\tWidth\nBouclé\t1250.5\t1.4'],
-    ['a currency sign', 'Name,Price,Width\nBouclé,"£1,250.5",1.4'],
+    ['a currency sign', 'Name,Price,Width\nBouclé,"€1,250.5",1.4'],
     ['a currency code', 'Name;Price;Width\nBouclé;1\u00a0250,5 EUR;1,4'],
     [
       'a title and empty rows',
@@ -48,6 +51,7 @@ describe('reading', () => {
       'centimetres in the header',
       'Name,Price per m,Width (cm)\nBouclé,1250.5,140',
     ],
+    ['full-width brackets', 'Name,Price,Width（cm）\nBouclé,1250.5,140'],
     ['centimetres in the cell', 'Name,Price,Width\nBouclé,1250.5,140 cm'],
     ['floating-point noise', 'Name,Price,Width\nBouclé,1250.4999999999998,1.4'],
   ])('reads a file with %s', async (_description, content) => {
@@ -88,6 +92,51 @@ describe('reading', () => {
       { category: 'wallpaper', unit: 'roll' },
       { category: 'curtainFabric', unit: 'm' },
     ]);
+  });
+
+  it.each([
+    ['Length (yd)', '11', '10.058'],
+    ['Length (ft)', '33', '10.058'],
+    ['Length', '11 yards', '10.058'],
+    ['Length (inch)', '100', '2.54'],
+  ])('converts "%s" of %s to %s m', async (header, cell, rollLengthM) => {
+    expect(
+      await readProducts(
+        `Name,Type,Price,${header}\nWillow,Wallpaper,120,${cell}`,
+      ),
+    ).toMatchObject([{ rollLengthM }]);
+  });
+
+  it.each([
+    ['Price per m²', 'm2'],
+    ['Price (€/sq m)', 'm2'],
+    ['Price per metre incl. VAT', 'm'],
+    ['Price per unit', 'm'],
+  ])('prices wall cloth under "%s" per %s', async (header, unit) => {
+    expect(
+      await readProducts(`Name,Type,${header}\nSilk,Wall cloth,30`),
+    ).toMatchObject([{ unit }]);
+  });
+
+  it.each([
+    ['3,', true],
+    ['1.4,', false],
+    ['3,no', false],
+  ])(
+    'reads a new sheer with "%s" as fixed height %s',
+    async (cells, fixedHeight) => {
+      expect(
+        await readProducts(
+          `Name,Type,Price,Width,Railroaded\nMist,Sheer,22,${cells}`,
+        ),
+      ).toMatchObject([{ fixedHeight }]);
+    },
+  );
+
+  it('keeps a model that only resembles scientific notation', async () => {
+    expect(
+      await readProducts('Name,Model,Price\nLinen,12E-04,48'),
+    ).toMatchObject([{ model: '12E-04' }]);
   });
 
   it('keeps the first row of a file without a header', async () => {
@@ -131,6 +180,10 @@ describe('planning', () => {
       'Velvet,V-1,72,140,',
       { field: 'rollWidthM', error: { code: 'notMetres' } },
     ],
+    ['Velvet,V-1,1.28E+03,,', { code: 'scientificNotation', field: 'price' }],
+    ['Velvet,5.01235E+12,72,,', { code: 'scientificNotation', field: 'model' }],
+    ['Velvet,V-1,£72,,', { code: 'otherCurrency' }],
+    ['Velvet,V-1,72 USD,,', { code: 'otherCurrency' }],
     ['Velvet,V-1,72,,yard', { code: 'wrongUnit' }],
     ['Velvet,V-1,1,200,1.4,m', { code: 'extraCells' }],
     ['Total,,48,,', { code: 'total' }],
@@ -143,7 +196,17 @@ describe('planning', () => {
     expect(plan.refusedRows).toMatchObject([{ rowNumber: 4, refusal }]);
   });
 
-  it('updates the product with the same model and keeps what the row leaves empty', async () => {
+  it.each([
+    ['Price per yard', 'wrongUnit'],
+    ['Price ($)', 'otherCurrency'],
+    ['price_gbp', 'otherCurrency'],
+  ])('refuses a price under "%s" as %s', async (header, code) => {
+    const plan = await planFile(`Name,${header}\nLinen,48`);
+
+    expect(plan.refusedRows).toMatchObject([{ refusal: { code } }]);
+  });
+
+  it('changes only the filled cells of the product with the same model', async () => {
     const product = buildProduct({
       model: 'LN-204',
       category: 'sheer',
