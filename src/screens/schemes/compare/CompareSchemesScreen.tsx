@@ -2,70 +2,40 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  Card,
+  Divider,
   Header,
   Screen,
   ScreenScrollView,
+  Section,
 } from '../../../components/design-system';
-import { useSchemeEstimator } from '../../../components/schemes/useSchemeEstimate';
-import { selectDifferingRows } from '../../../domain/schemes/compare';
 import { useLayout } from '../../../hooks/useLayout';
-import { useRecords } from '../../../hooks/useRecords';
 import { spacing } from '../../../theme/theme';
 import { MissingSchemeScreen } from '../MissingSchemeScreen';
 import { ComparisonCard } from './ComparisonCard';
-
-const MIN_CARD_WIDTH_PT = 250;
-const CARD_GAP = spacing.md;
+import { calculateComparisonLayout, CARD_GAP } from './comparisonLayout';
+import { DifferenceList } from './DifferenceList';
+import { useComparisons } from './useComparisons';
 
 type CompareParams = { schemeIds: string[]; arePricesHidden?: boolean };
-
-/** All cards in one row where they fit, otherwise two columns or one. */
-function countColumns(cardCount: number, contentWidth: number): number {
-  const fittingCount = Math.max(
-    1,
-    Math.floor(contentWidth / MIN_CARD_WIDTH_PT),
-  );
-  return cardCount <= fittingCount ? cardCount : Math.min(2, fittingCount);
-}
 
 export function CompareSchemesScreen({
   route,
 }: StaticScreenProps<CompareParams>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { contentWidth } = useLayout();
-  const estimateLayers = useSchemeEstimator();
-  const storedSchemes = useRecords('scheme');
+  const windowLayout = useLayout();
   const { schemeIds, arePricesHidden = false } = route.params;
-
-  const comparisons = useMemo(() => {
-    const schemes = schemeIds.flatMap(
-      id =>
-        storedSchemes.find(scheme => scheme.id === id && !scheme.isReadOnly) ??
-        [],
-    );
-    const estimates = schemes.map(scheme => estimateLayers(scheme.data.layers));
-    const differingRows = selectDifferingRows(
-      estimates.map(({ rows }) => rows.filter(row => row.product)),
-    );
-    return schemes.map((scheme, index) => ({
-      scheme,
-      estimate: estimates[index],
-      differingRows: differingRows[index],
-    }));
-  }, [estimateLayers, schemeIds, storedSchemes]);
+  const comparisons = useComparisons(schemeIds);
 
   if (comparisons.length === 0) {
     return <MissingSchemeScreen />;
   }
-  const columnCount = countColumns(comparisons.length, contentWidth);
-  const cardWidth = Math.floor(
-    (contentWidth - CARD_GAP * (columnCount - 1)) / columnCount,
-  );
+  const layout = calculateComparisonLayout(comparisons.length, windowLayout);
   return (
     <Screen testID="compare-screen">
       <Header title={t('schemes.compare.action')} onBack={navigation.goBack} />
@@ -74,12 +44,37 @@ export function CompareSchemesScreen({
           {comparisons.map(comparison => (
             <ComparisonCard
               key={comparison.scheme.id}
-              {...comparison}
+              comparison={comparison}
+              layout={layout}
               arePricesHidden={arePricesHidden}
-              width={cardWidth}
-            />
+            >
+              {layout.hasDifferencesInCards && (
+                <>
+                  <Divider />
+                  <DifferenceList
+                    title={t('schemes.compare.differences')}
+                    comparison={comparison}
+                    arePricesHidden={arePricesHidden}
+                  />
+                </>
+              )}
+            </ComparisonCard>
           ))}
         </View>
+        {!layout.hasDifferencesInCards && (
+          <Section title={t('schemes.compare.differences')}>
+            <Card style={styles.differences}>
+              {comparisons.map(comparison => (
+                <DifferenceList
+                  key={comparison.scheme.id}
+                  title={comparison.scheme.data.name}
+                  comparison={comparison}
+                  arePricesHidden={arePricesHidden}
+                />
+              ))}
+            </Card>
+          </Section>
+        )}
       </ScreenScrollView>
     </Screen>
   );
@@ -87,4 +82,5 @@ export function CompareSchemesScreen({
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  differences: { gap: spacing.md },
 });

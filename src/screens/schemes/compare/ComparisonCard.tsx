@@ -1,38 +1,34 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
-  Divider,
   Text,
   Touchable,
 } from '../../../components/design-system';
 import { useSchemeToOrder } from '../../../components/orders/useSchemeToOrder';
 import { SchemePicture } from '../../../components/schemes/SchemePicture';
-import type { SchemeEstimate } from '../../../components/schemes/useSchemeEstimate';
-import type { PricedRow } from '../../../domain/pricing/pricedRow';
-import type { Scheme } from '../../../domain/records';
 import { getOptionLabel } from '../../../domain/schemes/options';
 import { useRoomOptions } from '../../../hooks/useRoomOptions';
 import { radii, spacing } from '../../../theme/theme';
-import { ProductRow } from '../ProductRow';
+import { CARD_PADDING, type ComparisonLayout } from './comparisonLayout';
+import type { Comparison } from './useComparisons';
 
 interface ComparisonCardProps {
-  scheme: Scheme;
-  estimate: SchemeEstimate;
-  differingRows: readonly PricedRow[];
+  comparison: Comparison;
+  layout: ComparisonLayout;
   arePricesHidden: boolean;
-  width: number;
+  /** Shown under the estimate. */
+  children: ReactNode;
 }
 
 export function ComparisonCard({
-  scheme,
-  estimate,
-  differingRows,
+  comparison: { scheme, estimate },
+  layout,
   arePricesHidden,
-  width,
+  children,
 }: ComparisonCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -44,7 +40,10 @@ export function ComparisonCard({
     options.length > 1 ? getOptionLabel(options.indexOf(scheme)) : undefined;
 
   return (
-    <Card testID="comparison-card" style={[styles.card, { width }]}>
+    <Card
+      testID="comparison-card"
+      style={[styles.card, { width: layout.cardWidth }]}
+    >
       <Touchable
         testID="comparison-picture"
         aria-label={t('schemes.compare.enlarge', { name: scheme.data.name })}
@@ -59,67 +58,52 @@ export function ComparisonCard({
           size="full"
           optionLabel={optionLabel}
           isBadgeHidden
+          style={{ aspectRatio: layout.pictureAspectRatio }}
         />
       </Touchable>
-      <View style={styles.content}>
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {scheme.data.name}
-        </Text>
-        {!arePricesHidden && (
-          <View style={styles.estimate}>
-            <Text variant="caption" color="textSecondary">
-              {estimate.caption}
+      <View style={[styles.body, layout.isButtonBesideName && styles.row]}>
+        <View
+          style={[styles.details, layout.isButtonBesideName && styles.fill]}
+        >
+          <View>
+            <Text
+              role="heading"
+              variant={layout.hasDifferencesInCards ? 'title' : 'label'}
+              numberOfLines={2}
+            >
+              {scheme.data.name}
             </Text>
-            <Text testID="comparison-estimate" variant="heading" isNumeric>
-              {estimate.totalText ?? t('schemes.notPriced')}
-            </Text>
-          </View>
-        )}
-        <Divider />
-        <View>
-          <Text variant="captionMedium" color="textSecondary">
-            {t(
-              differingRows.length > 0
-                ? 'schemes.compare.differences'
-                : 'schemes.compare.noDifferences',
+            {!arePricesHidden && (
+              <Text testID="comparison-estimate" variant="heading" isNumeric>
+                {estimate.totalText ?? t('schemes.notPriced')}
+              </Text>
             )}
-          </Text>
-          {differingRows.map(row => (
-            <ProductRow
-              key={row.id}
-              row={row}
-              isApproximate={estimate.isApproximate}
-              isPriceHidden={arePricesHidden}
-            />
-          ))}
+            {!arePricesHidden && estimate.unpricedCount > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {estimate.caption}
+              </Text>
+            )}
+          </View>
+          {children}
         </View>
+        <Button
+          testID="comparison-choose"
+          variant="secondary"
+          size="small"
+          label={t('schemes.actions.choose')}
+          isLoading={isOrdering}
+          onPress={() => orderScheme(scheme)}
+        />
       </View>
-      <Button
-        testID="comparison-choose"
-        variant="secondary"
-        size="small"
-        label={t('schemes.actions.choose')}
-        isLoading={isOrdering}
-        onPress={() => orderScheme(scheme)}
-      />
       {sheets}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, borderRadius: radii.sheet },
-  content: {
-    flexGrow: 1,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
-  },
-  estimate: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  card: { gap: spacing.sm, padding: CARD_PADDING, borderRadius: radii.sheet },
+  body: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  details: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  fill: { flex: 1 },
 });
