@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   listDueOrders,
   sumOutstandingByCurrency,
+  type OrderEntry,
 } from '../../domain/orders/orderList';
 import { joinTextParts } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { spacing } from '../../theme/theme';
 import { Text } from '../design-system';
-import type { OrderEntry } from './useOrderEntries';
 
 /** What customers owe on the listed orders. */
 export function OutstandingSummary({

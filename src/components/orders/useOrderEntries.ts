@@ -1,15 +1,11 @@
 import { useMemo } from 'react';
 
-import { sortOrdersByNewest } from '../../domain/orders/orderList';
-import type { Order, OrderStatus } from '../../domain/records';
+import {
+  sortOrdersByNewest,
+  type OrderEntry,
+} from '../../domain/orders/orderList';
 import { useDeletedRecords } from '../../hooks/useDeletedRecords';
 import { useRecords } from '../../hooks/useRecords';
-
-export interface OrderEntry {
-  order: Order;
-  status: OrderStatus;
-  customerName: string;
-}
 
 /** Every order, newest first. An order that synced before its customer is omitted. */
 export function useOrderEntries(): OrderEntry[] {

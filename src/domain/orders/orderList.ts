@@ -1,8 +1,30 @@
 import { sumDecimals } from '../decimal';
 import { groupByKey } from '../grouping';
 import type { DecimalString, Order, OrderStatus, Payment } from '../records';
+import { createSearchIndex, type SearchIndex } from '../search';
 import { sortByKey } from '../sorting';
-import { summarizeOrder, type OrderSummary } from './summarizeOrder';
+import { getOrderReference } from './createOrder';
+import {
+  joinSpaceNames,
+  summarizeOrder,
+  type OrderSummary,
+} from './summarizeOrder';
+
+export interface OrderEntry {
+  order: Order;
+  status: OrderStatus;
+  customerName: string;
+}
+
+export function createOrderIndex(
+  entries: readonly OrderEntry[],
+): SearchIndex<OrderEntry> {
+  return createSearchIndex(entries, ({ order: { id, data }, customerName }) => [
+    customerName,
+    joinSpaceNames(data),
+    getOrderReference({ id, createdOn: data.createdOn }),
+  ]);
+}
 
 export function sortOrdersByNewest(orders: readonly Order[]): Order[] {
   return sortByKey(
