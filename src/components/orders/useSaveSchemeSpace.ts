@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { createSchemeSpace } from '../../domain/orders/createSchemeSpace';
 import type { OrderDestination } from '../../domain/orders/orderDestinations';
-import { upsertById } from '../../domain/orders/orderEdits';
-import { replaceSpace } from '../../domain/orders/replaceSpace';
+import { putSchemeSpace } from '../../domain/orders/putSchemeSpace';
 import type { SpaceLines } from '../../domain/pricing/priceOrder';
-import type { OrderData, Scheme, Space } from '../../domain/records';
+import type { Scheme, Space } from '../../domain/records';
+import { useSettings } from '../../hooks/useSettings';
 import { useSchemeRenderer } from '../scene/useSchemeRenderer';
 import { useCreateOrder } from './useCreateOrder';
 import { useSaveOrderEdit } from './useSaveOrderEdit';
@@ -17,6 +17,8 @@ const PICTURE_LONG_EDGE_PX = 1600;
 
 export interface SchemeOrderRequest {
   scheme: Pick<Scheme, 'id' | 'data'>;
+  /** The schemes of the same room, deleted ones included. */
+  roomOptions: readonly Scheme[];
   customerId: string;
   lines: SpaceLines;
 }
@@ -30,27 +32,11 @@ interface SchemeSpaceWriter {
   isSaving: boolean;
 }
 
-function putSpace(
-  order: OrderData,
-  space: Space,
-  replacedSpaceId?: string,
-): OrderData {
-  const previous = order.spaces.find(({ id }) => id === replacedSpaceId);
-  const spaces = upsertById(
-    order.spaces,
-    previous ? replaceSpace({ previous, next: space }) : space,
-  );
-  return {
-    ...order,
-    spaces,
-    schemeId: spaces.find(({ schemeId }) => schemeId)?.schemeId,
-  };
-}
-
 export function useSaveSchemeSpace(): SchemeSpaceWriter {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { renderThumbnail } = useSchemeRenderer();
+  const { currency } = useSettings();
   const createOrder = useCreateOrder();
   const saveOrderEdit = useSaveOrderEdit();
   const [isSaving, setIsSaving] = useState(false);
@@ -58,11 +44,18 @@ export function useSaveSchemeSpace(): SchemeSpaceWriter {
   async function updateOrder(
     { order, replacedSpace }: OrderDestination,
     space: Space,
+    roomOptions: readonly Scheme[],
   ): Promise<void> {
     const orderId = order.id;
     const isSaved = await saveOrderEdit({
       orderId,
-      edit: data => putSpace(data, space, replacedSpace?.id),
+      edit: data =>
+        putSchemeSpace(data, {
+          space,
+          currency,
+          roomOptions,
+          replacedSpaceId: replacedSpace?.id,
+        }),
       successMessage: replacedSpace && t('orders.fromScheme.replaced'),
       onViewPayments: () =>
         navigation.navigate('Order', { orderId, scrollTarget: 'payments' }),
@@ -86,7 +79,7 @@ export function useSaveSchemeSpace(): SchemeSpaceWriter {
     );
     const space = createSchemeSpace({ ...request, imageKey });
     await (destination
-      ? updateOrder(destination, space)
+      ? updateOrder(destination, space, request.roomOptions)
       : createOrder(request.customerId, space));
     setIsSaving(false);
   }

@@ -60,17 +60,20 @@ export function useSchemeToOrder({
     (SchemeOrderRequest & { destinations: OrderDestination[] }) | null
   >(null);
 
-  function listDestinations({
-    scheme,
-    customerId,
-  }: SchemeOrderRequest): OrderDestination[] {
+  function listRoomOptions(scheme: SavedScheme): Scheme[] {
     const schemes = [
       ...recordStore.getRecords('scheme'),
       ...recordStore.getDeletedRecords('scheme'),
     ];
-    const roomSchemes = selectRoomOptions(scheme.data, schemes, id =>
+    return selectRoomOptions(scheme.data, schemes, id =>
       recordStore.getRecord('scheme', id),
     );
+  }
+
+  function listDestinations({
+    roomOptions,
+    customerId,
+  }: SchemeOrderRequest): OrderDestination[] {
     const orders = sortOrdersByNewest(
       recordStore.getChildRecords('order', customerId),
     )
@@ -81,7 +84,7 @@ export function useSchemeToOrder({
       }));
     return listOrderDestinations({
       orders,
-      roomSchemeIds: roomSchemes.map(({ id }) => id),
+      roomSchemeIds: roomOptions.map(({ id }) => id),
     });
   }
 
@@ -90,7 +93,12 @@ export function useSchemeToOrder({
       convertLayersToLines({ layers: scheme.data.layers, settings }),
       recordStore.getRecords('product'),
     );
-    const request = { scheme, customerId, lines };
+    const request = {
+      scheme,
+      roomOptions: listRoomOptions(scheme),
+      customerId,
+      lines,
+    };
     const items = listLibraryItems(lines);
     const destinations = listDestinations(request);
     if (items.length > 0) {

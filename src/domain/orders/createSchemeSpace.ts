@@ -2,6 +2,7 @@ import { clamp } from '../geometry';
 import { getVisibleLayers } from '../layers';
 import type { SpaceLines } from '../pricing/priceOrder';
 import type { Layer, MediaKey, Scheme, Space } from '../records';
+import { getRoomName } from '../schemes/roomName';
 import { truncateText } from '../text';
 import { TEXT_LIMITS } from '../validation';
 import { createSpace } from './createOrder';
@@ -22,18 +23,22 @@ function findCropTop(layers: readonly Layer[]): number | null {
 
 export function createSchemeSpace({
   scheme,
+  roomOptions,
   lines,
   imageKey,
 }: {
   scheme: Pick<Scheme, 'id' | 'data'>;
+  /** The schemes of the same room, deleted ones included. */
+  roomOptions: readonly Scheme[];
   lines: SpaceLines;
   /** Null when the picture could not be drawn. */
   imageKey: MediaKey | null;
 }): Space {
-  const { name, layers, thumbKey } = scheme.data;
+  const { layers, thumbKey } = scheme.data;
   return {
-    // A scheme's name can exceed the limit by its " (copy)" suffix.
-    ...createSpace(truncateText(name, TEXT_LIMITS.name)),
+    ...createSpace(
+      truncateText(getRoomName(scheme.data, roomOptions), TEXT_LIMITS.name),
+    ),
     ...lines,
     schemeId: scheme.id,
     imageKey: imageKey ?? thumbKey,

@@ -74,11 +74,10 @@ function listRowAmounts(order: OrderData): string {
     .join();
 }
 
-/** Whether `updatePrices` would change an amount, the tax rate or the currency. */
+/** Whether `updatePrices` would change an amount or the tax rate. */
 export function hasOutdatedPrices(currentPrices: CurrentPrices): boolean {
   const { order, settings } = currentPrices;
   return (
-    order.currency !== settings.currency ||
     !Big(order.taxRate).eq(settings.taxRate) ||
     listRowAmounts(order) !== listRowAmounts(updatePrices(currentPrices))
   );

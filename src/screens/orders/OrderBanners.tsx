@@ -12,10 +12,12 @@ import {
 import { useRecords } from '../../hooks/useRecords';
 import { useSettings } from '../../hooks/useSettings';
 import { useOrderEditor } from './OrderEditorContext';
+import { OtherCurrencyBanner } from './OtherCurrencyBanner';
 
 export function OrderBanners(): ReactElement | null {
   const { t } = useTranslation();
   const { summary, isReadOnly } = useOrderEditor();
+  const { currency } = useSettings();
   const { status } = summary;
   if (isFinalStatus(status)) {
     return (
@@ -30,6 +32,9 @@ export function OrderBanners(): ReactElement | null {
   if (isReadOnly) {
     return <ReadOnlyBanner />;
   }
+  if (summary.data.currency !== currency) {
+    return <OtherCurrencyBanner />;
+  }
   return status === 'draft' ? <OutdatedPricesBanner /> : null;
 }
 
@@ -43,10 +48,7 @@ function OutdatedPricesBanner(): ReactElement | null {
     () => hasOutdatedPrices({ order: data, products, settings }),
     [data, products, settings],
   );
-  // A payment has no currency of its own, so changing the order's would change what was paid.
-  const isCurrencyLocked =
-    summary.payments.length > 0 && data.currency !== settings.currency;
-  if (!isOutdated || isCurrencyLocked) {
+  if (!isOutdated) {
     return null;
   }
 

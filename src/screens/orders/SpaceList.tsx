@@ -22,6 +22,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { sizes, spacing } from '../../theme/theme';
 import { LineCard } from './lines/LineCard';
 import { useOrderEditor } from './OrderEditorContext';
+import { useOrderPricing } from './useOrderPricing';
 
 export function SpaceList(): ReactElement {
   const { t } = useTranslation();
@@ -105,6 +106,7 @@ function SpaceHeader({ space, lines, amount }: PricedSpace): ReactElement {
 function AddLineChips({ space }: { space: Space }): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
+  const { defaultCharges } = useOrderPricing();
   const { applyEdit, openSheet } = useOrderEditor();
 
   function addLine(line: TaggedLine): void {
@@ -115,7 +117,10 @@ function AddLineChips({ space }: { space: Space }): ReactElement {
     const name = t('orders.line.defaultName.curtain', {
       number: space.curtainLines.length + 1,
     });
-    addLine({ kind: 'curtain', line: createCurtainLine(name, settings) });
+    addLine({
+      kind: 'curtain',
+      line: createCurtainLine(name, { ...settings, charges: defaultCharges }),
+    });
   }
 
   function addWallLine(): void {

@@ -13,6 +13,7 @@ import { convertToPercent } from '../../domain/decimal';
 import { joinTextParts } from '../../domain/text';
 import { createDecimalSchema } from '../../domain/validation';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useConfirmCurrencyChange } from './useConfirmCurrencyChange';
 import { useSettingsForm } from './useSettingsForm';
 
 const CURRENCY_SCHEMA = object({
@@ -22,12 +23,32 @@ const CURRENCY_SCHEMA = object({
 export function CurrencySettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { initialSettings, saveChanges } = useSettingsForm();
+  const confirmCurrencyChange = useConfirmCurrencyChange();
   const { currency, taxRate } = initialSettings;
   const deviceCurrency = usePlatform().locale.currencyCode;
   const nameByCode: Record<string, string> = t('settings.currencyNames', {
     returnObjects: true,
   });
   const codes = new Set([currency, deviceCurrency, ...Object.keys(nameByCode)]);
+
+  async function saveValues(values: {
+    currency: string;
+    taxPercent: string;
+  }): Promise<boolean> {
+    if (
+      values.currency !== currency &&
+      !(await confirmCurrencyChange(values.currency))
+    ) {
+      return false;
+    }
+    await saveChanges({
+      currency: values.currency,
+      taxRate: Big(values.taxPercent || 0)
+        .div(100)
+        .toFixed(),
+    });
+    return true;
+  }
 
   return (
     <FormScreen
@@ -36,14 +57,7 @@ export function CurrencySettingsScreen(): ReactElement {
       schema={CURRENCY_SCHEMA}
       initialValues={{ currency, taxPercent: convertToPercent(taxRate) }}
       successMessage={t('settings.saved')}
-      onSave={values =>
-        saveChanges({
-          currency: values.currency,
-          taxRate: Big(values.taxPercent || 0)
-            .div(100)
-            .toFixed(),
-        })
-      }
+      onSave={saveValues}
     >
       <FormSelectField
         testID="currency"

@@ -93,6 +93,18 @@ it('replaces the space of a deleted option of the same room', async () => {
   await waitFor(() => expect(listSpaceNamesByOrder()).toEqual([['Velvet']]));
 });
 
+it('names the space after the room, not after its numbered option', async () => {
+  const parent = await createScheme({ name: 'Sitting room' });
+
+  await pressToOrder(
+    await createScheme({ name: 'Sitting room 2', parentSchemeId: parent.id }),
+  );
+
+  await waitFor(() =>
+    expect(listSpaceNamesByOrder()).toEqual([['Sitting room']]),
+  );
+});
+
 it('offers the order of a customer whom another device deleted', async () => {
   const scheme = await createScheme({});
   await createDraft({ schemeId: scheme.id });

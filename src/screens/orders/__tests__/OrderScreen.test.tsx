@@ -16,8 +16,14 @@ import {
   buildSpace,
   buildWallLine,
 } from '../../../testing/factories/order';
-import { buildProductSnapshot } from '../../../testing/factories/product';
-import { buildSettings } from '../../../testing/factories/settings';
+import {
+  buildProductData,
+  buildProductSnapshot,
+} from '../../../testing/factories/product';
+import {
+  buildCharge,
+  buildSettings,
+} from '../../../testing/factories/settings';
 import { pressControl, typeText } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { OrderScreen } from '../OrderScreen';
@@ -26,10 +32,20 @@ const CURTAIN = buildCurtainLine({
   parts: [buildCurtainPart({ product: buildProductSnapshot() })],
 });
 
-async function renderOrder({ paidAmount, ...lines }) {
+const CHAIR = buildProductData({
+  name: 'House chair',
+  category: 'furniture',
+  unit: 'piece',
+  price: '240',
+});
+
+async function renderOrder({ paidAmount, settings, products = [], ...lines }) {
   const services = await createTestAccountServices();
   const { recordStore, user } = services;
-  await recordStore.saveRecord('settings', user.id, buildSettings());
+  await recordStore.saveRecord('settings', user.id, buildSettings(settings));
+  await recordStore.saveRecords(
+    products.map(data => ({ type: 'product', data })),
+  );
   const { id: orderId } = await recordStore.createRecord(
     'order',
     buildOrderData({ spaces: [buildSpace(lines)] }),
@@ -59,6 +75,16 @@ async function submitDiscount(discount) {
   await pressControl('order-discount');
   await typeText('discount-amount', discount);
   await pressControl('discount-sheet-submit');
+}
+
+async function pickProduct(name) {
+  await fireEvent.press(await screen.findByText(name));
+}
+
+async function pickChairAsItem() {
+  await pressControl('space-add-item');
+  await pressControl('item-product');
+  await pickProduct(CHAIR.name);
 }
 
 beforeAll(() =>
@@ -131,11 +157,7 @@ describe('OrderScreen', () => {
 
     await submitDiscount('500');
 
-    expect(
-      await screen.findByText('US$5,000.00 is already paid', {
-        includeHiddenElements: true,
-      }),
-    ).toBeTruthy();
+    expect(await screen.findByText('US$5,000.00 is already paid')).toBeTruthy();
   });
 
   it('shows an order as paid in full after a discount of the remainder', async () => {
@@ -239,6 +261,18 @@ describe('OrderScreen', () => {
     expect(await screen.findByText('18.0 m · 6 widths of 3.00 m')).toBeTruthy();
   });
 
+  it('adds a product as an item', async () => {
+    await renderOrder({ products: [CHAIR] });
+
+    await pickChairAsItem();
+    await typeText('item-quantity', '2');
+    await pressControl('item-sheet-submit');
+
+    await waitFor(() =>
+      expect(screen.getByTestId('order-total')).toHaveTextContent('US$480.00'),
+    );
+  });
+
   it('undoes the removal of a line', async () => {
     await renderOrder({ curtainLines: [CURTAIN] });
 
@@ -261,6 +295,71 @@ describe('OrderScreen', () => {
       expect(recordStore.getRecords('settings')[0].data.charges).toMatchObject([
         { name: 'Making-up', price: '38', basis: 'perPanel' },
       ]),
+    );
+  });
+});
+
+describe('a dollar order in an account that has changed to pounds', () => {
+  const settings = { currency: 'GBP', charges: [buildCharge()] };
+
+  it('keeps its total in dollars', async () => {
+    await renderOrder({ settings, curtainLines: [CURTAIN] });
+
+    expect(screen.getByTestId('order-total')).toHaveTextContent('US$720.00');
+  });
+
+  it('asks for the price of a fabric that is picked', async () => {
+    await renderOrder({
+      settings,
+      products: [buildProductData({ name: 'House linen' })],
+    });
+
+    await pressControl('space-add-curtain');
+    await completeField('line-width', '3');
+    await completeField('line-height', '2.7');
+    await pressControl('row-main');
+    await pickProduct('House linen');
+
+    expect(
+      await screen.findByText('House linen has no price yet.'),
+    ).toBeTruthy();
+  });
+
+  it('leaves the price of a picked item empty', async () => {
+    await renderOrder({ settings, products: [CHAIR] });
+
+    await pickChairAsItem();
+
+    await screen.findByDisplayValue(CHAIR.name);
+    expect(screen.getByTestId('item-price')).toHaveDisplayValue('');
+  });
+
+  it('gives a new curtain line no charges', async () => {
+    const { getStoredSpace } = await renderOrder({ settings });
+
+    await pressControl('space-add-curtain');
+
+    await waitFor(() =>
+      expect(getStoredSpace().curtainLines).toMatchObject([{ charges: [] }]),
+    );
+  });
+
+  it('changes to pounds after confirmation', async () => {
+    await renderOrder({ settings, curtainLines: [CURTAIN] });
+
+    await userEvent.press(screen.getByTestId('order-change-currency'));
+    await pressControl('dialog-confirm');
+
+    await waitFor(() =>
+      expect(screen.getByTestId('order-total')).toHaveTextContent('£720.00'),
+    );
+  });
+
+  it('cannot change to pounds once it has a payment', async () => {
+    await renderOrder({ settings, curtainLines: [CURTAIN], paidAmount: '100' });
+
+    expect(screen.getByTestId('order-other-currency')).not.toHaveTextContent(
+      /Change to/,
     );
   });
 });

@@ -17,9 +17,9 @@ import { isChargeApplicable } from '../../../domain/pricing/chargeRows';
 import { sumAmounts, type PricedRow } from '../../../domain/pricing/pricedRow';
 import type { CurtainLine } from '../../../domain/records';
 import { MAX_LINE_CHARGE_COUNT } from '../../../domain/settings/charges';
-import { useSettings } from '../../../hooks/useSettings';
 import { sizes, spacing } from '../../../theme/theme';
 import { useOrderEditor } from '../OrderEditorContext';
+import { useOrderPricing } from '../useOrderPricing';
 import { PricedRowView } from './PricedRowView';
 
 /** A curtain line's charges: one summary row that expands, or an invitation to add the first. */
@@ -31,7 +31,7 @@ export function ChargeRows({
   rows: PricedRow[];
 }): ReactElement | null {
   const { t } = useTranslation();
-  const settings = useSettings();
+  const { defaultCharges } = useOrderPricing();
   const { summary, isReadOnly, formatAmount, applyEdit, openSheet } =
     useOrderEditor();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -47,10 +47,10 @@ export function ChargeRows({
     setIsExpanded(true);
     if (
       line.charges.length === 0 &&
-      settings.charges.some(charge => isChargeApplicable(charge, line))
+      defaultCharges.some(charge => isChargeApplicable(charge, line))
     ) {
       applyEdit(order =>
-        updateLine(order, line, () => ({ charges: settings.charges })),
+        updateLine(order, line, () => ({ charges: defaultCharges })),
       );
     } else {
       openSheet({ name: 'charge', line });

@@ -31,6 +31,7 @@ import type { ProductSnapshot } from '../../../domain/records';
 import { createDecimalSchema, NAME_SCHEMA } from '../../../domain/validation';
 import { useOrderEditor } from '../OrderEditorContext';
 import type { OrderSheetProps } from '../orderSheet';
+import { useOrderPricing } from '../useOrderPricing';
 
 const ITEM_SCHEMA = object({
   name: NAME_SCHEMA,
@@ -109,6 +110,7 @@ function ProductField(): ReactElement {
   const product = useField<ProductSnapshot | null>('product', {
     allowNull: true,
   }).input.value;
+  const { adaptProduct } = useOrderPricing();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectProduct(snapshot: ProductSnapshot): void {
@@ -138,7 +140,7 @@ function ProductField(): ReactElement {
         title={t('orders.item.chooseProduct')}
         categories={ITEM_CATEGORIES}
         selectedProductId={product?.productId}
-        onSelect={selectProduct}
+        onSelect={snapshot => selectProduct(adaptProduct(snapshot))}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

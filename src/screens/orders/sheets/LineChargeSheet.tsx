@@ -56,6 +56,7 @@ export function LineChargeSheet({
   const canSaveInSettings =
     !charge &&
     canSaveSettings &&
+    summary.data.currency === settings.currency &&
     settings.charges.length < MAX_SETTINGS_CHARGE_COUNT;
 
   function editCharges(

@@ -10,6 +10,7 @@ import {
 import type { ProductSnapshot } from '../../../domain/records';
 import { useOrderEditor } from '../OrderEditorContext';
 import type { OrderSheetProps } from '../orderSheet';
+import { useOrderPricing } from '../useOrderPricing';
 
 export function MaterialPickerSheet({
   target,
@@ -17,13 +18,14 @@ export function MaterialPickerSheet({
 }: OrderSheetProps<'materialPicker'>): ReactElement {
   const { t } = useTranslation();
   const { applyEdit } = useOrderEditor();
+  const { adaptProduct } = useOrderPricing();
   const isPart = target.kind === 'curtain';
   const { productId } = isPart ? target.part : target.line;
 
   function selectProduct(product: ProductSnapshot): void {
     if (product.productId !== productId) {
       const changes = {
-        ...getProductFields(product),
+        ...getProductFields(adaptProduct(product)),
         ...(isPart && { isCutInWidths: false }),
       };
       applyEdit(order => updateMaterial(order, target, changes));

@@ -14,11 +14,14 @@ import {
   getOptionLabel,
   type OptionGroup,
 } from '../../../domain/schemes/options';
+import { getRoomName } from '../../../domain/schemes/roomName';
 import { joinTextParts } from '../../../domain/text';
 import { useLayout } from '../../../hooks/useLayout';
 import { radii, spacing } from '../../../theme/theme';
 
 const MIN_SIDE_BY_SIDE_WIDTH_PT = 560;
+/** In a narrower card, the button's icon would make the caption wrap. */
+const MIN_ICON_WIDTH_PT = 350;
 
 interface OptionGroupCardProps {
   group: OptionGroup;
@@ -50,6 +53,7 @@ export function OptionGroupCard({
           <SchemePicture
             scheme={latest}
             size="full"
+            isBadgeHidden
             style={styles.widePicture}
           />
         </Touchable>
@@ -60,7 +64,7 @@ export function OptionGroupCard({
             variant={isSideBySide ? 'title' : 'bodyMedium'}
             numberOfLines={1}
           >
-            {latest.data.name}
+            {getRoomName(latest.data, options)}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {joinTextParts([
@@ -73,7 +77,7 @@ export function OptionGroupCard({
           testID="option-group-compare"
           variant="secondary"
           size="small"
-          icon={Columns2}
+          icon={contentWidth >= MIN_ICON_WIDTH_PT ? Columns2 : undefined}
           label={t('schemes.compare.action')}
           onPress={onCompare}
         />

@@ -1,6 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import sharp from 'sharp';
 import { createTestAccountServices } from '../../../testing/createTestAccountServices';
+import { buildProductData } from '../../../testing/factories/product';
 import { buildSettings } from '../../../testing/factories/settings';
 import { pressControl, typeText } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
@@ -91,12 +97,47 @@ describe('CurtainSettingsScreen', () => {
     await pressControl('curtain-settings-submit');
 
     expect(screen.getByTestId('side-hems-error')).toHaveTextContent(
-      /in metres/,
+      /Use metres/,
     );
   });
 });
 
 describe('CurrencySettingsScreen', () => {
+  async function submitPounds() {
+    await renderWithProviders(<CurrencySettingsScreen />, { services });
+    await fireEvent(screen.getByTestId('currency'), 'change', { value: 'GBP' });
+    // `fireEvent` would await the handler, which is pending until the dialog closes.
+    await userEvent.press(screen.getByTestId('currency-settings-submit'));
+  }
+
+  it('changes the currency of an account without prices at once', async () => {
+    await submitPounds();
+
+    expect(getStoredSettings().currency).toBe('GBP');
+  });
+
+  describe('in an account with a product', () => {
+    beforeEach(async () => {
+      await services.recordStore.createRecord('product', buildProductData());
+      await submitPounds();
+    });
+
+    it('shows what happens to its price', async () => {
+      expect(await screen.findByTestId('dialog')).toHaveTextContent(
+        /Oatmeal linen at US\$48.00 becomes £48.00/,
+      );
+    });
+
+    it.each([
+      ['dialog-confirm', 'GBP'],
+      ['dialog-cancel', 'USD'],
+    ])('after %s has the currency %s', async (testID, expectedCurrency) => {
+      await pressControl(testID);
+
+      expect(getStoredSettings().currency).toBe(expectedCurrency);
+    });
+  });
+
   it('stores a tax percentage as an exact fraction', async () => {
     await renderWithProviders(<CurrencySettingsScreen />, { services });
 
