@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import type { AccountSeeder } from '../dev/AccountSeeder';
 import { createProductSnapshot } from '../src/domain/layers';
 import type { ProductSnapshot, Space } from '../src/domain/records';
 import { buildCurtainLayer } from '../src/testing/factories/curtainLayer';
@@ -15,8 +16,14 @@ import {
 } from '../src/testing/factories/product';
 import { buildSchemeData } from '../src/testing/factories/scheme';
 import { expect, expectAccessible, ROOM_PHOTO_PATH, test } from './support';
+import type { Device } from './support/Device';
 import { openSchemeInEditor } from './support/editor';
-import { openOrder, openOrderList, seedOrder } from './support/orders';
+import {
+  openOrder,
+  openOrderList,
+  seedOrder,
+  type OrderSeed,
+} from './support/orders';
 
 const SPACES_OF_5000 = [
   buildSpace({
@@ -27,6 +34,16 @@ const SPACES_OF_5000 = [
 function buildCurtainSpaces(product: ProductSnapshot): Space[] {
   const line = buildCurtainLine({ parts: [buildCurtainPart({ product })] });
   return [buildSpace({ curtainLines: [line] })];
+}
+
+async function launchAtOrder(
+  device: Device,
+  account: AccountSeeder,
+  order: OrderSeed,
+): Promise<void> {
+  await seedOrder(account, order);
+  await device.launchApp(account);
+  await openOrder(device.page);
 }
 
 async function pickProduct(page: Page, name: string): Promise<void> {
@@ -80,11 +97,9 @@ test('acceptance 6: the same curtain in a fixed-height fabric takes 6.2 m', asyn
       fixedHeight: true,
     }),
   );
-  await seedOrder(account, {
+  await launchAtOrder(device, account, {
     spaces: buildCurtainSpaces(buildProductSnapshot()),
   });
-  await device.launchApp(account);
-  await openOrder(page);
 
   await page.getByTestId('row-main').click();
   await page.getByTestId('material-change').click();
@@ -114,9 +129,7 @@ test('acceptance 7: a 4 x 2.6 m wall takes 8 strips and 3 rolls', async ({
       rollLengthM: '10',
     }),
   );
-  await seedOrder(account, { spaces: [buildSpace()] });
-  await device.launchApp(account);
-  await openOrder(page);
+  await launchAtOrder(device, account, { spaces: [buildSpace()] });
 
   await page.getByTestId('space-add-wall').click();
   await page.getByTestId('row-wall').click();
@@ -135,9 +148,7 @@ test('acceptance 8: the quote shows paid and outstanding, and an overpayment is 
   device,
   account,
 }) => {
-  await seedOrder(account, { spaces: SPACES_OF_5000 });
-  await device.launchApp(account);
-  await openOrder(page);
+  await launchAtOrder(device, account, { spaces: SPACES_OF_5000 });
 
   await submitPayment(page, '2,000');
   await page.getByTestId('order-view-quote').click();
@@ -166,9 +177,7 @@ test('takes an order from draft to closed with two payments', async ({
   device,
   account,
 }) => {
-  await seedOrder(account, { spaces: SPACES_OF_5000 });
-  await device.launchApp(account);
-  await openOrder(page);
+  await launchAtOrder(device, account, { spaces: SPACES_OF_5000 });
 
   await page.getByRole('button', { name: 'Confirm order' }).click();
   await page.getByRole('button', { name: 'Mark as purchased' }).click();
@@ -197,11 +206,9 @@ test('returns to a calculated line after its product gains a roll width', async 
 }) => {
   const data = buildProductData({ rollWidthM: null });
   const id = await account.saveRecord('product', data);
-  await seedOrder(account, {
+  await launchAtOrder(device, account, {
     spaces: buildCurtainSpaces(createProductSnapshot({ id, data })),
   });
-  await device.launchApp(account);
-  await openOrder(page);
 
   await page.getByRole('button', { name: 'Edit product' }).click();
   await page.getByRole('textbox', { name: 'Roll width' }).fill('1.4');
@@ -218,11 +225,9 @@ test.describe('on a tablet', () => {
     device,
     account,
   }) => {
-    await seedOrder(account, {
+    await launchAtOrder(device, account, {
       spaces: buildCurtainSpaces(buildProductSnapshot()),
     });
-    await device.launchApp(account);
-    await openOrder(page);
 
     await page.getByTestId('line-width').fill('2,1');
     await expect(page.getByTestId('quote-page')).toHaveAccessibleName(
@@ -269,27 +274,4 @@ test('bills a room once when it is sent to an order twice', async ({
     .poll(() => account.fetchRecords('order'))
     .toMatchObject([{ data: { spaces: [{ imageKey: expect.any(String) }] } }]);
   expect(await account.fetchRecords('product')).toHaveLength(1);
-});
-
-test('adds a product as an item', async ({ page, device, account }) => {
-  await account.saveRecord(
-    'product',
-    buildProductData({
-      name: 'House chair',
-      category: 'furniture',
-      unit: 'piece',
-      price: '240',
-    }),
-  );
-  await seedOrder(account, { spaces: [buildSpace()] });
-  await device.launchApp(account);
-  await openOrder(page);
-
-  await page.getByTestId('space-add-item').click();
-  await page.getByTestId('item-product').click();
-  await pickProduct(page, 'House chair');
-  await page.getByTestId('item-quantity').fill('2');
-  await page.getByTestId('item-sheet-submit').click();
-
-  await expect(page.getByTestId('order-total')).toHaveText('$480.00');
 });

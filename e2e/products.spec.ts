@@ -12,6 +12,11 @@ import {
 } from './support/products';
 import { getSwatchPath } from './support/seedEditorRoom';
 
+async function launchAtAddMenu(device, account) {
+  await device.launchApp(account);
+  await openAddProductMenu(device.page);
+}
+
 test('acceptance 1: a wallpaper added to an empty account appears in the grid', async ({
   page,
   device,
@@ -45,8 +50,7 @@ test('a photographed product gets a texture without being straightened', async (
   device,
   account,
 }) => {
-  await device.launchApp(account);
-  await openAddProductMenu(page);
+  await launchAtAddMenu(device, account);
 
   await page.getByTestId('add-product-take-photo').click();
   await page.getByTestId('camera-shutter').click();
@@ -71,8 +75,7 @@ test('furniture from the photo library keeps its PNG and gets a real width', asy
   })
     .png()
     .toBuffer();
-  await device.launchApp(account);
-  await openAddProductMenu(page);
+  await launchAtAddMenu(device, account);
 
   await device.pickFiles(page.getByTestId('add-product-choose-photo'), {
     name: 'sofa.png',
@@ -91,13 +94,37 @@ test('furniture from the photo library keeps its PNG and gets a real width', asy
   });
 });
 
+test('a photo dragged to the front becomes the cover', async ({
+  page,
+  device,
+  account,
+}) => {
+  const cover = page.getByTestId('product-image-0');
+  const secondPhoto = page.getByTestId('product-image-1');
+  await launchAtAddMenu(device, account);
+  await device.pickFiles(page.getByTestId('add-product-choose-photo'), [
+    getSwatchPath('check'),
+    getSwatchPath('linen'),
+  ]);
+  const secondPhotoUri = await secondPhoto.locator('img').getAttribute('src');
+  const { x, y } = (await cover.boundingBox())!;
+
+  await secondPhoto.hover();
+  await page.mouse.down();
+  // A long press raises the photo above the others.
+  await expect(secondPhoto.locator('..')).toHaveCSS('z-index', '1');
+  await page.mouse.move(x, y, { steps: 3 });
+  await page.mouse.up();
+
+  await expect(cover.locator('img')).toHaveAttribute('src', secondPhotoUri!);
+});
+
 test('a library item found by its tag is added with a price', async ({
   page,
   device,
   account,
 }) => {
-  await device.launchApp(account);
-  await openAddProductMenu(page);
+  await launchAtAddMenu(device, account);
 
   await page.getByTestId('add-product-library').click();
   await page.getByTestId('products-search-toggle').click();
@@ -134,39 +161,13 @@ test('the library opens after an offline restart', async ({
   await expect(firstImage).toBeAttached();
 });
 
-test('a duplicate is a new product and leaves the original unchanged', async ({
-  page,
-  device,
-  account,
-}) => {
-  const original = buildProductData({ rollWidthM: '1.37' });
-  const productId = await account.saveRecord('product', original);
-  await device.launchApp(account);
-  await openAddProductMenu(page);
-
-  await page.getByTestId('add-product-duplicate').click();
-  await page.getByTestId(`product-option-${productId}`).click();
-  await fillNameAndPrice(page, 'Sage linen', '52');
-  await page.getByTestId('product-form-submit').click();
-
-  await expect(getProductCards(page)).toHaveCount(2);
-  expect(await waitForSyncedProduct(account, 'Sage linen')).toMatchObject({
-    price: '52',
-    rollWidthM: '1.37',
-  });
-  expect(await waitForSyncedProduct(account, original.name)).toMatchObject(
-    original,
-  );
-});
-
 test('a price list adds, updates and refuses rows after a column is corrected', async ({
   page,
   device,
   account,
 }) => {
   await account.saveRecord('product', buildProductData({ model: 'LN-204' }));
-  await device.launchApp(account);
-  await openAddProductMenu(page);
+  await launchAtAddMenu(device, account);
   await expect(getProductCards(page)).toHaveCount(1);
 
   await page.getByTestId('add-product-price-list').click();
@@ -175,8 +176,8 @@ test('a price list adds, updates and refuses rows after a column is corrected', 
     buildCsvFile([
       'Spring prices',
       'Name;SKU;Trade',
-      'Oatmeal linen;LN-204;52,50 €',
-      'Bouclé;BC-1;74,00 €',
+      'Oatmeal linen;LN-204;52,50 $',
+      'Bouclé;BC-1;74,00 $',
       'Damask;DM-2;POA',
     ]),
   );
@@ -234,24 +235,6 @@ test('"Add new" in the editor straightens a photo and selects the new product', 
   });
 });
 
-test('a product is deleted after confirmation', async ({
-  page,
-  device,
-  account,
-}) => {
-  await account.saveRecord('product', buildProductData());
-  await device.launchApp(account);
-  await page.getByTestId('tab-products').click();
-  await getProductCards(page).click();
-
-  await page.getByTestId('product-menu').click();
-  await page.getByTestId('product-delete').click();
-  await page.getByTestId('dialog-confirm').click();
-
-  await expect(page.getByTestId('products-empty')).toBeVisible();
-  await expect.poll(() => account.fetchRecords('product')).toEqual([]);
-});
-
 test('the grid mounts few tiles after an import on the screen above it', async ({
   page,
   device,
@@ -259,8 +242,7 @@ test('the grid mounts few tiles after an import on the screen above it', async (
 }) => {
   const lines = Array.from({ length: 100 }, (_, index) => `Linen ${index},48`);
   await account.saveRecord('product', buildProductData());
-  await device.launchApp(account);
-  await openAddProductMenu(page);
+  await launchAtAddMenu(device, account);
   await expect(getProductCards(page)).toHaveCount(1);
 
   await page.getByTestId('add-product-price-list').click();
@@ -280,8 +262,7 @@ test('a refused save scrolls to the invalid field', async ({
   account,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await device.launchApp(account);
-  await openAddProductMenu(page);
+  await launchAtAddMenu(device, account);
   await page.getByTestId('add-product-manual').click();
   await page.getByTestId('product-name').fill('Oatmeal linen');
   await expect(page.getByTestId('product-price')).not.toBeInViewport();

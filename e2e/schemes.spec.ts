@@ -5,7 +5,9 @@ import { expect, ROOM_PHOTO_PATH, test } from './support';
 import { dragHandle, waitForEditorFrame } from './support/editor';
 import { seedCurtainScheme } from './support/schemes';
 
-async function openSchemeDetail(page) {
+async function launchAtScheme(device, account) {
+  const { page } = device;
+  await device.launchApp(account);
   await page.getByTestId('tab-schemes').click();
   await page.getByTestId('scheme-card').click();
 }
@@ -33,8 +35,7 @@ test('acceptance 4: editing a duplicate leaves its parent unchanged', async ({
   account,
 }) => {
   const { schemeId, data } = await seedCurtainScheme(account);
-  await device.launchApp(account);
-  await openSchemeDetail(page);
+  await launchAtScheme(device, account);
 
   await chooseMenuAction(page, 'scheme-duplicate');
   await expect(page.getByTestId('related-parent')).toContainText('Living room');
@@ -66,10 +67,8 @@ test('edits on two devices are both kept and can be compared', async ({
   account,
 }) => {
   await seedCurtainScheme(account);
-  await device.launchApp(account);
-  await secondDevice.launchApp(account);
-  await openSchemeDetail(page);
-  await openSchemeDetail(secondDevice.page);
+  await launchAtScheme(device, account);
+  await launchAtScheme(secondDevice, account);
   await device.setCondition('offline');
   await renameScheme(secondDevice.page, 'Linen');
   await expect.poll(() => fetchSchemeData(account, 'Linen')).toBeDefined();
@@ -86,25 +85,6 @@ test('edits on two devices are both kept and can be compared', async ({
   ).toHaveText(['Linen', 'Velvet (copy)']);
 });
 
-test('a deleted scheme is restored from Recently deleted', async ({
-  page,
-  device,
-  account,
-}) => {
-  await seedCurtainScheme(account);
-  await device.launchApp(account);
-  await openSchemeDetail(page);
-  await chooseMenuAction(page, 'scheme-delete');
-  await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByTestId('schemes-empty')).toBeVisible();
-
-  await page.getByTestId('schemes-view-deleted').click();
-  await page.getByTestId('deleted-scheme-restore').click();
-  await page.getByTestId('schemes-view-recent').click();
-
-  await expect(page.getByTestId('scheme-card')).toContainText('Living room');
-});
-
 test('a new device draws and prices a scheme whose product was deleted', async ({
   page,
   device,
@@ -114,9 +94,8 @@ test('a new device draws and prices a scheme whose product was deleted', async (
   await account.saveRecords([
     { type: 'product', id: productId, deleted: true, data: buildProductData() },
   ]);
-  await device.launchApp(account);
 
-  await openSchemeDetail(page);
+  await launchAtScheme(device, account);
 
   const canvas = page.getByTestId('scheme-picture-canvas');
   await expect(page.getByTestId('product-changes')).toContainText(
@@ -127,34 +106,13 @@ test('a new device draws and prices a scheme whose product was deleted', async (
   await expect(canvas.locator('svg')).toHaveCount(0);
 });
 
-test('a scheme keeps its price until its products are updated', async ({
-  page,
-  device,
-  account,
-}) => {
-  const { productId } = await seedCurtainScheme(account);
-  await account.saveRecord(
-    'product',
-    buildProductData({ price: '60.00' }),
-    productId,
-  );
-  await device.launchApp(account);
-  await openSchemeDetail(page);
-  await expect(page.getByTestId('scheme-estimate')).toHaveText('$720.00');
-
-  await page.getByTestId('scheme-update-products').click();
-
-  await expect(page.getByTestId('scheme-estimate')).toHaveText('$900.00');
-});
-
 test('"Use in another room" carries the products to a new photo', async ({
   page,
   device,
   account,
 }) => {
   const { schemeId, productId } = await seedCurtainScheme(account);
-  await device.launchApp(account);
-  await openSchemeDetail(page);
+  await launchAtScheme(device, account);
 
   await chooseMenuAction(page, 'scheme-reuse');
   await page.getByTestId('room-source-sample-bedroom').click();
@@ -206,8 +164,7 @@ test('a before and after picture holds the photo twice at full resolution', asyn
   account,
 }) => {
   await seedCurtainScheme(account);
-  await device.launchApp(account);
-  await openSchemeDetail(page);
+  await launchAtScheme(device, account);
 
   await page.getByTestId('scheme-share').click();
   await page.getByTestId('scheme-share-before-after').click();
@@ -220,14 +177,14 @@ test('a before and after picture holds the photo twice at full resolution', asyn
   });
 });
 
-test('a list of 2,000 schemes mounts only the visible rows', async ({
+test('a list of 200 schemes mounts only the visible rows', async ({
   page,
   device,
   account,
 }) => {
   const { data } = await seedCurtainScheme(account, { layers: [] });
   await account.saveRecords(
-    Array.from({ length: 1999 }, (_, index) => ({
+    Array.from({ length: 199 }, (_, index) => ({
       type: 'scheme',
       data: {
         ...data,

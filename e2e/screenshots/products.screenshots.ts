@@ -144,12 +144,12 @@ test('the public library', async ({ page, device, account }) => {
 test('a price list', async ({ page, device, account }) => {
   const lines = [
     'Name,Code,Type,Price,Width (cm)',
-    'Oatmeal linen,LN-204,Fabric,£52.00,140',
-    'Ivory bouclé,BC-410,Fabric,£74.00,137',
-    'Mist voile,VL-011,Sheer,£22.50,300',
-    'Willow bough,WP-730,Wallpaper,£120.00,53',
+    'Oatmeal linen,LN-204,Fabric,$52.00,140',
+    'Ivory bouclé,BC-410,Fabric,$74.00,137',
+    'Mist voile,VL-011,Sheer,$22.50,300',
+    'Willow bough,WP-730,Wallpaper,$120.00,53',
     'Silk damask,DM-002,Fabric,POA,130',
-    'Ivory bouclé,BC-410,Fabric,£76.00,137',
+    'Ivory bouclé,BC-410,Fabric,$76.00,137',
   ];
   await account.saveRecord('product', buildProductData());
   await device.launchApp(account);
@@ -169,4 +169,8 @@ test('a price list', async ({ page, device, account }) => {
   await page.getByTestId('import-column-notes').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'import-columns');
   await pressAndCapture(page, 'import-preview-all', 'import-all-rows');
+  await page.getByTestId('import-preview-sheet-close').click();
+  await page.getByTestId('import-submit').click();
+  await getProductCards(page).first().click();
+  await captureScreenshot(page, 'product-without-photo');
 });
