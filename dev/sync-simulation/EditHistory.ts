@@ -40,7 +40,7 @@ export class EditHistory {
     getMarkers(scheme.data).forEach(marker => this.savedMarkers.add(marker));
   }
 
-  /** A deletion gives up only the edits that the deleting user could see. */
+  /** A deletion discards only the edits that the deleting user could see. */
   recordDeletion(scheme: Scheme): void {
     getMarkers(scheme.data).forEach(marker => this.deletedMarkers.add(marker));
   }
@@ -83,7 +83,10 @@ export class EditHistory {
       const versions = schemes.filter(
         scheme => scheme.data.createdAt === data.createdAt,
       );
-      assert(versions.length > 1, `"${data.name}" is a copy of nothing`);
+      assert(
+        versions.length > 1,
+        `"${data.name}" is a copy without an original`,
+      );
     }
 
     const paymentIds = recordStore

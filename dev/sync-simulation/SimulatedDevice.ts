@@ -20,7 +20,7 @@ class KillableStore extends InMemoryKeyValueStore {
   }
 }
 
-/** Stands for the network: `deliverRequest` makes the server handle the request. */
+/** Simulates the network: `deliverRequest` makes the server handle the request. */
 type Transport = <Response>(
   deliverRequest: () => Response,
 ) => Promise<Response>;

@@ -31,10 +31,11 @@ const CLOCK_SKEWS_MS = [
 const SYNC_PERCENTAGE = 45;
 const CLOCK_CHANGE_PERCENTAGE = 8;
 const KILL_PERCENTAGE = 15;
+const KILL_WRITE_COUNT_LIMIT = 6;
 /** For each request, and again for each response. */
 const LOSS_PERCENTAGE = 8;
 const CONCURRENT_STEP_PERCENTAGE = 20;
-/** Of runs. */
+/** The percentage of runs in which the server is restored from a backup. */
 const SERVER_RESTORE_PERCENTAGE = 10;
 
 interface SimulationCounts {
@@ -122,7 +123,7 @@ class Simulation {
   private async syncWithFaults(device: SimulatedDevice): Promise<void> {
     const isKilled = this.random.drawBoolean(KILL_PERCENTAGE);
     if (isKilled) {
-      device.killAfterWrites(this.random.drawInteger(6));
+      device.killAfterWrites(this.random.drawInteger(KILL_WRITE_COUNT_LIMIT));
     }
     this.syncingDevices.add(device);
     await device.syncRecords().catch(error => {

@@ -5,6 +5,9 @@ import type { Stores } from '../../src/testing/openStores';
 import type { EditHistory } from './EditHistory';
 import type { SeededRandom } from './SeededRandom';
 
+const PAYMENT_DELETION_PERCENTAGE = 40;
+const CUSTOMER_DELETION_PERCENTAGE = 20;
+
 interface ActionContext extends Stores {
   history: EditHistory;
   random: SeededRandom;
@@ -92,7 +95,7 @@ async function changePayments({
   random,
 }: ActionContext): Promise<void> {
   const payment = random.drawItem(recordStore.getRecords('payment'));
-  if (payment && random.drawBoolean(40)) {
+  if (payment && random.drawBoolean(PAYMENT_DELETION_PERCENTAGE)) {
     await recordStore.deleteRecord('payment', payment.id);
     history.livePaymentIds.delete(payment.id);
   } else {
@@ -111,7 +114,7 @@ async function changeCustomer({
   const customer = random.drawItem(recordStore.getRecords('customer'));
   if (!customer) {
     await recordStore.createRecord('customer', buildCustomerData());
-  } else if (random.drawBoolean(20)) {
+  } else if (random.drawBoolean(CUSTOMER_DELETION_PERCENTAGE)) {
     await recordStore.deleteRecord('customer', customer.id);
   } else {
     await recordStore.updateRecord('customer', customer.id, {

@@ -1,16 +1,20 @@
 import { buildSchemeData } from '../../../src/testing/factories/scheme';
 import { ProcessKilledError } from '../SimulatedDevice';
-import { shareRecord, syncInOrder, syncWithLostResponse } from './twoDevices';
+import {
+  createSyncedRecord,
+  syncInOrder,
+  syncWithLostResponse,
+} from './twoDevices';
 
 jest.useFakeTimers();
 
-function shareScheme() {
-  return shareRecord('scheme', buildSchemeData({ name: 'Original' }));
+function createSyncedScheme() {
+  return createSyncedRecord('scheme', buildSchemeData({ name: 'Original' }));
 }
 
 describe('a lost push response', () => {
   it('applies the change once', async () => {
-    const { server, phone, editRecord, getRecord } = await shareScheme();
+    const { server, phone, editRecord, getRecord } = await createSyncedScheme();
     await editRecord(phone, { name: 'Linen' });
     await syncWithLostResponse(phone);
     const recordsAfterFirstPush = server.getRecords();
@@ -22,7 +26,7 @@ describe('a lost push response', () => {
   });
 
   it('does not conflict with a further edit', async () => {
-    const { phone, tablet, editRecord, getNames } = await shareScheme();
+    const { phone, tablet, editRecord, getNames } = await createSyncedScheme();
     await editRecord(phone, { name: 'Linen' });
     await syncWithLostResponse(phone);
     await editRecord(phone, { name: 'Velvet' });
@@ -33,7 +37,7 @@ describe('a lost push response', () => {
   });
 
   it('still detects an edit that another device made meanwhile', async () => {
-    const { phone, tablet, editRecord, getNames } = await shareScheme();
+    const { phone, tablet, editRecord, getNames } = await createSyncedScheme();
     await editRecord(phone, { name: 'Linen' });
     await syncWithLostResponse(phone);
     await tablet.syncRecords();
@@ -61,7 +65,7 @@ describe.each([
   }
 
   it('keeps both edits and titles the newer "(copy)"', async () => {
-    const scenario = await shareScheme();
+    const scenario = await createSyncedScheme();
     await scenario.editRecord(scenario.phone, { name: 'Linen' });
     await scenario.editRecord(scenario.tablet, { name: 'Velvet' });
 
@@ -69,7 +73,7 @@ describe.each([
   });
 
   it('makes no copy for identical edits', async () => {
-    const scenario = await shareScheme();
+    const scenario = await createSyncedScheme();
     await scenario.editRecord(scenario.phone, { name: 'Linen' });
     await scenario.editRecord(scenario.tablet, { name: 'Linen' });
 
@@ -77,7 +81,7 @@ describe.each([
   });
 
   it('makes no copy for a new thumbnail', async () => {
-    const scenario = await shareScheme();
+    const scenario = await createSyncedScheme();
     await scenario.editRecord(scenario.phone, { name: 'Linen' });
     await scenario.editRecord(scenario.tablet, {
       thumbKey: `${'c'.repeat(64)}.jpg`,
@@ -87,7 +91,7 @@ describe.each([
   });
 
   it('keeps an edit over a later deletion', async () => {
-    const scenario = await shareScheme();
+    const scenario = await createSyncedScheme();
     await scenario.editRecord(scenario.phone, { name: 'Linen' });
     await scenario.deleteRecord(scenario.tablet);
 
@@ -98,7 +102,7 @@ describe.each([
 it.each([0, 1, 2, 3, 4])(
   'makes one copy when the process is killed after %i writes of a conflict',
   async writeCount => {
-    const { phone, tablet, editRecord, getNames } = await shareScheme();
+    const { phone, tablet, editRecord, getNames } = await createSyncedScheme();
     await editRecord(tablet, { name: 'Linen' });
     await editRecord(phone, { name: 'Velvet' });
     await tablet.syncRecords();
@@ -124,7 +128,7 @@ describe('a remote change to a scheme that is open in the editor', () => {
   }
 
   it('leaves the draft unchanged', async () => {
-    const { phone, tablet, editRecord, getRecord } = await shareScheme();
+    const { phone, tablet, editRecord, getRecord } = await createSyncedScheme();
     const draft = await saveDraft(phone, getRecord(phone));
     await editRecord(tablet, { name: 'Linen' });
 
@@ -134,7 +138,7 @@ describe('a remote change to a scheme that is open in the editor', () => {
   });
 
   it('moves the draft and notifies the editor when a conflict moves the scheme', async () => {
-    const { phone, tablet, id, editRecord } = await shareScheme();
+    const { phone, tablet, id, editRecord } = await createSyncedScheme();
     const onMove = jest.fn();
     phone.stores.draftStore.subscribeToSchemeMoves(onMove);
     await editRecord(tablet, { name: 'Linen' });
@@ -148,7 +152,7 @@ describe('a remote change to a scheme that is open in the editor', () => {
   });
 
   it('makes no second copy when the editor saves under the id it had before the move', async () => {
-    const { phone, tablet, editRecord, getNames } = await shareScheme();
+    const { phone, tablet, editRecord, getNames } = await createSyncedScheme();
     await editRecord(tablet, { name: 'Linen' });
     const draft = await saveDraft(
       phone,

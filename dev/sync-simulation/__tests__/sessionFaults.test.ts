@@ -113,28 +113,35 @@ it('stays signed in when a refresh response is lost before a restart', async () 
   expect(await account.fetchRecords('customer')).toHaveLength(1);
 });
 
-it('keeps local data after a refused refresh, and syncs it after sign-in', async () => {
-  const {
-    account,
-    platform,
-    sessionManager,
-    syncNow,
-    reconnectUntilSignedOut,
-  } = await launchWithPendingCustomer();
-  const { refreshToken } = await new SessionStorage(
-    platform.secureStorage,
-  ).loadSession();
-  await new AuthApi(new HttpClient(server.url)).signOut(refreshToken);
-  await sessionManager.restoreSession();
-  await reconnectUntilSignedOut();
-  expect(sessionManager.getState()).toMatchObject({
-    endedSession: { endReason: 'sessionExpired' },
+describe('a refused refresh token', () => {
+  async function reconnectWithRevokedToken() {
+    const app = await launchWithPendingCustomer();
+    const { refreshToken } = await new SessionStorage(
+      app.platform.secureStorage,
+    ).loadSession();
+    await new AuthApi(new HttpClient(server.url)).signOut(refreshToken);
+    await app.sessionManager.restoreSession();
+    await app.reconnectUntilSignedOut();
+    return app;
+  }
+
+  it('ends the session as expired', async () => {
+    const { sessionManager } = await reconnectWithRevokedToken();
+
+    expect(sessionManager.getState()).toMatchObject({
+      endedSession: { endReason: 'sessionExpired' },
+    });
   });
 
-  await sessionManager.signIn(account.credentials);
-  await syncNow();
+  it('keeps pending data for the next sign-in', async () => {
+    const { account, sessionManager, syncNow } =
+      await reconnectWithRevokedToken();
 
-  expect(await account.fetchRecords('customer')).toHaveLength(1);
+    await sessionManager.signIn(account.credentials);
+    await syncNow();
+
+    expect(await account.fetchRecords('customer')).toHaveLength(1);
+  });
 });
 
 it('stays signed out after a restart', async () => {
@@ -200,23 +207,34 @@ describe('account deletion', () => {
 
     expect(getServices().recordStore.getRecords('customer')).toHaveLength(1);
   });
+});
 
-  it('erases the data of another device only when its user accepts the offer', async () => {
-    const {
-      account,
-      sessionManager,
-      countLocalItems,
-      reconnectUntilSignedOut,
-    } = await launchWithPendingCustomer();
+describe('account deletion on another device', () => {
+  async function reconnectAfterDeletion() {
+    const app = await launchWithPendingCustomer();
+    const { credentials } = app.account;
     const deletingApp = await launchApp();
-    await deletingApp.sessionManager.signIn(account.credentials);
-    await deletingApp.sessionManager.deleteAccount(
-      account.credentials.password,
-    );
-    await reconnectUntilSignedOut();
-    const { endedSession } = sessionManager.getState();
+    await deletingApp.sessionManager.signIn(credentials);
+    await deletingApp.sessionManager.deleteAccount(credentials.password);
+    await app.reconnectUntilSignedOut();
+    return { ...app, endedSession: app.sessionManager.getState().endedSession };
+  }
+
+  it('ends the session with the reason', async () => {
+    const { endedSession } = await reconnectAfterDeletion();
+
     expect(endedSession.endReason).toBe('accountDeleted');
+  });
+
+  it('keeps the local data', async () => {
+    const { countLocalItems } = await reconnectAfterDeletion();
+
     expect(await countLocalItems()).toBeGreaterThan(0);
+  });
+
+  it('erases the local data on request', async () => {
+    const { sessionManager, endedSession, countLocalItems } =
+      await reconnectAfterDeletion();
 
     await sessionManager.eraseDeletedAccount(endedSession.user);
 

@@ -1,8 +1,10 @@
 import { SimulatedDevice, throwTimeout } from '../SimulatedDevice';
 import { SimulatedServer } from '../SimulatedServer';
 
+export const DAY_MS = 86_400_000;
+
 /** Two devices that have both synced one record. The calling test file uses fake timers. */
-export async function shareRecord(type, data, { pageSize } = {}) {
+export async function createSyncedRecord(type, data, { pageSize } = {}) {
   const server = new SimulatedServer(pageSize);
   const phone = await SimulatedDevice.start(server);
   const tablet = await SimulatedDevice.start(server);
