@@ -75,7 +75,7 @@ export async function startWorker(
   const { hostname, port } = new URL(REDIS_URL);
   if (!(await isPortListening(Number(port || DEFAULT_REDIS_PORT), hostname))) {
     console.warn(
-      'Redis is not running, so mail, background jobs and live updates are off. Start Redis, or set REDIS_URL.',
+      'Redis is not running, so background jobs and live updates are off. Start Redis, or set REDIS_URL.',
     );
     return;
   }
