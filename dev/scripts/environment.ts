@@ -1,6 +1,6 @@
 import { join, resolve } from 'node:path';
 
-function readPort(name: string, defaultPort: number): number {
+export function readPort(name: string, defaultPort: number): number {
   return Number(process.env[name] ?? defaultPort);
 }
 

@@ -3,7 +3,7 @@ import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 
 export { expect } from '@playwright/test';
 export { captureScreenshot } from './captureScreenshot';
-export { SMTP_PORT } from './environment';
+export { SMTP_PORT, SMTP_PORT_LOCK } from './environment';
 export { expectAccessible } from './expectAccessible';
 export { test } from './fixtures';
 
