@@ -2,12 +2,15 @@ import {
   clamp,
   containsPoint,
   createRectangleQuad,
+  isValidQuad,
+  mapQuad,
   type Quad,
   type Rectangle,
 } from '../../../domain/geometry';
 import type { PhotoPoint } from '../../../domain/records';
 import type { PixelBuffer } from '../../scene';
 import { isGlass } from './estimateGlass';
+import { applyPerspective, estimatePerspective } from './estimatePerspective';
 import { findMaximumSumRectangle } from './maximumSumRectangle';
 import { getPercentile, sampleGrid, samplePhoto } from './photoSampling';
 
@@ -18,8 +21,15 @@ const MIN_HIGHLIGHT_LEVEL = 0.9;
 const MAX_HIGHLIGHT_LEVEL = 0.97;
 const HIGHLIGHT_ABOVE_WALL = 0.24;
 const MIN_DETAIL_CONTRAST = 0.16;
+const MIN_FOLIAGE_CONTRAST = 0.08;
 const MIN_FOLIAGE_GREENNESS = 0.03;
-const SCORES = { view: 1, glare: 0.45, detail: -0.08, wall: -0.7 };
+const SCORES = {
+  view: 1,
+  glare: 0.45,
+  foliage: 0.3,
+  detail: -0.08,
+  wall: -0.7,
+};
 const MIN_WINDOW_SCORE = 14;
 const MIN_GLASS_ROW_SHARE = 0.45;
 /** Highlights above and below these heights in the photo are usually lamps and sun patches. */
@@ -75,10 +85,10 @@ function scoreCell(cell: Cell, highlightLevel: number): number {
   if (cell.peak >= highlightLevel) {
     return hasDetail ? SCORES.view : SCORES.glare;
   }
-  if (hasDetail) {
-    return cell.hasFoliage ? SCORES.glare : SCORES.detail;
+  if (cell.hasFoliage && cell.contrast > MIN_FOLIAGE_CONTRAST) {
+    return SCORES.foliage;
   }
-  return SCORES.wall;
+  return hasDetail ? SCORES.detail : SCORES.wall;
 }
 
 /** Whether most of the row at `y` between the sides of `bounds` differs from the wall beside it. */
@@ -122,6 +132,16 @@ function addOverlap({ x, y, width, height }: Rectangle): Rectangle {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
+function createCurtainCorners(pixels: PixelBuffer, bounds: Rectangle): Quad {
+  const perspective = estimatePerspective(pixels, bounds);
+  const frontalCorners = createRectangleQuad(addOverlap(bounds));
+  const corners = mapQuad(frontalCorners, corner => {
+    const { x, y } = applyPerspective(corner, perspective, bounds);
+    return { x, y: clamp(y, PHOTO_MARGIN, 1 - PHOTO_MARGIN) };
+  });
+  return isValidQuad(corners) ? corners : frontalCorners;
+}
+
 /**
  * Returns the corners of a curtain over the most evident window outside `coveredAreas`, or
  * undefined when the photo shows none.
@@ -153,5 +173,5 @@ export function detectWindow(
     highlights.sum >= MIN_WINDOW_SCORE &&
     bounds.width >= MIN_WINDOW_WIDTH &&
     bounds.height >= MIN_WINDOW_HEIGHT;
-  return isEvident ? createRectangleQuad(addOverlap(bounds)) : undefined;
+  return isEvident ? createCurtainCorners(pixels, bounds) : undefined;
 }
