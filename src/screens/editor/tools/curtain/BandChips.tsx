@@ -10,6 +10,7 @@ import {
   MAX_VERTICAL_BAND_COUNT,
   removeBand,
   setHorizontalBand,
+  type BandEdge,
   type BandId,
 } from '../../../../domain/curtain/joins';
 import type { CurtainLayer } from '../../../../domain/records';
@@ -44,7 +45,7 @@ export function BandChips({
     onSelect(findNewBandIndex(layer.params));
   }
 
-  async function handleAddHorizontal(edge: 'top' | 'bottom'): Promise<void> {
+  async function handleAddHorizontal(edge: BandEdge): Promise<void> {
     await applyContrastEdit((current, productId) =>
       setHorizontalBand(current, edge, productId),
     );

@@ -14,7 +14,8 @@ import {
 } from './CurtainSliders';
 import type { CurtainTab } from './CurtainTab';
 import { SectionChips } from './SectionChips';
-import { ShapeHandles, ShapeTiles } from './ShapeControls';
+import { ShapeHandles } from './ShapeHandles';
+import { ShapeTiles } from './ShapeTiles';
 
 function AdjustSliders(): ReactElement {
   const { isTablet } = useLayout();

@@ -23,11 +23,7 @@ import type {
 import { useLayout } from '../../../../hooks/useLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import { BandChips } from './BandChips';
-import {
-  BandHeightSlider,
-  BandWidthSlider,
-  OpeningSlider,
-} from './CurtainSliders';
+import { BandHeightSlider, BandWidthSlider } from './CurtainSliders';
 import type { CurtainTab } from './CurtainTab';
 import { JoinHandles } from './JoinHandles';
 import { ThumbnailTiles } from './ThumbnailTiles';
@@ -37,7 +33,7 @@ const BAND_CATEGORIES: ProductCategory[] = ['curtainFabric'];
 
 function renderBandSlider(bandId: BandId | undefined): ReactNode {
   if (bandId === undefined) {
-    return <OpeningSlider />;
+    return undefined;
   }
   return bandId === 'horizontal' ? (
     <BandHeightSlider />

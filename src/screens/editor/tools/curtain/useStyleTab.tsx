@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CurtainLayer } from '../../../../domain/records';
 import { useLayerEditor } from '../../context/LayerEditorContext';
@@ -25,6 +25,14 @@ type StyleSection = keyof typeof TILES_BY_SECTION;
 const CURTAIN_SECTIONS = Object.keys(TILES_BY_SECTION) as StyleSection[];
 const BLIND_SECTIONS: StyleSection[] = ['look', 'heading', 'valance'];
 
+function renderSlider(section: StyleSection, layer: CurtainLayer): ReactNode {
+  if (section === 'valance' && layer.params.valance) {
+    return <ValanceDepthSlider />;
+  }
+  const openingSection = layer.templateId === 'roman' ? 'heading' : 'hanging';
+  return section === openingSection ? <OpeningSlider /> : undefined;
+}
+
 export function useStyleTab(): CurtainTab {
   const { t } = useTranslation();
   const { layer } = useLayerEditor<CurtainLayer>();
@@ -36,7 +44,6 @@ export function useStyleTab(): CurtainTab {
     ? selectedSection
     : 'heading';
   const Tiles = TILES_BY_SECTION[section];
-  const isEditingValance = section === 'valance' && layer.params.valance;
 
   return {
     chips: (
@@ -48,6 +55,6 @@ export function useStyleTab(): CurtainTab {
       />
     ),
     content: <Tiles />,
-    slider: isEditingValance ? <ValanceDepthSlider /> : <OpeningSlider />,
+    slider: renderSlider(section, layer),
   };
 }

@@ -9,14 +9,11 @@ import {
 } from '../../../../components/design-system';
 import {
   findWindowShape,
-  setCurtainOutline,
   setWindowShape,
   WINDOW_SHAPES,
 } from '../../../../domain/curtain/outline';
-import { MAX_OUTLINE_POINT_COUNT } from '../../../../domain/curtain/profile';
-import type { CurtainLayer, PhotoPoint } from '../../../../domain/records';
+import type { CurtainLayer } from '../../../../domain/records';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { OutlineHandles } from '../../overlay';
 import { ThumbnailTiles } from './ThumbnailTiles';
 
 const IRREGULAR_ICON_SIZE = 36;
@@ -50,21 +47,5 @@ export function ShapeTiles(): ReactElement {
         <Icon icon={Pentagon} size={IRREGULAR_ICON_SIZE} />
       </OptionTile>
     </ThumbnailTiles>
-  );
-}
-
-function getOutline(layer: CurtainLayer): PhotoPoint[] {
-  'worklet';
-  return layer.points;
-}
-
-export function ShapeHandles(): ReactElement {
-  return (
-    <OutlineHandles<CurtainLayer>
-      testID="curtain-outline"
-      getPolygon={getOutline}
-      setPolygon={setCurtainOutline}
-      maxPointCount={MAX_OUTLINE_POINT_COUNT}
-    />
   );
 }
