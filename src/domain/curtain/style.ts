@@ -35,10 +35,17 @@ export function setCurtainParams(
   return { ...layer, params: { ...layer.params, ...changes } };
 }
 
+export function isPleated(
+  style: CurtainStyle,
+): style is 'pinchPleat' | 'pencilPleat' {
+  'worklet';
+  return style === 'pinchPleat' || style === 'pencilPleat';
+}
+
 function canTieBack(layer: CurtainLayer): boolean {
   const profile = createCurtainProfile(layer);
   return (
-    (layer.templateId === 'pinchPleat' || layer.templateId === 'pencilPleat') &&
+    isPleated(layer.templateId) &&
     calculateLowestTop(profile) <= MAX_TIE_BACK_TOP_SHARE * profile.heightM
   );
 }

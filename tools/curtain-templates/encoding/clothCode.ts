@@ -1,9 +1,9 @@
+import { DOWN_CODE_ZERO } from '../../../src/assets/curtain-templates/constants';
 import type { Rgb } from './rgbImage';
 
 const CODES_PER_METRE = 1000;
 const ACROSS_CODE_COUNT = 2 ** 14;
 const DOWN_CODE_COUNT = 2 ** 10;
-const DOWN_CODE_ZERO = 256;
 
 /** Packs millimetres into 14 and 10 bits. `decodeClothTexel` in the cloth shader is the inverse. */
 export function encodeClothTexel(acrossM: number, downOffsetM: number): Rgb {

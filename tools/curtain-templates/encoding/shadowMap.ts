@@ -1,10 +1,10 @@
+import { SHADOW_MAP_STEP } from '../../../src/assets/curtain-templates/constants';
 import type { CurtainTemplate } from '../../../src/assets/curtain-templates/types';
 import { mix } from '../math/scalar';
 import { blurPlane, type PlaneAxes } from '../raster/blur';
 import {
   createRowToHeight,
   getTexelIndex,
-  SHADOW_MAP_STEP,
   SHADOW_PADDING_PX,
 } from '../raster/templateGrid';
 import { createRgbImage, MAX_BYTE, type RgbImage } from './rgbImage';

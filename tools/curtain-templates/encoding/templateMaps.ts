@@ -4,8 +4,8 @@ import type {
   TemplateMaps,
 } from '../../../src/assets/curtain-templates/types';
 import { createDilation } from '../raster/dilate';
-import { extractChannel, type Texels } from '../raster/rasterize';
 import { createRowToHeight } from '../raster/templateGrid';
+import { extractChannel, type Texels } from '../raster/texels';
 import type { Scene } from '../recipe';
 import { encodeClothTexel } from './clothCode';
 import { createRgbImage, MAX_BYTE, type RgbImage } from './rgbImage';

@@ -1,13 +1,12 @@
 /** The pole passes through a metal eyelet in each flank of the cloth. */
+import { EYELET_POLE_Y_M } from '../../../src/assets/curtain-templates/constants';
 import { calculateDecay, mix, smoothstep } from '../math/scalar';
 import { buildPole, buildTorus } from '../mesh/hardware';
 import { getRowValues, type Mesh, type Vector3 } from '../mesh/mesh';
 import type { FoldPoint, Heading, SectionPoint } from '../panel/panel';
 
-/** The centre of the pole that the renderer draws. */
-const POLE_Y_M = 0.042;
 /** An eyelet rests on the pole, so its centre is lower. */
-const EYELET_Y_M = 0.048;
+const EYELET_Y_M = EYELET_POLE_Y_M + 0.006;
 const EYELET_RADIUS_M = 0.027;
 const EYELET_TUBE_RADIUS_M = 0.005;
 /** An eyelet lies along the chord between the columns this far to either side. */
@@ -113,7 +112,11 @@ function buildEyeletRing(eyelet: Eyelet): Mesh {
 }
 
 function buildShadedPole(cloth: Mesh, eyelets: Eyelet[]): Mesh {
-  const pole = buildPole(cloth.x[0], cloth.x[cloth.columnCount - 1], POLE_Y_M);
+  const pole = buildPole(
+    cloth.x[0],
+    cloth.x[cloth.columnCount - 1],
+    EYELET_POLE_Y_M,
+  );
   const exposure = pole.exposure.map((_, index) => {
     const distanceM = calculateEyeletDistance(eyelets, pole, index);
     const shadow = calculateDecay(

@@ -1,3 +1,7 @@
+import {
+  POLE_RADIUS_M,
+  RING_POLE_Y_M,
+} from '../../../src/assets/curtain-templates/constants';
 import { createNoise } from '../math/noise';
 import { FULL_TURN_RAD, mix } from '../math/scalar';
 import { COLUMNS_PER_FOLD, COLUMNS_PER_KNOT } from '../panel/panel';
@@ -5,12 +9,10 @@ import { createSurface, type Mesh, type Vector3 } from './mesh';
 
 const TORUS_COLUMN_COUNT = 41;
 const TORUS_ROW_COUNT = 13;
-/** The radius of the pole that the renderer draws. */
-const POLE_RADIUS_M = 0.014;
 const POLE_COLUMNS_PER_METRE = 250;
 const POLE_ROW_COUNT = 15;
-/** A ring rests on the renderer's pole, whose centre is at y = -0.036. */
-const RING_CENTER_Y_M = -0.027;
+/** A ring rests on the pole, so its centre is lower. */
+const RING_CENTER_Y_M = RING_POLE_Y_M + 0.009;
 const RING_RADIUS_M = 0.025;
 const RING_TUBE_RADIUS_M = 0.0035;
 /** Rings hang nearly edge-on to the room. */

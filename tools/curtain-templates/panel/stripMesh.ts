@@ -1,20 +1,25 @@
 /** A horizontally periodic run of folds, from which the renderer crops hanging panels. */
+import {
+  CUT_FOLDS,
+  CUT_PERIOD_FOLD_COUNT,
+  MARGIN_FOLD_COUNT,
+} from '../../../src/assets/curtain-templates/constants';
 import { interpolatePiecewise, mix, smoothstep } from '../math/scalar';
 import { createMesh, getRowValues, getVertex, type Mesh } from '../mesh/mesh';
 import { COLUMNS_PER_FOLD, COLUMNS_PER_KNOT, type Heading } from './panel';
 import { buildPanelMesh } from './panelMesh';
 
-export const PERIOD_FOLD_COUNT = 24;
+export const PERIOD_FOLD_COUNT = 2 * CUT_PERIOD_FOLD_COUNT;
 /** Without a sheared projection, folds look symmetrical and soft. */
 export const STRIP_SHEAR = 0.17;
-/** Folds beyond each end of the period, which shade and overlap the folds within it. */
-const MARGIN_FOLD_COUNT = 2;
 const BLEND_FOLD_COUNT = 3;
 /** One fold more than the strip reads, because a panel's last fold is a free edge. */
 const SOURCE_FOLD_COUNT =
   MARGIN_FOLD_COUNT + PERIOD_FOLD_COUNT + BLEND_FOLD_COUNT + 1;
-/** The valleys at which the renderer crops a strip. */
-const CUT_FOLDS = [0, 2, 5, 8, 12, 14, 17, 20];
+const PERIOD_CUT_FOLDS = [
+  ...CUT_FOLDS,
+  ...CUT_FOLDS.map(fold => fold + CUT_PERIOD_FOLD_COUNT),
+];
 
 interface Strip {
   heading: Heading;
@@ -91,7 +96,7 @@ function alignCutValleys(
   const across = getRowValues(mesh, 'across', row);
   const projectedXM = x.map((value, column) => value + STRIP_SHEAR * z[column]);
 
-  const cutColumns = CUT_FOLDS.map(
+  const cutColumns = PERIOD_CUT_FOLDS.map(
     fold => (fold + MARGIN_FOLD_COUNT) * COLUMNS_PER_FOLD,
   );
   const actualXM = repeatPeriod(
@@ -102,7 +107,7 @@ function alignCutValleys(
     cutColumns.map(column => across[column]),
     PERIOD_FOLD_COUNT * flatPitchM,
   );
-  const folds = repeatPeriod(CUT_FOLDS, PERIOD_FOLD_COUNT);
+  const folds = repeatPeriod(PERIOD_CUT_FOLDS, PERIOD_FOLD_COUNT);
   const targetXM = folds.map(fold => fold * pitchM);
   const targetAcrossM = folds.map(
     fold => (fold + MARGIN_FOLD_COUNT) * flatPitchM,

@@ -1,4 +1,5 @@
 /** A panel that sweeps from its heading to a tie at its outer edge, and hangs below it. */
+import { TIED_DROP_M } from '../../../src/assets/curtain-templates/constants';
 import { clamp } from '../../../src/domain/geometry/point';
 import { createNoise } from '../math/noise';
 import {
@@ -12,7 +13,6 @@ import { createMesh, getVertex, type Mesh, type Vertex } from '../mesh/mesh';
 import { COLUMNS_PER_FOLD, type Panel, type PanelRow } from './panel';
 import { buildPanelMesh, listRowHeights } from './panelMesh';
 
-export const TIED_DROP_M = 2.5;
 export const TIE_Y_M = 1.55;
 /** The tie holds the cloth this far from the outer edge. */
 export const TIE_INSET_M = 0.02;

@@ -1,3 +1,7 @@
+import {
+  BLIND_LEFT_ACROSS_M,
+  BLIND_LENGTH_M,
+} from '../../../src/assets/curtain-templates/constants';
 import type { SizedTemplate } from '../../../src/assets/curtain-templates/types';
 import { lightHorizontalFolds } from '../lighting/cloth';
 import { createNoise } from '../math/noise';
@@ -11,7 +15,6 @@ import { createMesh, type Mesh, type VertexInput } from '../mesh/mesh';
 import { createTemplate } from '../raster/templateGrid';
 import type { Recipe } from '../recipe';
 import {
-  BLIND_LENGTH_M,
   FACE_TOP_M,
   traceBlindProfile,
   type BlindProfilePoint,
@@ -19,8 +22,6 @@ import {
 
 const WIDTH_M = 1.1;
 const COLUMN_COUNT = 96;
-/** The across coordinate of the left edge, which the renderer's layout assumes. */
-const LEFT_ACROSS_M = 0.3;
 const SIDE_MARGIN_M = 0.02;
 const BOTTOM_MARGIN_M = 0.06;
 const LOOP_SAG_M = 0.016;
@@ -86,7 +87,7 @@ function createBlindVertex(
     x: x + (widthShare - 0.5) * widthOffsetM,
     y: y + sagWeight * sagM,
     z: point.z + loopDepthM + wrinkleM - SIDE_RETURN.depthM * sideReturn,
-    across: LEFT_ACROSS_M + x,
+    across: BLIND_LEFT_ACROSS_M + x,
     exposure: point.exposure * (1 - SIDE_RETURN.shadow * sideReturn),
     transmittance: point.transmittance,
   };

@@ -1,4 +1,5 @@
 /** The side view of a Roman blind: a headrail, a face with rod pockets, and nested loops. */
+import { BLIND_LENGTH_M } from '../../../src/assets/curtain-templates/constants';
 import { createNoise } from '../math/noise';
 import {
   calculateDecay,
@@ -7,7 +8,6 @@ import {
   smoothstep,
 } from '../math/scalar';
 
-export const BLIND_LENGTH_M = 4.1;
 const HEADRAIL_HEIGHT_M = 0.045;
 const FACE_Z_M = 0.03;
 const FACE_STEP_M = 0.006;

@@ -1,4 +1,8 @@
 /** A periodic pair of swags over a covered board. The second swag overlaps the first. */
+import {
+  BOARD_TOP_M,
+  SWAG_DEPTH_M,
+} from '../../../src/assets/curtain-templates/constants';
 import type { SizedTemplate } from '../../../src/assets/curtain-templates/types';
 import { lightHorizontalFolds } from '../lighting/cloth';
 import { createNoise } from '../math/noise';
@@ -7,8 +11,6 @@ import { createSurface, type Mesh } from '../mesh/mesh';
 import { createTemplate } from '../raster/templateGrid';
 import type { Recipe, Scene } from '../recipe';
 
-/** The y of the board's top edge, which the renderer's layout assumes. */
-export const BOARD_TOP_M = -0.04;
 const BOARD_HEIGHT_M = 0.16;
 const BOARD_Z_M = -0.06;
 
@@ -16,7 +18,6 @@ const COLUMN_COUNT = 160;
 const ROW_COUNT = 200;
 const WIDTH_M = 1.3;
 const SPACING_M = 0.936;
-const DEPTH_M = 0.44;
 const REAR_Z_M = -0.02;
 const FRONT_Z_M = 0.085;
 /** Offsets the light that contact shadows remove. */
@@ -129,7 +130,7 @@ function buildSwagMesh(centerXM: number, baseZM: number, seed: number): Mesh {
     );
     return {
       x: centerXM + (u - 0.5) * widthM,
-      y: BOARD_TOP_M + v * slack * DEPTH_M + sagM + droopM,
+      y: BOARD_TOP_M + v * slack * SWAG_DEPTH_M + sagM + droopM,
       z: baseZM + bulgeM + foldM + creaseM,
       across:
         CENTER_ACROSS_M +

@@ -2,13 +2,13 @@
  * The left tail of a swag valance: cloth cut on a slant and folded in stacked pleats, so that its
  * hem descends in a zigzag that shows the face and the reverse in turn.
  */
+import { BOARD_TOP_M } from '../../../src/assets/curtain-templates/constants';
 import { lightLayeredCloth } from '../lighting/cloth';
 import { createNoise } from '../math/noise';
 import { calculateDecay, FULL_TURN_RAD, mix } from '../math/scalar';
 import { createSurface, type Mesh } from '../mesh/mesh';
 import { createTemplate } from '../raster/templateGrid';
 import type { Recipe } from '../recipe';
-import { BOARD_TOP_M } from './swag';
 
 const COLUMN_COUNT = 280;
 const ROW_COUNT = 60;

@@ -1,3 +1,8 @@
+import {
+  STACKED_PITCH_M,
+  TIED_DROP_M,
+  TIED_FULLNESS,
+} from '../../../src/assets/curtain-templates/constants';
 import type {
   TieBackHeading,
   TieBackTemplate,
@@ -12,17 +17,14 @@ import type { Heading } from '../panel/panel';
 import {
   buildTiedPanelMesh,
   TIE_Y_M,
-  TIED_DROP_M,
   type TiedPanel,
 } from '../panel/tiedPanelMesh';
 import { createTemplate } from '../raster/templateGrid';
 import type { Recipe, Scene } from '../recipe';
 import { buildTieBand, buildTieHook } from './tieBand';
 
-const FULLNESS = 2.3;
 /** The heading is baked partly open, midway through the range to which it is stretched. */
 const OPENING = 0.25;
-const STACKED_PITCH_M = 0.04;
 /** A bundle's width grows as the square root of its fold count. */
 const SINGLE_FOLD_TIE_WIDTH_M = 0.055;
 const SHEAR = -0.1;
@@ -77,7 +79,7 @@ export function createTieBackRecipe({
 }: TieBackOptions): Recipe<TieBackTemplate> {
   const heading = HEADINGS[headingName];
   const spanM = foldCount * mix(heading.closedPitchM, STACKED_PITCH_M, OPENING);
-  const flatWidthM = foldCount * heading.closedPitchM * FULLNESS;
+  const flatWidthM = foldCount * heading.closedPitchM * TIED_FULLNESS;
   const tieWidthM = SINGLE_FOLD_TIE_WIDTH_M * Math.sqrt(foldCount);
   const template = createTemplate({
     name,

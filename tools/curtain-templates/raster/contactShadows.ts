@@ -2,12 +2,12 @@
 import type { CurtainTemplate } from '../../../src/assets/curtain-templates/types';
 import { CHANNEL_COUNT, CHANNELS } from '../lighting/litMesh';
 import { FULL_TURN_RAD } from '../math/scalar';
-import type { Texels } from './rasterize';
 import {
   createHeightToRow,
   createRowToHeight,
   getTexelIndex,
 } from './templateGrid';
+import type { Texels } from './texels';
 
 const DIRECTION_COUNT = 26;
 const SCAN_DISTANCES_M = [

@@ -3,6 +3,7 @@ import type { CurtainTemplate } from '../../../src/assets/curtain-templates/type
 import { CHANNEL_COUNT, CHANNELS, type LitMesh } from '../lighting/litMesh';
 import type { Scene } from '../recipe';
 import { createHeightToRow } from './templateGrid';
+import type { Texels } from './texels';
 
 /** Samples per texel along each axis. It is odd, so that one sample is at the texel's centre. */
 const SAMPLES_PER_AXIS = 3;
@@ -12,17 +13,6 @@ const SAMPLE_OFFSET = { x: 0.50013, y: 0.50017 };
 // Module-local copies: the inner loops would otherwise read each import through a getter.
 const STRIDE = CHANNEL_COUNT;
 const OPACITY = CHANNELS.opacity;
-
-/** Row-major planes of the template's size. */
-export interface Texels {
-  /** `CHANNEL_COUNT` values per texel, averaged over its samples and not premultiplied. */
-  shading: Float32Array;
-  /** The z of the nearest cloth at the texel's centre; -Infinity where there is none. */
-  clothDepthM: Float32Array;
-  acrossM: Float32Array;
-  /** The distance down the flat fabric, minus y. */
-  downOffsetM: Float32Array;
-}
 
 interface Target {
   texels: Texels;
@@ -272,17 +262,4 @@ export function rasterizeScene(
   }
   resolveSamples(target);
   return target.texels;
-}
-
-/** Copies one shading channel into a plane. */
-export function extractChannel(
-  { shading }: Texels,
-  channel: keyof typeof CHANNELS,
-): Float32Array {
-  const offset = CHANNELS[channel];
-  const plane = new Float32Array(shading.length / STRIDE);
-  for (let index = 0; index < plane.length; index++) {
-    plane[index] = shading[index * STRIDE + offset];
-  }
-  return plane;
 }

@@ -1,15 +1,15 @@
 /** The mapping between metres and the texels of a template. */
+import {
+  OUTER_ROWS_PER_METRE,
+  SHADOW_MAP_STEP,
+} from '../../../src/assets/curtain-templates/constants';
 import type { CurtainTemplate } from '../../../src/assets/curtain-templates/types';
 import { clamp } from '../../../src/domain/geometry/point';
 import { interpolatePiecewise, wrapIndex } from '../math/scalar';
 
-/** Texels of the other maps per texel of the shadow map, along each axis. */
-export const SHADOW_MAP_STEP = 4;
 /** Shadow map texels that hold the widest blur. */
 export const SHADOW_PADDING_PX = 40;
 const COLUMNS_PER_METRE = 500;
-/** The row density above the first slice height and below the last; the shader assumes it. */
-const OUTER_ROWS_PER_METRE = 400;
 /** Leaves room for rings above the cloth. */
 const TOP_M = -0.075;
 

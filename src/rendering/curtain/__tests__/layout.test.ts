@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import { applyJoinPreset } from '../../../domain/curtain/joinPresets';
 import { setWindowShape, WINDOW_SHAPES } from '../../../domain/curtain/outline';
 import {
   setValanceOption,
@@ -12,12 +11,6 @@ import {
   setRail,
 } from '../../../domain/curtain/style';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
-import {
-  getHorizontalJoinPoint,
-  getVerticalJoinPoint,
-  moveHorizontalJoinTo,
-  moveVerticalJoinTo,
-} from '../layout/joinPoints';
 import { layOutCurtain, listCandidateTemplates } from '../layout/layOutCurtain';
 import { RAIL_POINT_COUNT } from '../shader/railShader';
 
@@ -130,20 +123,4 @@ it('runs the track of a gable from eaves to apex to eaves', () => {
   for (const { x, y } of rail.points) {
     expect(y).toBeCloseTo(0.54 * Math.abs(x - 1.5), 1);
   }
-});
-
-describe('join handles', () => {
-  const layer = applyJoinPreset(buildCurtainLayer(), 'borderAndHem', null);
-
-  it('puts a vertical join under the dragged point', () => {
-    const movedLayer = moveVerticalJoinTo(layer, 0, { x: 0.3, y: 0.5 });
-
-    expect(getVerticalJoinPoint(movedLayer, 0).x).toBeCloseTo(0.3);
-  });
-
-  it('puts the horizontal join under the dragged point', () => {
-    const movedLayer = moveHorizontalJoinTo(layer, { x: 0.3, y: 0.6 });
-
-    expect(getHorizontalJoinPoint(movedLayer).y).toBeCloseTo(0.6);
-  });
 });

@@ -1,8 +1,5 @@
 import type { CurtainTemplate } from '../../../assets/curtain-templates/types';
 
-/** 1 for a panel on the left, whose leading edge faces right; -1 for a panel on the right. */
-export type Direction = 1 | -1;
-
 /** Longer than any curtain, and small enough for exact float arithmetic on a GPU. */
 export const UNBOUNDED_M = 999;
 
@@ -42,30 +39,9 @@ export interface MainPiece extends ClothPiece {
   outerXM: number;
 }
 
-export interface PanelPosition {
-  /** The x of the edge that stays fixed when the panel opens. */
-  outerXM: number;
-  direction: Direction;
-  /** The width that it covers when closed. */
-  widthM: number;
-}
-
 export function sortEdges(firstXM: number, secondXM: number): [number, number] {
   'worklet';
   return [Math.min(firstXM, secondXM), Math.max(firstXM, secondXM)];
-}
-
-/** Returns the candidate whose value is the smallest factor away from `target`. */
-export function findNearestByRatio<Candidate>(
-  candidates: readonly Candidate[],
-  getValue: (candidate: Candidate) => number,
-  target: number,
-): Candidate {
-  'worklet';
-  const errors = candidates.map(candidate =>
-    Math.abs(Math.log(getValue(candidate) / target)),
-  );
-  return candidates[errors.indexOf(Math.min(...errors))];
 }
 
 /** Places a whole template with its x = 0 at `anchorXM`. A negative `stretch` mirrors it. */

@@ -1,21 +1,26 @@
+import {
+  EYELET_POLE_Y_M,
+  RING_POLE_Y_M,
+} from '../../../assets/curtain-templates/constants';
 import { CURTAIN_TEMPLATES } from '../../../assets/curtain-templates';
 import type { CurtainTemplate } from '../../../assets/curtain-templates/types';
 import {
   createCurtainProfile,
   type CurtainProfile,
 } from '../../../domain/curtain/profile';
+import { isPleated } from '../../../domain/curtain/style';
 import type { CurtainLayer } from '../../../domain/records';
-import type { ClothPiece, MainPiece, PanelPosition } from './clothPiece';
-import { layOutHangingPanel, layOutTiedPanel } from './panels';
+import type { ClothPiece, MainPiece } from './clothPiece';
+import { layOutHangingPanel } from './hangingPanel';
+import type { PanelPosition } from './panel';
 import { layOutRail, type Rail } from './rail';
 import { layOutRomanBlind } from './romanBlind';
+import { layOutTiedPanel } from './tiedPanel';
 import { layOutValance } from './valances';
 
 const PAIR_OVERLAP_M = 0.008;
-// The rail's centre line, measured down from the outline. The templates' rings and eyelets match.
-const RING_POLE_OFFSET_M = -0.036;
-const EYELET_POLE_OFFSET_M = 0.042;
-const TRACK_OFFSET_M = -0.006;
+/** The track's centre line, measured down from the outline. */
+const TRACK_Y_M = -0.006;
 /** A crop this far above the outline keeps the rings. */
 const RING_CROP_M = -0.1;
 /** Cloth hangs this far below the top of its track, which leaves room for its scalloped edge. */
@@ -46,9 +51,9 @@ function getRailOffset(layer: CurtainLayer): number | null {
     return null;
   }
   if (layer.templateId === 'eyelet') {
-    return EYELET_POLE_OFFSET_M;
+    return EYELET_POLE_Y_M;
   }
-  return hasPole(layer) ? RING_POLE_OFFSET_M : TRACK_OFFSET_M;
+  return hasPole(layer) ? RING_POLE_Y_M : TRACK_Y_M;
 }
 
 function getPanelPositions(layer: CurtainLayer): PanelPosition[] {
@@ -83,8 +88,7 @@ function getHeadingPosition(layer: CurtainLayer): {
 
 function getTieBackTemplates({ templateId, params }: CurtainLayer) {
   'worklet';
-  const isPleated = templateId === 'pinchPleat' || templateId === 'pencilPleat';
-  return isPleated && params.isTiedBack
+  return isPleated(templateId) && params.isTiedBack
     ? CURTAIN_TEMPLATES.tieBacks[templateId]
     : null;
 }

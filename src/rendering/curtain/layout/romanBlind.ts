@@ -1,15 +1,15 @@
+import {
+  BLIND_LEFT_ACROSS_M,
+  BLIND_LENGTH_M,
+  OUTER_ROWS_PER_METRE,
+} from '../../../assets/curtain-templates/constants';
 import type { SizedTemplate } from '../../../assets/curtain-templates/types';
 import type { CurtainProfile } from '../../../domain/curtain/profile';
-import {
-  MIN_SLICE_HEIGHT_M,
-  OUTER_ROWS_PER_METRE,
-} from '../shader/placementStage';
+import { MIN_SLICE_HEIGHT_M } from '../shader/placementStage';
 import { placeTemplate, type MainPiece } from './clothPiece';
 
-/** The y of the lowest point of the template's bottom fold. */
-const TEMPLATE_LENGTH_M = 4.12;
-/** The template's across coordinate at its left edge. */
-const TEMPLATE_LEFT_ACROSS_M = 0.3;
+/** The y of the lowest point of the template's bottom fold, which sags. */
+const TEMPLATE_LENGTH_M = BLIND_LENGTH_M + 0.02;
 const RAISED_LENGTH_M = 0.36;
 /** The template's own bottom edge must stay inside the crop. */
 const HEM_MARGIN_M = 0.03;
@@ -61,7 +61,7 @@ export function layOutRomanBlind(
       ...placeTemplate(template, 0, widthM / template.spanM),
       sliceHeightsM,
       sliceTopWeights: [0, 0, 0, 0],
-      leadingEdgeAcrossM: TEMPLATE_LEFT_ACROSS_M,
+      leadingEdgeAcrossM: BLIND_LEFT_ACROSS_M,
       flatWidthM: widthM,
       hemOffsetM: lengthM - heightM + HEM_MARGIN_M,
     },

@@ -1,16 +1,17 @@
+import {
+  BOARD_TOP_M,
+  SWAG_DEPTH_M,
+} from '../../../assets/curtain-templates/constants';
 import { CURTAIN_TEMPLATES } from '../../../assets/curtain-templates';
 import type { CurtainTemplate } from '../../../assets/curtain-templates/types';
 import type { CurtainValance } from '../../../domain/curtain/parts';
 import type { CurtainProfile } from '../../../domain/curtain/profile';
 import { placeTemplate, type ClothPiece } from './clothPiece';
-import { layOutHangingPanel } from './panels';
+import { layOutHangingPanel } from './hangingPanel';
 
 /** A valance returns around the curtains on each side. */
 const OVERHANG_M = 0.015;
 const GATHERED_HEM_DEPTH_M = 0.03;
-const TEMPLATE_SWAG_DEPTH_M = 0.44;
-/** The swag and tail templates start this far above their y = 0. */
-const TEMPLATE_BOARD_M = 0.04;
 /** Tails narrow in proportion on a window less wide than this. */
 const FULL_TAIL_WINDOW_WIDTH_M = 1.6;
 
@@ -60,7 +61,7 @@ function placeSwagPiece(
 ): ClothPiece {
   'worklet';
   const sliceHeightsM = template.sliceHeightsM.map(
-    y => TEMPLATE_BOARD_M + y * depthScale,
+    y => y * depthScale - BOARD_TOP_M,
   );
   return {
     template,
@@ -78,7 +79,7 @@ function placeSwagPiece(
 function layOutSwags({ widthM }: CurtainProfile, depthM: number): ClothPiece[] {
   'worklet';
   const { swag, swagTail } = CURTAIN_TEMPLATES;
-  const depthScale = depthM / TEMPLATE_SWAG_DEPTH_M;
+  const depthScale = depthM / SWAG_DEPTH_M;
   const swagCount = 2 * Math.floor(widthM / swag.spanM / 2) + 1;
   const swagWidthM = widthM / swagCount;
   // The template's second swag is the one in front, and belongs in the centre.

@@ -1,3 +1,5 @@
+import { DOWN_CODE_ZERO } from '../../../assets/curtain-templates/constants';
+
 /** Reads the template maps: which point of the flat fabric is visible, and how it is lit. */
 export const CLOTH_STAGE = `
 uniform shader clothMap;
@@ -13,7 +15,7 @@ uniform float acrossScale;
 uniform float2 sideEdgesM;
 uniform float topCropM;
 
-const float DOWN_CODE_ZERO = 256;
+const float DOWN_CODE_ZERO = ${DOWN_CODE_ZERO};
 // A larger step between adjacent texels is cloth hidden behind a fold.
 const float MAX_TEXEL_STEP_M = 0.03;
 const float FOOTPRINT_RADIUS_PX = 0.75;

@@ -1,10 +1,12 @@
 import {
+  OUTER_ROWS_PER_METRE,
+  SHADOW_MAP_STEP,
+} from '../../../assets/curtain-templates/constants';
+import {
   ARCH_SPAN_SHARE,
   MAX_OUTLINE_POINT_COUNT,
 } from '../../../domain/curtain/profile';
 
-/** A template's row density above its first slice height and below its last. */
-export const OUTER_ROWS_PER_METRE = 400;
 export const MIN_SLICE_HEIGHT_M = 0.002;
 
 /** Finds the template texel behind a canvas position. */
@@ -33,7 +35,7 @@ uniform float3 cameraM;
 const float ARCH_SPAN_SHARE = ${ARCH_SPAN_SHARE};
 const float OUTER_ROWS_PER_METRE = ${OUTER_ROWS_PER_METRE};
 const float MIN_SLICE_HEIGHT_M = ${MIN_SLICE_HEIGHT_M};
-const float SHADOW_MAP_SCALE = 0.25;
+const float SHADOW_MAP_STEP = ${SHADOW_MAP_STEP};
 const float FLARE_DROP_M = 2.5;
 const float SWAY_AMPLITUDE_M = 0.005;
 // Full parallax tears the edges of deep folds.
@@ -78,7 +80,7 @@ float2 mapToTexel(float2 point, float topM) {
 
 // (soft coverage, sharp coverage, encoded depth)
 float3 sampleShadowMap(float2 texel) {
-  return shadowMap.eval(texel * SHADOW_MAP_SCALE + shadowPaddingPx).rgb;
+  return shadowMap.eval(texel / SHADOW_MAP_STEP + shadowPaddingPx).rgb;
 }
 
 // Hanging cloth spreads toward its hem, and its edges are never quite straight.

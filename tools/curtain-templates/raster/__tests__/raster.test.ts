@@ -4,13 +4,14 @@ import { createSurface } from '../../mesh/mesh';
 import { blurPlane } from '../blur';
 import { addContactShadows } from '../contactShadows';
 import { createDilation } from '../dilate';
-import { extractChannel, rasterizeScene } from '../rasterize';
+import { rasterizeScene } from '../rasterize';
 import {
   createHeightToRow,
   createRowToHeight,
   createTemplate,
   getTexelIndex,
 } from '../templateGrid';
+import { extractChannel } from '../texels';
 
 // 100 columns of 2 mm.
 const template = createTemplate({
@@ -76,11 +77,16 @@ describe('rasterizeScene', () => {
     expect(readChannel(texels, 'opacity', 10)).toBeCloseTo(0.75);
   });
 
-  it('gives an edge texel partial coverage without darkening it', () => {
+  describe('a texel that is one third covered', () => {
     const texels = rasterizeSheets(buildSheet({ widthM: 0.0207 }));
 
-    expect(readChannel(texels, 'opacity', 10)).toBeCloseTo(1 / 3);
-    expect(readChannel(texels, 'leftLight', 10)).toBeCloseTo(1);
+    it('is one third opaque', () => {
+      expect(readChannel(texels, 'opacity', 10)).toBeCloseTo(1 / 3);
+    });
+
+    it('keeps the full light of the cloth', () => {
+      expect(readChannel(texels, 'leftLight', 10)).toBeCloseTo(1);
+    });
   });
 
   it('stores the cloth coordinate at the centre of a texel', () => {
