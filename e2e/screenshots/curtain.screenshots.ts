@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 import { captureScreenshot, expect, test } from '../support';
-import { openSchemeInEditor, waitForEditorFrame } from '../support/editor';
+import {
+  openLatestScheme,
+  pressControls,
+  waitForEditorFrame,
+} from '../support/editor';
 import { seedEditorRoom } from '../support/seedEditorRoom';
 
 async function captureAfter(
@@ -8,18 +12,17 @@ async function captureAfter(
   name: string,
   testIDs: string[],
 ): Promise<void> {
-  for (const testID of testIDs) {
-    await page.getByTestId(testID).click();
-  }
+  await pressControls(page, ...testIDs);
+  // The other looks are disabled while one downloads its fabrics.
   await expect(page.getByRole('radio', { disabled: true })).toHaveCount(0);
   await waitForEditorFrame(page);
   await captureScreenshot(page, `curtain-${name}`);
 }
 
 test.beforeEach(async ({ page, device, account }) => {
-  const { scheme } = await seedEditorRoom(account, { layers: [] });
+  await seedEditorRoom(account, { layers: [] });
   await device.launchApp(account);
-  await openSchemeInEditor(page, scheme.name);
+  await openLatestScheme(page);
   await page.getByTestId('tool-curtain').click();
 });
 

@@ -1,21 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestAccountServices } from '../../../../../testing/createTestAccountServices';
 import { buildCurtainLayer } from '../../../../../testing/factories/curtainLayer';
-import { buildSchemeData } from '../../../../../testing/factories/scheme';
-import { pressControl } from '../../../../../testing/interactions';
-import { renderWithProviders } from '../../../../../testing/renderWithProviders';
+import { pressControls, renderEditor } from '../../../__tests__/renderEditor';
 import { EditorCanvas } from '../../../canvas/EditorCanvas';
 import { useEditor } from '../../../context/EditorContext';
-import { EditorScreen } from '../../../EditorScreen';
 
 // Pixels are covered by the renderer's tests, so the canvas only reports the layers it would draw.
 jest.mock('../../../canvas/EditorCanvas', () => ({ EditorCanvas: jest.fn() }));
-
-async function pressControls(...testIDs) {
-  for (const testID of testIDs) {
-    await pressControl(testID);
-  }
-}
 
 /** Opens a tab of the Curtain tool, and returns a function that reads the edited layers. */
 async function openTab(tabName, curtain = buildCurtainLayer()) {
@@ -24,15 +14,7 @@ async function openTab(tabName, curtain = buildCurtainLayer()) {
     layers = useEditor().scheme.layers;
     return null;
   });
-  const services = await createTestAccountServices();
-  const { id } = await services.recordStore.createRecord(
-    'scheme',
-    buildSchemeData({ layers: [curtain] }),
-  );
-  await renderWithProviders(
-    <EditorScreen route={{ params: { schemeId: id } }} />,
-    { services },
-  );
+  await renderEditor({ layers: [curtain] });
   await pressControls('tool-curtain', `tool-tab-${tabName}`);
   return () => layers;
 }
