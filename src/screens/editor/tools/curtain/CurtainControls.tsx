@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from '../../../../components/design-system';
+import { slideLayer } from '../../../../domain/layers';
 import type { CurtainLayer } from '../../../../domain/records';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
@@ -46,7 +47,7 @@ export function CurtainControls(): ReactElement {
   );
   return (
     <>
-      <LayerGestures />
+      <LayerGestures dragLayer={slideLayer} />
       {handles ?? (
         <>
           <BayOutlines />

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,28 +12,21 @@ import { setCurtainParams } from '../../../../domain/curtain/style';
 import type { CurtainLayer } from '../../../../domain/records';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { LiveSlider } from '../../sheet';
-
-function formatPercent(t: TFunction, share: number): string {
-  return t('curtain.percent', { value: Math.round(share * 100) });
-}
+import { LiveSlider, ParamSlider } from '../../sheet';
 
 export function OpeningSlider(): ReactElement {
   const { t } = useTranslation();
   const isBlind = useLayerEditor<CurtainLayer>().layer.templateId === 'roman';
   return (
-    <LiveSlider<CurtainLayer>
+    <ParamSlider<CurtainLayer>
       testID="curtain-opening"
       label={t(isBlind ? 'curtain.slider.raise' : 'curtain.slider.open')}
+      param="opening"
+      scale={100}
       minimum={0}
-      maximum={1}
-      step={0.01}
-      formatValue={opening => formatPercent(t, opening)}
-      getValue={layer => layer.params.opening}
-      setValue={(layer, opening) => {
-        'worklet';
-        return setCurtainParams(layer, { opening });
-      }}
+      maximum={100}
+      step={1}
+      formatValue={value => t('editor.percent', { value })}
     />
   );
 }
@@ -56,25 +48,6 @@ export function FullnessSlider(): ReactElement {
       setValue={(layer, fullness) => {
         'worklet';
         return setCurtainParams(layer, { fullness: fullness.toFixed(2) });
-      }}
-    />
-  );
-}
-
-export function BrightnessSlider(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <LiveSlider<CurtainLayer>
-      testID="curtain-brightness"
-      label={t('curtain.slider.brightness')}
-      minimum={0.4}
-      maximum={1.8}
-      step={0.02}
-      formatValue={brightness => formatPercent(t, brightness)}
-      getValue={layer => layer.params.brightness}
-      setValue={(layer, brightness) => {
-        'worklet';
-        return setCurtainParams(layer, { brightness });
       }}
     />
   );
@@ -138,7 +111,9 @@ export function BandWidthSlider({
       label={t('curtain.slider.bandWidth')}
       {...widthRange}
       step={0.01}
-      formatValue={share => formatPercent(t, share)}
+      formatValue={share =>
+        t('editor.percent', { value: Math.round(100 * share) })
+      }
       getValue={layer =>
         Number(layer.params.verticalBands[bandIndex].widthShare)
       }

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import type { CurtainLayer } from '../../../../domain/records';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useLayerEditor } from '../../context/LayerEditorContext';
-import { LayerOptions, SizeFields } from '../../sheet';
+import { BrightnessSlider, LayerOptions, SizeFields } from '../../sheet';
 import { BayControls } from './BayControls';
 import {
   ArchRiseSlider,
-  BrightnessSlider,
   FullnessSlider,
   OpeningSlider,
 } from './CurtainSliders';
@@ -24,7 +23,7 @@ function AdjustSliders(): ReactElement {
     <View>
       {!isTablet && <OpeningSlider />}
       {layer.templateId !== 'roman' && <FullnessSlider />}
-      <BrightnessSlider />
+      <BrightnessSlider testID="curtain-brightness" />
     </View>
   );
 }
