@@ -177,9 +177,7 @@ export function drawCurtain(
   const frame = { canvas, layer, profile, resources, layerUniforms };
 
   layout.sheer.forEach(piece => drawPiece(frame, piece, parts.sheer));
-  if (layout.rail) {
-    drawRail(frame, layout.rail);
-  }
+  layout.rails.forEach(rail => drawRail(frame, rail));
   layout.main.forEach(piece => drawPiece(frame, piece, parts.main));
   layout.valance.forEach(piece => drawPiece(frame, piece, parts.valance));
 }

@@ -13,7 +13,7 @@ import { resizeImage, type LayerContext } from '../scene';
 
 const DEFAULT_TEXTURE_WIDTH_M = 0.3;
 /** The shader's taps filter this many texels per output pixel without moire. */
-const TEXELS_PER_PIXEL = 1.4;
+const TEXELS_PER_PIXEL = 1.8;
 /** Densities are rounded to powers of this, so that a small move reuses the resized swatch. */
 const DENSITY_STEP = 1.25;
 

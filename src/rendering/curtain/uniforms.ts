@@ -22,11 +22,16 @@ import { createWallToPhoto } from './wallProjection';
 /** The estimated glass includes about this much of the window's frame. */
 const FRAME_WIDTH_M = 0.03;
 const MIN_SILL_HEIGHT_M = 0.1;
+/** Glare makes the room measure brighter than the light that reaches the face of the cloth. */
+const GLARE_EXPOSURE = 0.65;
 /** A shorter curtain is taken to end above the floor. */
 const MIN_FLOOR_LENGTH_DROP_M = 1.9;
 /** A blind or valance lies closer to what is behind it than a panel does. */
 const FLAT_SHADOW_SHIFT_SHARE = 0.4;
 const FLAT_BOUNCE_GAIN = 0.5;
+// On a flat face, uneven light would read as stains.
+const PANEL_UNEVENNESS = 0.13;
+const FLAT_UNEVENNESS = 0.03;
 
 /** A uniform array has a fixed length. */
 export function padWithLast<Item>(items: Item[], length: number): Item[] {
@@ -59,6 +64,8 @@ export function createLayerUniforms(
 ): Uniforms {
   'worklet';
   const { photoSize, blurredPhoto, room } = resources;
+  const exposure =
+    layer.params.brightness * (room.glass.hasGlare ? GLARE_EXPOSURE : 1);
   const knots = padWithLast(profile.knots, MAX_OUTLINE_POINT_COUNT);
   return {
     canvasToWall: toColumnMajor(
@@ -69,9 +76,7 @@ export function createLayerUniforms(
     profileKnotsM: knots.map(({ x, top, bottom }) => [x, top, bottom]),
     archRiseM: profile.archRiseM,
     cameraM: [room.camera.x, room.camera.y, room.camera.z],
-    illuminant: room.light.illuminant.map(
-      value => value * layer.params.brightness,
-    ),
+    illuminant: room.light.illuminant.map(value => value * exposure),
     blackLevel: room.light.blackLevel,
     leftWallExposure: room.light.leftWallExposure,
     rightWallExposure: room.light.rightWallExposure,
@@ -145,6 +150,7 @@ export function createPieceUniforms(
     keyLightMix: (1 + mirrorSign * room.keyLightSide) / 2,
     windowLight: mirrorSign * windowExposure * room.glass.daylight,
     bounceGain: isBakedSheer ? 0 : bounceGain,
+    unevenness: isPanel ? PANEL_UNEVENNESS : FLAT_UNEVENNESS,
     floorContact: isPanel && isFloorLength ? 1 : 0,
     shadowOffsetM: [
       room.shadowOffsetM.x * (isPanel ? 1 : FLAT_SHADOW_SHIFT_SHARE),

@@ -25,8 +25,9 @@ const HEADRAIL_STITCH = { y: 0.032, widthM: 0.002, shadow: 0.22 };
 const ROD_SPACING_M = 0.22;
 const ROD_HALF_WIDTH_SHARE = 0.03;
 const ROD_TRANSMITTANCE = 0.4;
+const ROD_SEAM_EXPOSURE = 0.88;
 /** The cloth billows between rods, most just above the lower one. */
-const BILLOW_DEPTH_M = 0.006;
+const BILLOW_DEPTH_M = 0.009;
 const BILLOW_EXPONENT = 2.2;
 
 const LOOP_COUNT = 4;
@@ -112,7 +113,7 @@ function traceFace(): BlindProfilePoint[] {
       z: FACE_Z_M + BILLOW_DEPTH_M * slack * billow,
       loopPosition: 0,
       transmittance: isOnRod ? ROD_TRANSMITTANCE : 1,
-      exposure: 1,
+      exposure: isOnRod ? ROD_SEAM_EXPOSURE : 1,
     };
   });
 }

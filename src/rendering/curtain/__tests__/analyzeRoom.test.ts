@@ -15,6 +15,19 @@ it('finds the glass behind the curtain', () => {
   expect(analyzePhoto(getRoomColor).glass).toEqual({
     bounds: { x: 0.1875, y: 0.125, width: 0.625, height: 0.625 },
     daylight: 1,
+    hasGlare: false,
+  });
+});
+
+it('excludes the glare around an overexposed window from the glass', () => {
+  const { glass } = analyzePhoto((x, y) => {
+    const glareLevel = Math.abs(x - 0.5) < 0.4 ? 200 : 0;
+    return getRoomColor(x, y).map(level => Math.max(level, glareLevel));
+  });
+
+  expect(glass).toEqual({
+    ...analyzePhoto(getRoomColor).glass,
+    hasGlare: true,
   });
 });
 

@@ -81,9 +81,9 @@ describe('for any style, shape and size', () => {
     );
   });
 
-  it('fits the rail into its uniform array', async () => {
-    await assertLayout(
-      ({ rail }) => !rail || rail.points.length <= RAIL_POINT_COUNT,
+  it('fits each rail into its uniform array', async () => {
+    await assertLayout(({ rails }) =>
+      rails.every(({ points }) => points.length <= RAIL_POINT_COUNT),
     );
   });
 });
@@ -115,12 +115,32 @@ it('overlaps the panels of a closed pair', () => {
 });
 
 it('runs the track of a gable from eaves to apex to eaves', () => {
-  const { rail } = layOutCurtain(
+  const { rails } = layOutCurtain(
     setWindowShape(buildCurtainLayer(), 'gable'),
     0,
   );
 
-  for (const { x, y } of rail.points) {
+  for (const { x, y } of rails[0].points) {
     expect(y).toBeCloseTo(0.54 * Math.abs(x - 1.5), 1);
   }
+});
+
+it('starts a sheer below the top of a heading on rings', () => {
+  const layer = buildCurtainLayer({ params: { sheer: { finish: 'matte' } } });
+
+  const [sheer] = layOutCurtain(layer, 0).sheer;
+
+  expect(sheer.geometry.topCropM).toBeGreaterThan(0);
+});
+
+it('stacks a fully raised blind below the eaves of a gable', () => {
+  const blind = buildCurtainLayer({
+    templateId: 'roman',
+    params: { opening: 1 },
+  });
+
+  const { main, profile } = layOutCurtain(setWindowShape(blind, 'gable'), 0);
+
+  const hemM = profile.heightM + main[0].geometry.hemOffsetM;
+  expect(hemM).toBeGreaterThan(profile.knots[0].top);
 });

@@ -1,5 +1,8 @@
 import { clamp, type Rectangle, type Size } from '../../../domain/geometry';
-import { findMaximumSumRectangle } from './maximumSumRectangle';
+import {
+  findMaximumSumRectangle,
+  type ScoredRectangle,
+} from './maximumSumRectangle';
 import {
   getPercentile,
   sampleGrid,
@@ -17,6 +20,9 @@ const DARKER_THRESHOLD = 0.16;
 const CLIPPED_LEVEL = 0.93;
 const WALL_SCORE = -0.7;
 const MIN_GLASS_SCORE = 20;
+// Clipped glass is taken to lie in its own glare within these shares of the whole bright area.
+const MIN_CLIPPED_AREA_SHARE = 0.25;
+const MAX_CLIPPED_WIDTH_SHARE = 0.7;
 const NIGHT_HIGHLIGHT = 0.55;
 const DAY_HIGHLIGHT = 0.75;
 
@@ -25,6 +31,12 @@ export interface Glass {
   bounds: Rectangle;
   /** 0 at night or without a window, 1 by day. */
   daylight: number;
+  /** The glass is overexposed, and its glare brightens the wall around it. */
+  hasGlare: boolean;
+}
+
+function isClipped(color: Color): boolean {
+  return Math.min(...color) > CLIPPED_LEVEL;
 }
 
 export function isGlass(
@@ -39,11 +51,13 @@ export function isGlass(
       value < Math.min(...walls) - DARKER_THRESHOLD
     );
   });
-  return differsFromWall || Math.min(...color) > CLIPPED_LEVEL;
+  return differsFromWall || isClipped(color);
 }
 
-/** Finds the glass behind a curtain of `sizeM`, and how bright it is. */
-export function estimateGlass(sampleWall: WallSampler, sizeM: Size): Glass {
+function findNonWallArea(
+  sampleWall: WallSampler,
+  sizeM: Size,
+): ScoredRectangle {
   const scores = sampleGrid(GRID_SIZE, GRID_SIZE, (x, y) => {
     const yM = y * sizeM.height;
     const color = sampleWall(x * sizeM.width, yM);
@@ -51,11 +65,31 @@ export function estimateGlass(sampleWall: WallSampler, sizeM: Size): Glass {
     const rightWall = sampleWall(sizeM.width + WALL_DISTANCE_M, yM);
     return isGlass(color, leftWall, rightWall) ? 1 : WALL_SCORE;
   });
-  const { bounds, sum } = findMaximumSumRectangle(scores);
-  if (sum < MIN_GLASS_SCORE) {
-    return { bounds, daylight: 0 };
-  }
+  return findMaximumSumRectangle(scores);
+}
 
+/** Returns the clipped glass when the rest of `bounds` is its glare, and otherwise null. */
+function findGlassInGlare(
+  sampleWall: WallSampler,
+  sizeM: Size,
+  bounds: Rectangle,
+): Rectangle | null {
+  const scores = sampleGrid(GRID_SIZE, GRID_SIZE, (x, y) =>
+    isClipped(sampleWall(x * sizeM.width, y * sizeM.height)) ? 1 : WALL_SCORE,
+  );
+  const clippedBounds = findMaximumSumRectangle(scores).bounds;
+  const widthShare = clippedBounds.width / bounds.width;
+  const areaShare = (widthShare * clippedBounds.height) / bounds.height;
+  const hasGlare =
+    areaShare > MIN_CLIPPED_AREA_SHARE && widthShare < MAX_CLIPPED_WIDTH_SHARE;
+  return hasGlare ? clippedBounds : null;
+}
+
+function estimateDaylight(
+  sampleWall: WallSampler,
+  sizeM: Size,
+  bounds: Rectangle,
+): number {
   const levels = sampleGrid(
     HIGHLIGHT_GRID_SIZE,
     HIGHLIGHT_GRID_SIZE,
@@ -66,7 +100,24 @@ export function estimateGlass(sampleWall: WallSampler, sizeM: Size): Glass {
     },
   );
   const highlight = getPercentile(levels.flat(), 0.95);
-  const daylight =
-    (highlight - NIGHT_HIGHLIGHT) / (DAY_HIGHLIGHT - NIGHT_HIGHLIGHT);
-  return { bounds, daylight: clamp(daylight, 0, 1) };
+  return clamp(
+    (highlight - NIGHT_HIGHLIGHT) / (DAY_HIGHLIGHT - NIGHT_HIGHLIGHT),
+    0,
+    1,
+  );
+}
+
+/** Finds the glass behind a curtain of `sizeM`, and how bright it is. */
+export function estimateGlass(sampleWall: WallSampler, sizeM: Size): Glass {
+  const area = findNonWallArea(sampleWall, sizeM);
+  if (area.sum < MIN_GLASS_SCORE) {
+    return { bounds: area.bounds, daylight: 0, hasGlare: false };
+  }
+  const glassInGlare = findGlassInGlare(sampleWall, sizeM, area.bounds);
+  const bounds = glassInGlare ?? area.bounds;
+  return {
+    bounds,
+    daylight: estimateDaylight(sampleWall, sizeM, bounds),
+    hasGlare: glassInGlare !== null,
+  };
 }

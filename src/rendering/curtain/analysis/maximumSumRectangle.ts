@@ -1,6 +1,6 @@
 import type { Rectangle } from '../../../domain/geometry';
 
-interface ScoredRectangle {
+export interface ScoredRectangle {
   /** In fractions of the grid. */
   bounds: Rectangle;
   sum: number;

@@ -6,12 +6,8 @@ import {
 } from '../../../assets/curtain-templates/constants';
 import type { StripTemplate } from '../../../assets/curtain-templates/types';
 import { placeTemplate, sortEdges, type MainPiece } from './clothPiece';
-import {
-  calculateFoldContrast,
-  findNearestByRatio,
-  HEM_DEPTH_M,
-  type PanelInput,
-} from './panel';
+import { findNearestByRatio } from './findNearestByRatio';
+import { calculateFoldContrast, HEM_DEPTH_M, type PanelInput } from './panel';
 
 const OPEN_FLARE_SHARE = 0.08;
 /** From this opening on, the window lights the leading edge fully. */

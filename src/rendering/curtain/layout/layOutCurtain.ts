@@ -27,6 +27,8 @@ const RING_CROP_M = -0.1;
 const TRACK_HEADING_OFFSET_M = 0.008;
 /** Cloth behind a valance starts this far down, where the valance hides its edge. */
 const CONCEALED_TOP_M = 0.03;
+/** Behind the main heading, and hidden by an eyelet pole. */
+const SHEER_ROD_Y_M = EYELET_POLE_Y_M;
 const SHEER_INSET_M = 0.015;
 const SHEER_HEM_OFFSET_M = -0.02;
 
@@ -34,7 +36,7 @@ const SHEER_HEM_OFFSET_M = -0.02;
 export interface CurtainLayout {
   profile: CurtainProfile;
   sheer: ClothPiece[];
-  rail: Rail | null;
+  rails: Rail[];
   main: MainPiece[];
   valance: ClothPiece[];
 }
@@ -44,16 +46,27 @@ function hasPole({ templateId, params }: CurtainLayer): boolean {
   return templateId === 'eyelet' || params.hardware === 'pole';
 }
 
-/** Returns null when a valance or the blind itself hides the hardware. */
-function getRailOffset(layer: CurtainLayer): number | null {
+function isRailConcealed({ templateId, params }: CurtainLayer): boolean {
   'worklet';
-  if (layer.templateId === 'roman' || layer.params.valance) {
-    return null;
+  return templateId === 'roman' || Boolean(params.valance);
+}
+
+/** A track also carries the sheer; behind a pole, the sheer has a rod of its own. */
+function layOutRails(layer: CurtainLayer, profile: CurtainProfile): Rail[] {
+  'worklet';
+  if (isRailConcealed(layer)) {
+    return [];
+  }
+  if (!hasPole(layer)) {
+    return [layOutRail(profile, 'track', TRACK_Y_M)];
   }
   if (layer.templateId === 'eyelet') {
-    return EYELET_POLE_Y_M;
+    return [layOutRail(profile, 'pole', EYELET_POLE_Y_M)];
   }
-  return hasPole(layer) ? RING_POLE_Y_M : TRACK_Y_M;
+  const pole = layOutRail(profile, 'pole', RING_POLE_Y_M);
+  return layer.params.sheer
+    ? [layOutRail(profile, 'sheerRod', SHEER_ROD_Y_M), pole]
+    : [pole];
 }
 
 function getPanelPositions(layer: CurtainLayer): PanelPosition[] {
@@ -123,14 +136,15 @@ function layOutMain(
   });
 }
 
-/** The sheer stays closed, and starts behind the rail. */
+/** The sheer stays closed, and starts behind its rail. */
 function layOutSheer(
   layer: CurtainLayer,
   profile: CurtainProfile,
   cameraXM: number,
 ): ClothPiece {
   'worklet';
-  const topM = getRailOffset(layer) ?? CONCEALED_TOP_M;
+  const isOnTrack = !isRailConcealed(layer) && !hasPole(layer);
+  const topM = isOnTrack ? TRACK_Y_M : SHEER_ROD_Y_M;
   const piece = layOutHangingPanel(
     CURTAIN_TEMPLATES.strips.sheer,
     {
@@ -157,14 +171,10 @@ export function layOutCurtain(
   'worklet';
   const { sheer, valance, fullness } = layer.params;
   const profile = createCurtainProfile(layer);
-  const railOffsetM = getRailOffset(layer);
   return {
     profile,
     sheer: sheer ? [layOutSheer(layer, profile, cameraXM)] : [],
-    rail:
-      railOffsetM === null
-        ? null
-        : layOutRail(profile, hasPole(layer), railOffsetM),
+    rails: layOutRails(layer, profile),
     main: layOutMain(layer, profile, cameraXM),
     valance: valance
       ? layOutValance(valance, profile, Number(fullness), cameraXM)

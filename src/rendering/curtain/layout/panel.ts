@@ -25,19 +25,6 @@ export interface PanelInput extends PanelPosition {
   topCropM: number;
 }
 
-/** Returns the candidate whose value is the smallest factor away from `target`. */
-export function findNearestByRatio<Candidate>(
-  candidates: readonly Candidate[],
-  getValue: (candidate: Candidate) => number,
-  target: number,
-): Candidate {
-  'worklet';
-  const errors = candidates.map(candidate =>
-    Math.abs(Math.log(getValue(candidate) / target)),
-  );
-  return candidates[errors.indexOf(Math.min(...errors))];
-}
-
 /** Shades between the baked gather ratios. A fold's depth grows as sqrt(ratio² - 1). */
 export function calculateFoldContrast(
   ratio: number,

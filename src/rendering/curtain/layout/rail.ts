@@ -1,3 +1,4 @@
+import { POLE_RADIUS_M } from '../../../assets/curtain-templates/constants';
 import {
   calculateTop,
   type CurtainProfile,
@@ -11,9 +12,8 @@ import {
 const ARCH_SEGMENT_COUNT = 24;
 /** An end of the top edge that is steeper than this is a leaning side, and carries no rail. */
 const MAX_END_SLOPE = 8;
-const POLE_RADIUS_M = 0.014;
-const TRACK_RADIUS_M = 0.012;
-const BRACKET_DISTANCE_M = 0.028;
+const RADII_M = { pole: POLE_RADIUS_M, track: 0.011, sheerRod: 0.005 };
+const BRACKET_DISTANCE_M = 0.034;
 const FINIAL_DISTANCE_M = 0.11;
 
 export interface Rail {
@@ -67,18 +67,19 @@ function extendEnds(line: Point[], distanceM: number): [Point, Point] {
   return [left, right];
 }
 
-/** Lays a pole or a track along the top edge, `offsetM` below it. */
+/** Lays a rail along the top edge, `offsetM` below it. */
 export function layOutRail(
   profile: CurtainProfile,
-  isPole: boolean,
+  kind: keyof typeof RADII_M,
   offsetM: number,
 ): Rail {
   'worklet';
+  const isPole = kind === 'pole';
   const line = traceTopEdge(profile, offsetM);
   const [leftFinial, rightFinial] = extendEnds(line, FINIAL_DISTANCE_M);
   return {
     isPole,
-    radiusM: isPole ? POLE_RADIUS_M : TRACK_RADIUS_M,
+    radiusM: RADII_M[kind],
     points: isPole ? [leftFinial, ...line, rightFinial] : line,
     brackets: extendEnds(line, BRACKET_DISTANCE_M),
   };

@@ -4,7 +4,10 @@ import {
   OUTER_ROWS_PER_METRE,
 } from '../../../assets/curtain-templates/constants';
 import type { SizedTemplate } from '../../../assets/curtain-templates/types';
-import type { CurtainProfile } from '../../../domain/curtain/profile';
+import {
+  calculateLowestTop,
+  type CurtainProfile,
+} from '../../../domain/curtain/profile';
 import { MIN_SLICE_HEIGHT_M } from '../shader/placementStage';
 import { placeTemplate, type MainPiece } from './clothPiece';
 
@@ -43,11 +46,14 @@ function shortenFace(
 /** Anchors the template's headrail at the top of the blind, and its folds at the bottom. */
 export function layOutRomanBlind(
   template: SizedTemplate,
-  { widthM, heightM }: CurtainProfile,
+  profile: CurtainProfile,
   opening: number,
 ): MainPiece {
   'worklet';
-  const travelM = Math.max(heightM - RAISED_LENGTH_M, 0);
+  const { widthM, heightM } = profile;
+  // The rods span the full width, so the folds stack below a shaped top.
+  const raisedLengthM = calculateLowestTop(profile) + RAISED_LENGTH_M;
+  const travelM = Math.max(heightM - raisedLengthM, 0);
   const lengthM = heightM - opening * travelM;
   const { sliceHeightsM, sliceRows } = shortenFace(template, lengthM);
 

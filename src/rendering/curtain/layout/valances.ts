@@ -7,6 +7,7 @@ import type { CurtainTemplate } from '../../../assets/curtain-templates/types';
 import type { CurtainValance } from '../../../domain/curtain/parts';
 import type { CurtainProfile } from '../../../domain/curtain/profile';
 import { placeTemplate, type ClothPiece } from './clothPiece';
+import { findNearestByRatio } from './findNearestByRatio';
 import { layOutHangingPanel } from './hangingPanel';
 
 /** A valance returns around the curtains on each side. */
@@ -22,13 +23,15 @@ function layOutGatheredValance(
   cameraXM: number,
 ): ClothPiece {
   'worklet';
+  // An arch ends nearly vertically, where an overhang would stick out as a step.
+  const overhangM = profile.archRiseM > 0 ? 0 : OVERHANG_M;
   const panel = layOutHangingPanel(
     CURTAIN_TEMPLATES.strips.pencilPleat,
     {
       profile,
-      outerXM: -OVERHANG_M,
+      outerXM: -overhangM,
       direction: 1,
-      widthM: profile.widthM + 2 * OVERHANG_M,
+      widthM: profile.widthM + 2 * overhangM,
       opening: 0,
       fullness,
       headingOffsetM: 0,
@@ -80,7 +83,14 @@ function layOutSwags({ widthM }: CurtainProfile, depthM: number): ClothPiece[] {
   'worklet';
   const { swag, swagTail } = CURTAIN_TEMPLATES;
   const depthScale = depthM / SWAG_DEPTH_M;
-  const swagCount = 2 * Math.floor(widthM / swag.spanM / 2) + 1;
+  // A shallower swag is narrower too, or it would look pulled flat.
+  const idealSwagCount = widthM / (swag.spanM * Math.sqrt(depthScale));
+  const lowerOddCount = Math.max(2 * Math.round(idealSwagCount / 2) - 1, 1);
+  const swagCount = findNearestByRatio(
+    [lowerOddCount, lowerOddCount + 2],
+    count => count,
+    idealSwagCount,
+  );
   const swagWidthM = widthM / swagCount;
   // The template's second swag is the one in front, and belongs in the centre.
   const anchorXM = (widthM - 3 * swagWidthM) / 2;

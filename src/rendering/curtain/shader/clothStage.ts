@@ -11,9 +11,6 @@ uniform float clothPeriodM;
 // The template's across coordinate at the leading edge, and its scale to real metres.
 uniform float leadingEdgeAcrossM;
 uniform float acrossScale;
-// The piece is cropped to these left and right edges, and to topCropM below the outline.
-uniform float2 sideEdgesM;
-uniform float topCropM;
 
 const float DOWN_CODE_ZERO = ${DOWN_CODE_ZERO};
 // A larger step between adjacent texels is cloth hidden behind a fold.
@@ -21,7 +18,7 @@ const float MAX_TEXEL_STEP_M = 0.03;
 const float FOOTPRINT_RADIUS_PX = 0.75;
 const float2 CREASE_TEXELS_PER_METRE = float2(470, 330);
 // Threads fade out when a pixel is larger than this, because they would alias.
-const float THREAD_WIDTH_M = 0.0025;
+const float THREAD_WIDTH_M = 0.004;
 
 struct Cloth {
   // Metres from the leading edge and down the fabric, at both ends of the pixel's footprint.
@@ -87,6 +84,10 @@ float getSideDistanceM(Placement placement) {
   return min(placement.rest.x - sideEdgesM.x, sideEdgesM.y - placement.rest.x);
 }
 
+float getBelowCropM(Placement placement) {
+  return placement.rest.y - placement.topM - topCropM;
+}
+
 Cloth sampleCloth(Placement placement, float2 encodedIrradiance) {
   float2 footprint = FOOTPRINT_RADIUS_PX * getPixelStepTexels(placement);
   Cloth cloth;
@@ -108,12 +109,10 @@ Cloth sampleCloth(Placement placement, float2 encodedIrradiance) {
 
 float getCropCoverage(Placement placement) {
   // On a slope, the outline also moves vertically across the width of a pixel.
-  float2 range = getOutlineRangeM(placement.wall.x - 0.5 * placement.pixelSizeM.x);
-  float2 nextRange = getOutlineRangeM(placement.wall.x + 0.5 * placement.pixelSizeM.x);
-  float2 edgeSizeM = max(abs(nextRange - range), placement.pixelSizeM.y);
+  float2 edgeSizeM = max(placement.outlineSlopes * placement.pixelSizeM.x, placement.pixelSizeM.y);
 
   float side = getEdgeCoverage(getSideDistanceM(placement), placement.pixelSizeM.x);
-  float top = getEdgeCoverage(placement.rest.y - placement.topM - topCropM, edgeSizeM.x);
+  float top = getEdgeCoverage(getBelowCropM(placement), edgeSizeM.x);
   float hem = getEdgeCoverage(placement.hemM - placement.rest.y, edgeSizeM.y);
   return min(side, min(top, hem));
 }

@@ -20,6 +20,8 @@ const float TAP_WEIGHT_SUM = 9;
 // A footprint longer than both limits spans cloth hidden behind a fold.
 const float MAX_FOOTPRINT_M = 0.025;
 const float MAX_FOOTPRINT_PX = 7;
+// The taps spread vertically over this height, in a low-discrepancy sequence.
+const float FOOTPRINT_HEIGHT_PX = 0.7;
 const float GOLDEN_RATIO_FRACTION = 0.618;
 
 float getFabricIndex(float2 coordinate, Placement placement) {
@@ -54,7 +56,8 @@ float4 sampleFabric(Cloth cloth, Placement placement) {
   for (int tapIndex = 0; tapIndex < TAP_COUNT; tapIndex++) {
     float tap = float(tapIndex);
     float2 coordinate = mixCloth(cloth.start, cloth.end, tap / lastTap, maxStepM);
-    coordinate.y += (fract(tap * GOLDEN_RATIO_FRACTION) - 0.5) * placement.pixelSizeM.y;
+    float offsetPx = FOOTPRINT_HEIGHT_PX * (fract(tap * GOLDEN_RATIO_FRACTION) - 0.5);
+    coordinate.y += offsetPx * placement.pixelSizeM.y;
     float weight = 0.5 + min(tap, lastTap - tap);
     sum += weight * sampleFabricTap(coordinate, placement);
   }

@@ -26,8 +26,11 @@ uniform float anchorXM;
 uniform float anchorColumn;
 // Negative for a mirrored template.
 uniform float columnsPerMetre;
-// How much wider than its heading an open panel is at FLARE_DROP_M.
+// How much wider than its heading an open panel is at its hem, or from FLARE_DROP_M down.
 uniform float flareShare;
+// The piece is cropped to these left and right edges, and to topCropM below the outline.
+uniform float2 sideEdgesM;
+uniform float topCropM;
 uniform float hemOffsetM;
 uniform float maxLengthM;
 uniform float3 cameraM;
@@ -37,9 +40,15 @@ const float OUTER_ROWS_PER_METRE = ${OUTER_ROWS_PER_METRE};
 const float MIN_SLICE_HEIGHT_M = ${MIN_SLICE_HEIGHT_M};
 const float SHADOW_MAP_STEP = ${SHADOW_MAP_STEP};
 const float FLARE_DROP_M = 2.5;
-const float SWAY_AMPLITUDE_M = 0.005;
+const float SWAY_AMPLITUDE_M = 0.003;
+const float SWAY_PER_FLARE_M = 0.09;
+const float HEM_WAVE_AMPLITUDE_M = 0.005;
 // Full parallax tears the edges of deep folds.
 const float PARALLAX_SHARE = 0.66;
+// Deeper relief levels off, so that a hem has round scallops instead of spikes.
+const float MAX_RELIEF_M = 0.085;
+// Within this distance of a cropped edge, the relief includes the fold beyond it.
+const float RELIEF_BLUR_M = 0.012;
 
 struct Placement {
   float2 wall;
@@ -49,6 +58,8 @@ struct Placement {
   float2 pixelSizeM;
   float topM;
   float hemM;
+  // The absolute gradients of the outline's top and bottom.
+  float2 outlineSlopes;
 };
 
 float getArchDescentM(float x) {
@@ -85,16 +96,20 @@ float3 sampleShadowMap(float2 texel) {
 
 // Hanging cloth spreads toward its hem, and its edges are never quite straight.
 float getRestX(float2 wall) {
-  float spread = 1 + flareShare * smoothstep(0, FLARE_DROP_M, wall.y);
-  float sway = SWAY_AMPLITUDE_M * saturate(wall.y) * sin(2.3 * wall.y + 3 * wall.x);
+  float spread = 1 + flareShare * smoothstep(0, min(curtainSizeM.y, FLARE_DROP_M), wall.y);
+  float wave = sin(2.3 * wall.y + 3 * wall.x) + 0.3 * sin(6.1 * wall.y - 5 * wall.x);
+  float sway = (SWAY_AMPLITUDE_M + SWAY_PER_FLARE_M * flareShare) * saturate(wall.y) * wave;
   return anchorXM + (wall.x - anchorXM) / spread + sway;
 }
 
 // Crests are nearer to the camera than valleys, which curves hems and horizontal patterns.
 float getRestY(float2 point, float topM) {
-  float2 texel = mapToTexel(point, topM);
+  float insideX = min(max(point.x, sideEdgesM.x + RELIEF_BLUR_M), sideEdgesM.y - RELIEF_BLUR_M);
+  float2 texel = mapToTexel(float2(insideX, point.y), topM);
   float depthM = 0.5 * (sampleShadowMap(texel).b - 0.5);
-  return point.y - PARALLAX_SHARE * depthM * (point.y - cameraM.y) / cameraM.z;
+  float reliefM = depthM / length(float2(1, depthM / MAX_RELIEF_M));
+  float cameraDistanceM = length(float2(point.x - cameraM.x, cameraM.z));
+  return point.y - PARALLAX_SHARE * reliefM * (point.y - cameraM.y) / cameraDistanceM;
 }
 
 Placement getPlacement(float2 canvasPoint) {
@@ -102,9 +117,13 @@ Placement getPlacement(float2 canvasPoint) {
   placement.wall = mapToWall(canvasPoint);
   placement.pixelSizeM = getPixelSizeM(canvasPoint, placement.wall);
 
-  float2 range = getOutlineRangeM(placement.wall.x);
+  float2 leftRange = getOutlineRangeM(placement.wall.x - 0.5 * placement.pixelSizeM.x);
+  float2 rightRange = getOutlineRangeM(placement.wall.x + 0.5 * placement.pixelSizeM.x);
+  float2 range = 0.5 * (leftRange + rightRange);
+  placement.outlineSlopes = abs(rightRange - leftRange) / placement.pixelSizeM.x;
   placement.topM = range.x;
-  placement.hemM = min(range.y + hemOffsetM, range.x + maxLengthM);
+  float hemWave = sin(31 * placement.wall.x) * sin(9 * placement.wall.x + 1);
+  placement.hemM = min(range.y + hemOffsetM, range.x + maxLengthM) + HEM_WAVE_AMPLITUDE_M * hemWave;
 
   float restX = getRestX(placement.wall);
   float restY = getRestY(float2(restX, placement.wall.y), placement.topM);

@@ -11,6 +11,8 @@ uniform float flatWidthM;
 // Below 1 for folds shallower than the template's, above 1 for deeper folds.
 uniform float foldContrast;
 uniform float bounceGain;
+// The amplitude of the exposure's variation across the piece.
+uniform float unevenness;
 uniform float diffuseGain;
 uniform float rimGain;
 uniform float satinGain;
@@ -20,6 +22,8 @@ const float3 LUMINANCE_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
 const float FLAT_CLOTH_IRRADIANCE = 0.85;
 const float CUT_EDGE_IRRADIANCE = 0.75;
 const float CUT_EDGE_WIDTH_M = 0.025;
+const float TOP_EDGE_SHADOW = 0.45;
+const float TOP_EDGE_WIDTH_M = 0.014;
 const float WINDOW_LIGHT_FADE_M = 0.6;
 const float SURFACE_REFLECTANCE = 0.008;
 const float SHEEN_WHITENESS = 0.14;
@@ -34,6 +38,12 @@ float getKeyLight(Cloth cloth, Placement placement) {
   float irradiance = FLAT_CLOTH_IRRADIANCE * pow(relative, foldContrast);
   float edgeWeight = 0.6 * exp(-max(getSideDistanceM(placement), 0) / CUT_EDGE_WIDTH_M);
   return mix(irradiance, CUT_EDGE_IRRADIANCE, edgeWeight);
+}
+
+// A cropped top edge turns over a board or lies under a track. Unshaded, it would look cut out.
+float getTopEdgeShade(Placement placement) {
+  float distanceM = max(getBelowCropM(placement), 0) / length(float2(1, placement.outlineSlopes.x));
+  return 1 - TOP_EDGE_SHADOW * exp(-distanceM / TOP_EDGE_WIDTH_M);
 }
 
 // Extrapolates the two baked light directions to a grazing one.
@@ -62,7 +72,7 @@ float getExposure(float2 wall) {
   float falloff = 1.08 - 1.15 * (unit.y - 0.42) * (unit.y - 0.42);
   float acrossWave = sin(3.1 * wall.x + 1.3 * sin(1.7 * wall.y));
   float downWave = sin(2.1 * wall.y + 0.9 * wall.x + 0.5);
-  return mix(halves.x, halves.y, unit.y) * falloff * (1 + 0.13 * acrossWave * downWave);
+  return mix(halves.x, halves.y, unit.y) * falloff * (1 + unevenness * acrossWave * downWave);
 }
 
 // Velvet's fibres stand out from the cloth: they absorb light where they point at the camera and
@@ -104,6 +114,7 @@ float3 getReflectedLight(Cloth cloth, Placement placement, float3 albedo, float 
   float3 bounceTint = pow(getChroma(albedo), float3(0.3 * saturate(1 - irradiance)));
   float3 diffuse = irradiance * (SURFACE_REFLECTANCE + albedo * bounceTint);
   float3 sheen = getSheen(cloth, albedo, directLight);
-  return illuminant * getExposure(placement.wall) * (diffuse + sheen);
+  float exposure = getExposure(placement.wall) * getTopEdgeShade(placement);
+  return illuminant * exposure * (diffuse + sheen);
 }
 `;

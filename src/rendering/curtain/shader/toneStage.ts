@@ -11,6 +11,8 @@ const float GAMMA = 2.2;
 const float HIGHLIGHT_KNEE = 0.7;
 // The colourless reflection of lacquer, which keeps dark metal from looking flat.
 const float LACQUER_REFLECTANCE = 0.16;
+// The range of a camera's sensor noise, in encoded values.
+const float GRAIN_RANGE = 0.018;
 
 float3 decodeGamma(float3 color) {
   return pow(max(color, 0.0001), float3(GAMMA));
@@ -22,6 +24,13 @@ float3 applyToneCurve(float3 radiance) {
   float3 compressed = min(radiance, HIGHLIGHT_KNEE) + headroom * (1 - exp(-excess / headroom));
   float3 lifted = max(compressed, 0) + blackLevel;
   return saturate(pow(lifted, float3(1 / GAMMA)));
+}
+
+// Hashes the output pixel's position to uniform noise that is centred on 0.
+float getGrain(float2 canvasPoint) {
+  float3 hash = fract(0.1031 * floor(canvasPoint / outputPixelSize).xyx);
+  hash += dot(hash, hash.yzx + 33.33);
+  return GRAIN_RANGE * (fract((hash.x + hash.y) * hash.z) - 0.5);
 }
 
 // reflection is 0 to 2; values above 1 are highlights.
