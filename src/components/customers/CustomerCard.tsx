@@ -23,21 +23,16 @@ export function CustomerCard({
   testID,
 }: CustomerCardProps): ReactElement {
   const { hasLargeText } = useLayout();
-  const lineCount = hasLargeText ? 2 : 1;
   const badges = <View style={styles.badges}>{children}</View>;
   return (
     <Card testID={testID} onPress={onPress} style={[styles.card, style]}>
       <Avatar name={name} />
       <View style={styles.text}>
-        <Text variant="bodyMedium" numberOfLines={lineCount}>
+        <Text variant="bodyMedium" numberOfLines={hasLargeText ? 2 : 1}>
           {name}
         </Text>
         {caption ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={lineCount}
-          >
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {caption}
           </Text>
         ) : null}

@@ -16,8 +16,8 @@ import type { ProductCategory, Unit } from '../../domain/records';
 import { useSettings } from '../../hooks/useSettings';
 import { FieldRow, SelectField, type TextFieldRef } from '../design-system';
 import {
-  FormChipField,
   FormDecimalField,
+  FormSelectField,
   FormSwitchRow,
   FormTextField,
 } from '../forms';
@@ -106,7 +106,7 @@ export function ProductFields({
         />
       </FieldRow>
       {units.length > 1 && (
-        <FormChipField
+        <FormSelectField
           name="unit"
           testID="product-unit"
           label={t('products.fields.unit')}

@@ -22,12 +22,13 @@ import { useDueContacts } from './useDueContacts';
 
 export function DesignScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isLandscape } = useLayout();
+  const hasSidePane = isWide && isLandscape;
   const { startDesign } = useStartDesign();
   const roomImport = useRoomImport(room => startDesign({ room }));
   const contacts = useDueContacts();
   const hasContacts = contacts.length > 0;
-  const isChecklistInSidePane = isWide && !hasContacts;
+  const isChecklistInSidePane = hasSidePane && !hasContacts;
 
   return (
     <Screen testID="design-screen">
@@ -37,7 +38,7 @@ export function DesignScreen(): ReactElement {
         <ConflictNotice />
         <View style={styles.row}>
           <NewDesignCard roomImport={roomImport} />
-          {hasContacts && isWide && (
+          {hasContacts && hasSidePane && (
             <View style={styles.sidePane}>
               <DueContactList contacts={contacts} />
             </View>
@@ -45,7 +46,7 @@ export function DesignScreen(): ReactElement {
           {isChecklistInSidePane && <SetupChecklist style={styles.sidePane} />}
         </View>
         <ContinueSection />
-        {hasContacts && !isWide && <DueContactList contacts={contacts} />}
+        {hasContacts && !hasSidePane && <DueContactList contacts={contacts} />}
         <SampleRoomRow
           testID="sample-room"
           onSelect={roomImport.chooseSampleRoom}

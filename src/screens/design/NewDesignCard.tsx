@@ -24,7 +24,8 @@ export function NewDesignCard({
       style={[
         styles.card,
         isLandscape && styles.shortCard,
-        isTablet && styles.tabletCard,
+        isTablet &&
+          (isLandscape ? styles.tabletCard : styles.portraitTabletCard),
       ]}
     >
       <Image source={designRoom} style={styles.background} />
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
   },
   shortCard: { minHeight: 210 },
   tabletCard: { minHeight: 360 },
+  portraitTabletCard: { minHeight: 460 },
   background: { position: 'absolute', width: '100%', height: '100%' },
   scrim: { paddingTop: 56 },
   content: { gap: spacing.md },

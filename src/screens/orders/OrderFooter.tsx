@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,22 +15,17 @@ import {
   type ColorName,
 } from '../../theme/theme';
 import { useOrderEditor } from './OrderEditorContext';
+import { useOpenQuote } from './useOpenQuote';
 
 /** The live totals and the main actions, fixed under the order. */
 export function OrderFooter(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openQuote = useOpenQuote();
   const format = useFormat();
   const insets = useSafeAreaInsets();
   const { isWide, isLandscape, margin } = useLayout();
-  const { summary, openSheet, commitPreview } = useOrderEditor();
+  const { summary, openSheet } = useOrderEditor();
   const { total, paid, outstanding } = getBalanceFigures(summary, t, format);
-
-  async function openQuote(): Promise<void> {
-    if (await commitPreview()) {
-      navigation.navigate('Quote', { orderId: summary.id });
-    }
-  }
 
   const paymentButton = (
     <Button

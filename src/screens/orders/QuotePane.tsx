@@ -1,3 +1,4 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +14,16 @@ import { useQuote } from '../../components/orders/quote/useQuote';
 import { useQuoteExport } from '../../components/orders/quote/useQuoteExport';
 import { spacing } from '../../theme/theme';
 import { useOrderEditor } from './OrderEditorContext';
+import { useOpenQuote } from './useOpenQuote';
+
+/** At this width a whole A4 page fits the height of a tablet in landscape. */
+const MAX_PAGE_WIDTH_PT = 490;
 
 /** The live quote beside the order, on a wide window. */
 export function QuotePane(): ReactElement {
   const { t } = useTranslation();
   const { summary, checkOrder } = useOrderEditor();
+  const openQuote = useOpenQuote();
   const quote = useQuote(summary);
   const { shareButtonProps, printButtonProps, progress } = useQuoteExport(
     quote,
@@ -30,10 +36,20 @@ export function QuotePane(): ReactElement {
         <Text role="heading" variant="heading" style={styles.title}>
           {t('quote.title')}
         </Text>
+        <IconButton
+          testID="quote-enlarge"
+          icon={Maximize2}
+          label={t('orders.viewQuote')}
+          onPress={openQuote}
+        />
         <IconButton {...printButtonProps} />
         <Button {...shareButtonProps} size="small" />
       </View>
-      <QuotePreview quote={quote} exportProgress={progress} />
+      <QuotePreview
+        quote={quote}
+        maxPageWidth={MAX_PAGE_WIDTH_PT}
+        exportProgress={progress}
+      />
     </Screen>
   );
 }

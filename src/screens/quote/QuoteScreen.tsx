@@ -22,6 +22,7 @@ import { useLineCheck } from '../../components/orders/useLineCheck';
 import { useOrderSummary } from '../../components/orders/useOrderSummary';
 import type { Order } from '../../domain/records';
 import { useRecord } from '../../hooks/useRecord';
+import { sizes } from '../../theme/theme';
 
 export function QuoteScreen({
   route,
@@ -60,6 +61,7 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
       <Header title={t('quote.title')} onBack={navigation.goBack} />
       <QuotePreview
         quote={quote}
+        maxPageWidth={sizes.contentMaxWidth}
         exportProgress={progress}
         banner={
           incompleteCount > 0 && (

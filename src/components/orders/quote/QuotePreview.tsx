@@ -12,11 +12,9 @@ import { Banner, EmptyState, ProgressBar, Skeleton } from '../../design-system';
 import { QuotePageView } from './QuotePageView';
 import type { Quote } from './useQuote';
 
-/** At this width a whole A4 page fits the height of a tablet in landscape. */
-const MAX_PAGE_WIDTH_PT = 490;
-
 interface QuotePreviewProps {
   quote: Quote;
+  maxPageWidth: number;
   /** Shown above the pages. */
   banner?: ReactNode;
   /** From 0 to 1 while a quote of several pages is being exported. */
@@ -26,6 +24,7 @@ interface QuotePreviewProps {
 /** The scrolling pages of a quote, exactly as they are shared. It fills its parent. */
 export function QuotePreview({
   quote,
+  maxPageWidth,
   banner,
   exportProgress,
 }: QuotePreviewProps): ReactElement {
@@ -35,9 +34,7 @@ export function QuotePreview({
   const [listWidth, setListWidth] = useState(0);
   const { content, pages, assets, status, retry } = quote;
   const hasMissingImages = status === 'incomplete';
-  const pageWidth = Math.floor(
-    Math.min(listWidth - 2 * margin, MAX_PAGE_WIDTH_PT),
-  );
+  const pageWidth = Math.floor(Math.min(listWidth - 2 * margin, maxPageWidth));
   const hasBanner =
     Boolean(banner) || !content.businessName || hasMissingImages;
 

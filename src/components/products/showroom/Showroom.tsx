@@ -33,7 +33,7 @@ import { ProductGallery } from './ProductGallery';
 const HEADER_HEIGHT_PT = sizes.touchTarget + 2 * spacing.md;
 const SIDE_GALLERY_WIDTH_FRACTION = 0.56;
 const MAX_GALLERY_HEIGHT_FRACTION = 0.48;
-const EMPTY_GALLERY_HEIGHT_PT = 160;
+const EMPTY_PHONE_GALLERY_HEIGHT_PT = 160;
 
 interface ShowroomProps {
   entry: CatalogueEntry;
@@ -59,7 +59,7 @@ export function Showroom({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { contentWidth, height, isLandscape, margin } = useLayout();
+  const { contentWidth, height, isLandscape, isTablet, margin } = useLayout();
   const { startDesign } = useStartDesign();
   const [trialProduct, setTrialProduct] = useState<ProductSnapshot>();
   const { chooseEntry, loadingId } = useChooseEntry(setTrialProduct);
@@ -81,9 +81,10 @@ export function Showroom({
   };
   const topGallerySize = {
     width: contentWidth,
-    height: hasImage(entry)
-      ? Math.min(contentWidth, height * MAX_GALLERY_HEIGHT_FRACTION)
-      : EMPTY_GALLERY_HEIGHT_PT,
+    height:
+      hasImage(entry) || isTablet
+        ? Math.min(contentWidth, height * MAX_GALLERY_HEIGHT_FRACTION)
+        : EMPTY_PHONE_GALLERY_HEIGHT_PT,
   };
 
   const gallery = (

@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { groupByKey } from '../../grouping';
 import type { Product, ProductData } from '../../records';
 import { normalizeSearchText } from '../../search';
-import { applyRow, createProductFromRow, type CellRefusal } from './convertRow';
+import { applyRow, createProductFromRow, type CellRefusal } from './productRow';
 import { getCell, type ImportOptions } from './importOptions';
 import type { PriceListRow } from './parsePriceList';
 import { parseCategory } from './vocabulary';

@@ -4,7 +4,7 @@ import { buildProductData } from '../../../testing/factories/product';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { ProductFormScreen } from '../form/ProductFormScreen';
 
-async function openForm() {
+async function openForm(params = {}) {
   const services = await createTestAccountServices();
   const { recordStore } = services;
   const { id: productId } = await recordStore.createRecord(
@@ -12,7 +12,7 @@ async function openForm() {
     buildProductData({ rollWidthM: null }),
   );
   await renderWithProviders(
-    <ProductFormScreen route={{ params: { productId } }} />,
+    <ProductFormScreen route={{ params: { productId, ...params } }} />,
     { services },
   );
   return { recordStore, productId };
@@ -46,4 +46,15 @@ it('says that sizes are in metres when the roll width is 140', async () => {
   expect(screen.getByTestId('product-rollWidthM-error')).toHaveTextContent(
     /Use metres/,
   );
+});
+
+it('saves the photos that it was opened with', async () => {
+  const imageKeys = [`${'a'.repeat(64)}.jpg`];
+  const { recordStore, productId } = await openForm({ imageKeys });
+
+  await fireEvent.press(screen.getByTestId('product-form-submit'));
+
+  expect(recordStore.getRecord('product', productId).data).toMatchObject({
+    imageKeys,
+  });
 });
