@@ -35,7 +35,16 @@ export function CompareSchemesScreen({
   if (comparisons.length === 0) {
     return <MissingSchemeScreen />;
   }
-  const layout = calculateComparisonLayout(comparisons.length, windowLayout);
+  const arePhotosPortrait = comparisons.every(
+    ({ scheme: { data } }) => data.photoHeightPx > data.photoWidthPx,
+  );
+  const layout = calculateComparisonLayout(
+    { cardCount: comparisons.length, arePhotosPortrait },
+    windowLayout,
+  );
+  const hasDifferences = comparisons.some(
+    ({ differingRows }) => differingRows.length > 0,
+  );
   return (
     <Screen testID="compare-screen">
       <Header title={t('schemes.compare.action')} onBack={navigation.goBack} />
@@ -48,7 +57,7 @@ export function CompareSchemesScreen({
               layout={layout}
               arePricesHidden={arePricesHidden}
             >
-              {layout.hasDifferencesInCards && (
+              {hasDifferences && layout.hasDifferencesInCards && (
                 <>
                   <Divider />
                   <DifferenceList
@@ -61,7 +70,7 @@ export function CompareSchemesScreen({
             </ComparisonCard>
           ))}
         </View>
-        {!layout.hasDifferencesInCards && (
+        {hasDifferences && !layout.hasDifferencesInCards && (
           <Section title={t('schemes.compare.differences')}>
             <Card style={styles.differences}>
               {comparisons.map(comparison => (

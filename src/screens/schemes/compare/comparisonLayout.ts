@@ -10,7 +10,7 @@ const MIN_WIDE_CARD_WIDTH_PT = 240;
 const WINDOW_CHROME_HEIGHT_PT = 150;
 /** A wide card without its picture. */
 const CARD_CHROME_HEIGHT_PT = 80;
-const MIN_PICTURE_ASPECT_RATIO = 4 / 3;
+const PHOTO_ASPECT_RATIO = 4 / 3;
 const MAX_PICTURE_ASPECT_RATIO = 1.8;
 
 export interface ComparisonLayout {
@@ -28,24 +28,30 @@ interface WindowLayout {
   hasLargeText: boolean;
 }
 
+interface ComparedPictures {
+  cardCount: number;
+  /** Every room photo is taller than it is wide. */
+  arePhotosPortrait: boolean;
+}
+
 function countColumns(
-  cardCount: number,
+  { cardCount, arePhotosPortrait }: ComparedPictures,
   { isLandscape, hasLargeText }: WindowLayout,
 ): number {
   if (isLandscape) {
     return hasLargeText ? Math.min(cardCount, 2) : cardCount;
   }
-  return cardCount > 2 && !hasLargeText ? 2 : 1;
+  return (cardCount > 2 || arePhotosPortrait) && !hasLargeText ? 2 : 1;
 }
 
 /** Arranges the cards so that all their pictures are on screen together. */
 export function calculateComparisonLayout(
-  cardCount: number,
+  pictures: ComparedPictures,
   windowLayout: WindowLayout,
 ): ComparisonLayout {
   const { contentWidth, height, hasLargeText } = windowLayout;
-  const columnCount = countColumns(cardCount, windowLayout);
-  const rowCount = Math.ceil(cardCount / columnCount);
+  const columnCount = countColumns(pictures, windowLayout);
+  const rowCount = Math.ceil(pictures.cardCount / columnCount);
   const cardWidth = Math.floor(
     (contentWidth + CARD_GAP) / columnCount - CARD_GAP,
   );
@@ -56,7 +62,7 @@ export function calculateComparisonLayout(
     cardWidth,
     pictureAspectRatio: clamp(
       (cardWidth - 2 * CARD_PADDING) / pictureHeight,
-      MIN_PICTURE_ASPECT_RATIO,
+      pictures.arePhotosPortrait ? 1 / PHOTO_ASPECT_RATIO : PHOTO_ASPECT_RATIO,
       MAX_PICTURE_ASPECT_RATIO,
     ),
     hasDifferencesInCards: isWideCard && rowCount === 1,

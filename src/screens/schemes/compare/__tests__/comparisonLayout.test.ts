@@ -21,7 +21,10 @@ it.each([
 ])(
   'arranges %i cards on %s in %i columns',
   (cardCount, _description, expectedColumnCount, windowLayout) => {
-    const { cardWidth } = calculateComparisonLayout(cardCount, windowLayout);
+    const { cardWidth } = calculateComparisonLayout(
+      { cardCount, arePhotosPortrait: false },
+      windowLayout,
+    );
 
     expect(Math.floor(windowLayout.contentWidth / cardWidth)).toBe(
       expectedColumnCount,
@@ -30,5 +33,14 @@ it.each([
 );
 
 it('keeps the differences out of stacked cards', () => {
-  expect(calculateComparisonLayout(2, PHONE).hasDifferencesInCards).toBe(false);
+  expect(
+    calculateComparisonLayout({ cardCount: 2, arePhotosPortrait: false }, PHONE)
+      .hasDifferencesInCards,
+  ).toBe(false);
+});
+
+it('shows two portrait photos uncropped and side by side on a phone', () => {
+  expect(
+    calculateComparisonLayout({ cardCount: 2, arePhotosPortrait: true }, PHONE),
+  ).toMatchObject({ cardWidth: 160, pictureAspectRatio: 0.75 });
 });
