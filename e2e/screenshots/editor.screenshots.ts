@@ -79,6 +79,8 @@ test('editing a scheme', async ({ page, device, account }) => {
   await holdLayerRowAt(page, curtain.id, 36);
   await captureScreenshot(page, 'editor-layers-drag');
   await page.mouse.up();
+  await expect(page.getByTestId('layer-row').first()).toHaveText('Wall');
+  await page.getByTestId('editor-undo').click();
 
   await pressAndCapture(page, 'editor-menu', 'menu');
   await pressAndCapture(page, 'editor-menu-discard', 'discard');

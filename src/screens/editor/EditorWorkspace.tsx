@@ -114,6 +114,7 @@ export function EditorWorkspace({
               <EditorCanvas
                 visibleArea={layout.visibleArea}
                 selectedLayer={selectedLayer}
+                zoomsToLayer={layout.isSheetCollapsed || mode.type === 'mask'}
                 isShowingBefore={viewOptions.isShowingBefore}
               />
               <ActiveControls mode={mode} selectedLayer={selectedLayer} />

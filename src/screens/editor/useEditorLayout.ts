@@ -30,6 +30,7 @@ export interface EditorLayout {
   sheetLayout: SheetLayout;
   /** What the open sheet covers at the right and at the bottom. */
   sheetInsets: { right: number; bottom: number };
+  isSheetCollapsed: boolean;
   setEditorHeight: (height: number) => void;
   setBottomBarHeight: (height: number) => void;
 }
@@ -49,7 +50,7 @@ export function useEditorLayout({
   const insets = useSafeAreaInsets();
   const hasDockedPanel = useIsLayersPanelDocked() && isLayersPanelOpen;
   const [editorHeight, setEditorHeight] = useState(height);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheetSize, setSheetSize] = useState({ height: 0, isCollapsed: false });
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
 
   const top = insets.top + TOP_BAR_HEIGHT;
@@ -71,14 +72,14 @@ export function useEditorLayout({
       sideWidth,
       maxHeight,
       isKeyboardOpen,
-      onHeightChange: setSheetHeight,
+      onSizeChange: setSheetSize,
     }),
     [sideWidth, maxHeight, isKeyboardOpen],
   );
 
   const sheetInsets = {
     right: isSheetOpen ? sideWidth ?? 0 : 0,
-    bottom: isSheetOpen && sideWidth === null ? sheetHeight : 0,
+    bottom: isSheetOpen && sideWidth === null ? sheetSize.height : 0,
   };
   const shownPlacement = isLandscape ? 'rail' : 'bottom';
   const toolBarPlacement =
@@ -112,6 +113,7 @@ export function useEditorLayout({
     toolBarPlacement,
     sheetLayout,
     sheetInsets,
+    isSheetCollapsed: sheetSize.isCollapsed,
     setEditorHeight,
     setBottomBarHeight,
   };

@@ -12,9 +12,10 @@ it('keeps part of the photo between the top bar and the sheet when the keyboard 
 
   await act(() => result.current.setEditorHeight(508));
   await act(() =>
-    result.current.sheetLayout.onHeightChange(
-      result.current.sheetLayout.maxHeight,
-    ),
+    result.current.sheetLayout.onSizeChange({
+      height: result.current.sheetLayout.maxHeight,
+      isCollapsed: false,
+    }),
   );
 
   expect(result.current.sheetLayout).toMatchObject({

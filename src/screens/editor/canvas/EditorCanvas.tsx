@@ -17,6 +17,8 @@ import { useViewportFit } from './useViewportFit';
 interface EditorCanvasProps {
   visibleArea: Rectangle;
   selectedLayer: Layer | undefined;
+  /** In portrait, crops the photo to enlarge the selected layer. */
+  zoomsToLayer: boolean;
   isShowingBefore: boolean;
 }
 
@@ -24,6 +26,7 @@ interface EditorCanvasProps {
 export function EditorCanvas({
   visibleArea,
   selectedLayer,
+  zoomsToLayer,
   isShowingBefore,
 }: EditorCanvasProps): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +36,7 @@ export function EditorCanvas({
   const { status, isPending, retry } = useEditorFrame(
     selectedLayer?.id ?? null,
   );
-  useViewportFit(visibleArea, selectedLayer);
+  useViewportFit(visibleArea, selectedLayer, zoomsToLayer);
 
   const boundsStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = photoBounds.get();

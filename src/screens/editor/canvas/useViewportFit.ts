@@ -19,6 +19,7 @@ const FIT_DURATION_MS = motion.closeDurationMs;
 export function useViewportFit(
   area: Rectangle,
   selectedLayer: Layer | undefined,
+  zoomsToLayer: boolean,
 ): void {
   const { isLandscape } = useLayout();
   const { scheme, photoSize } = useEditor();
@@ -37,12 +38,13 @@ export function useViewportFit(
     const designPoints = isLandscape
       ? []
       : scheme.layers.flatMap(layer => layer.points);
+    const portraitZoom = zoomsToLayer ? 'layer' : 'photoWidth';
     const bounds = selectedLayer
       ? fitHandles({
           photoSize,
           visibleArea: area,
           handlePoints,
-          fillsWidth: !isLandscape,
+          zoom: isLandscape ? 'wholePhoto' : portraitZoom,
         })
       : fitDesign(photoSize, area, designPoints);
     fittedBoundsRef.current = bounds;
@@ -68,7 +70,7 @@ export function useViewportFit(
     visibleArea.set(area);
     isViewAdjusted.set(false);
     fitView();
-  }, [area, selectedLayer?.id, visibleArea, isViewAdjusted]);
+  }, [area, selectedLayer?.id, zoomsToLayer, visibleArea, isViewAdjusted]);
 
   useEffect(() => revealHandles(), [selectedLayer]);
 }

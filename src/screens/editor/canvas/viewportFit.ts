@@ -74,8 +74,8 @@ interface FitInput {
   photoSize: Size;
   visibleArea: Rectangle;
   handlePoints: readonly PhotoPoint[];
-  /** Crops the top and bottom of a tall photo, instead of showing all of it. */
-  fillsWidth: boolean;
+  /** What fills `visibleArea`, unless that would hide a handle. */
+  zoom: 'wholePhoto' | 'photoWidth' | 'layer';
 }
 
 /** Returns photo bounds that are as large and as centred as they can be with every handle visible. */
@@ -83,15 +83,18 @@ export function fitHandles({
   photoSize,
   visibleArea,
   handlePoints,
-  fillsWidth,
+  zoom,
 }: FitInput): Rectangle {
   const aspectRatio = photoSize.width / photoSize.height;
   const handleArea = getHandleArea(visibleArea);
   const handles = calculateBounds(handlePoints);
+  const widthByZoom = {
+    wholePhoto: calculateContainedWidth(photoSize, visibleArea),
+    photoWidth: visibleArea.width,
+    layer: fitDesign(photoSize, visibleArea, handlePoints).width,
+  };
   const width = Math.min(
-    fillsWidth
-      ? visibleArea.width
-      : calculateContainedWidth(photoSize, visibleArea),
+    widthByZoom[zoom],
     handleArea.width / handles.width,
     (handleArea.height / handles.height) * aspectRatio,
   );

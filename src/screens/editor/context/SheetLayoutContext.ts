@@ -1,5 +1,10 @@
 import { createContext, useContext } from 'react';
 
+export interface SheetSize {
+  height: number;
+  isCollapsed: boolean;
+}
+
 /** The space that the editor gives to the open sheet. */
 export interface SheetLayout {
   /** Set when the sheet is a panel at the right, on a phone in landscape. */
@@ -7,7 +12,7 @@ export interface SheetLayout {
   maxHeight: number;
   isKeyboardOpen: boolean;
   /** The editor fits the photo into the space that the sheet leaves. */
-  onHeightChange(height: number): void;
+  onSizeChange(size: SheetSize): void;
 }
 
 export const SheetLayoutContext = createContext<SheetLayout | null>(null);

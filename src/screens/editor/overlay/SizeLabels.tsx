@@ -40,9 +40,9 @@ function calculateLabelCenter(
   const midpoint = interpolatePoints(start, end, 0.5);
   const outside = addPoints(midpoint, offset);
   const fitsOutside =
-    outside.x - LABEL_OFFSET_PT.x > area.x &&
-    outside.x + LABEL_OFFSET_PT.x < area.x + area.width &&
-    outside.y - LABEL_OFFSET_PT.y / 2 > area.y;
+    Math.abs(normalX) > Math.abs(normalY)
+      ? outside.x + LABEL_OFFSET_PT.x < area.x + area.width
+      : outside.y - LABEL_OFFSET_PT.y / 2 > area.y;
   return fitsOutside ? outside : subtractPoints(midpoint, offset);
 }
 

@@ -27,7 +27,7 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { sideWidth, maxHeight, isKeyboardOpen, onHeightChange } =
+  const { sideWidth, maxHeight, isKeyboardOpen, onSizeChange } =
     useSheetLayout();
   // The sheet does not shrink for a shorter tab, so its tabs and the photo stay where they are.
   const [tallestHeight, setTallestHeight] = useState(0);
@@ -41,7 +41,7 @@ export function SheetFrame({
   });
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    onHeightChange(layout.height);
+    onSizeChange({ height: layout.height, isCollapsed });
     setTallestHeight(Math.max(tallestHeight, layout.height));
   }
 

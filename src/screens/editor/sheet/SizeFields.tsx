@@ -5,6 +5,7 @@ import { Text } from '../../../components/design-system';
 import {
   isHorizontalSurface,
   setMeasuredSize,
+  toSizeString,
   type Dimension,
 } from '../../../domain/layers';
 import type { Layer } from '../../../domain/records';
@@ -43,12 +44,13 @@ export function SizeFields({
   function renderField(dimension: Dimension): ReactElement {
     const isWidth = dimension === 'width';
     const isMeasured = isWidth ? layer.isWidthMeasured : layer.isHeightMeasured;
+    const sizeM = isWidth ? layer.widthM : layer.heightM;
     return (
       <LayerDecimalField
         key={dimension}
         testID={`size-${dimension}`}
         label={t(`editor.size.${isWidth ? 'width' : getHeightName(layer)}`)}
-        value={isWidth ? layer.widthM : layer.heightM}
+        value={isMeasured ? sizeM : toSizeString(Number(sizeM))}
         rule={SIZE_RULE}
         leading={isMeasured ? null : <Text color="textSecondary">≈</Text>}
         suffix={t('common.unit.m')}

@@ -27,6 +27,28 @@ it('fills the area with the side of the photo that has the design', () => {
   });
 });
 
+it.each([
+  ['photoWidth', 300],
+  ['layer', 500],
+])(
+  'with the zoom %s, shows the photo %i pt high around a small layer',
+  (zoom, expected) => {
+    const handlePoints = [
+      { x: 0.4, y: 0.3 },
+      { x: 0.6, y: 0.7 },
+    ];
+
+    const { height } = fitHandles({
+      photoSize: PHOTO_SIZE,
+      visibleArea: AREA,
+      handlePoints,
+      zoom,
+    });
+
+    expect(height).toBeCloseTo(expected);
+  },
+);
+
 it('keeps the touch target of every handle inside the visible area', async () => {
   const lengthArbitrary = fc.integer({ min: 160, max: 2400 });
   const sizeArbitrary = fc.record({
@@ -39,13 +61,13 @@ it('keeps the touch target of every handle inside the visible area', async () =>
       validQuadArbitrary,
       sizeArbitrary,
       sizeArbitrary,
-      fc.boolean(),
-      (handlePoints, photoSize, areaSize, fillsWidth) => {
+      fc.constantFrom('wholePhoto', 'photoWidth', 'layer'),
+      (handlePoints, photoSize, areaSize, zoom) => {
         const photoBounds = fitHandles({
           photoSize,
           visibleArea: { x: 0, y: 0, ...areaSize },
           handlePoints,
-          fillsWidth,
+          zoom,
         });
 
         const edgeDistances = handlePoints
