@@ -1,5 +1,6 @@
 """Loads and executes a `PushPlan`, with a fixed number of statements for any batch size."""
 
+import json
 from collections import Counter
 from datetime import UTC, datetime
 from uuid import UUID
@@ -40,7 +41,9 @@ def load_stored_records(
 ) -> dict[RecordKey, SyncRecord]:
     ids = ",".join(record.id for record in records)
     rows = session.scalars(SELECT_RECORDS, {"owner_id": owner_id, "ids": ids}).all()
-    return {record.key: record for record in map(SYNC_RECORD_ADAPTER.validate_json, rows)}
+    # `data` may be at the nesting limit of Pydantic's parser, and the envelope adds a level.
+    stored_records = (SYNC_RECORD_ADAPTER.validate_python(json.loads(row)) for row in rows)
+    return {record.key: record for record in stored_records}
 
 
 def load_replaced_changes(

@@ -122,3 +122,11 @@ def test_batch_with_too_many_records_returns_413(api_client):
     records = [build_customer() for _ in range(MAX_RECORDS_PER_BATCH + 1)]
 
     assert get_error(api_client.post_push(records)) == (413, "bodyTooLarge")
+
+
+@pytest.mark.parametrize("depth", range(196, 203))
+def test_retry_near_the_nesting_limit_repeats_the_result(api_client, depth):
+    customer = build_customer(unknownField=build_nested_list(depth))
+    first_result = api_client.get_push_result(customer)
+
+    assert api_client.get_push_result(customer) == first_result
