@@ -33,6 +33,28 @@ export function getLuminance(color: LinearColor): number {
   return 0.2126 * color[0] + 0.7152 * color[1] + 0.0722 * color[2];
 }
 
+export function scaleColor(color: LinearColor, gain: number): LinearColor {
+  return [gain * color[0], gain * color[1], gain * color[2]];
+}
+
+/** Black stays black. */
+export function scaleToLuminance(
+  color: LinearColor,
+  luminance: number,
+): LinearColor {
+  return scaleColor(
+    color,
+    luminance / Math.max(getLuminance(color), Number.EPSILON),
+  );
+}
+
+export function getMeanColor(colors: readonly LinearColor[]): LinearColor {
+  return createColor(
+    channel =>
+      colors.reduce((sum, color) => sum + color[channel], 0) / colors.length,
+  );
+}
+
 export function getMedianColor(colors: readonly LinearColor[]): LinearColor {
   return createColor(channel => getMedian(colors.map(color => color[channel])));
 }

@@ -5,6 +5,8 @@ import {
   type SkCanvas,
 } from '@shopify/react-native-skia';
 import type { SurfaceLayer } from '../../domain/records';
+import { SURFACE_ORIENTATIONS } from '../../domain/surface/createSurfaceLayers';
+import { getMeanColor } from '../linearColor';
 import { drawPanelShadow } from '../panel/drawPanelShadow';
 import {
   getRuntimeEffect,
@@ -12,8 +14,9 @@ import {
   type PreparedLayer,
 } from '../scene';
 import { createImageShader } from '../shaderPass';
-import { prepareLighting } from './lighting/prepareLighting';
+import { analyzeSurface } from './lighting/analyzeSurface';
 import { RELIGHT_SHADER } from './lighting/relightShader';
+import { getRelightUniforms } from './lighting/relightUniforms';
 import { fillOutline } from './outline';
 import { createRegionShader } from './pattern/createRegionShader';
 import { prepareRegions } from './prepareRegions';
@@ -29,13 +32,15 @@ export async function prepareSurfaceLayer(
     ? await context.loadMedia(layer.maskKey)
     : null;
   const regions = await prepareRegions(layer, context);
-  const newAlbedo =
-    regions.reduce((sum, { material }) => sum + material.meanAlbedo, 0) /
-    regions.length;
-  const { shadingMap, lightSide, uniforms } = await prepareLighting(
-    { layer, foregroundMask, newAlbedo },
-    context,
-  );
+  const analysis = await analyzeSurface(layer, foregroundMask, context);
+  const uniforms = getRelightUniforms({
+    analysis,
+    orientation: SURFACE_ORIENTATIONS[layer.kind],
+    newAlbedo: getMeanColor(regions.map(({ material }) => material.meanAlbedo)),
+    photoWidthPx: photoSize.width,
+  });
+  const { shadingMap } = analysis;
+  const { lightSide } = analysis.statistics;
   const relightEffect = getRuntimeEffect(RELIGHT_SHADER);
   const view = { canvasSize: photoSize, outputScale, lightSide };
 

@@ -4,22 +4,71 @@ import type { OldSurface } from '../../../domain/surface/defaults';
 import {
   createColor,
   getLuminance,
-  getWarmth,
+  scaleColor,
+  scaleToLuminance,
   type LinearColor,
 } from '../../linearColor';
-import { BLACK_LEVEL, type SurfaceStatistics } from './surfaceStatistics';
+import { BLACK_LEVEL } from './boundaryContrast';
+import { getLinearStep } from './linearStep';
+import type { WhiteReference } from './whiteReferences';
 
-interface Light {
-  /** The luminance that a perfectly white surface would have. */
-  level: number;
-  warmth: number;
+export interface LightEvidence {
+  orientation: SurfaceOrientation;
+  oldSurface: OldSurface;
+  /** The median colour of the old surface, without its grain or print. */
+  surfaceColor: LinearColor;
+  whiteLevel: number;
+  roomWarmth: number;
+  /** Least accurate first. */
+  whiteReferences: WhiteReference[];
 }
 
 export interface SurfaceLight {
   /** The colour that a perfectly white surface would have in the old surface's median light. */
   illuminant: LinearColor;
-  oldAlbedo: number;
+  oldAlbedo: LinearColor;
 }
+
+interface ReferenceModel {
+  /** The light that the reference receives from the room, as a share of the old surface's light. */
+  directShare: number;
+  /** The share of the reference's view that the old surface fills, and lights by reflection. */
+  viewFactor: number;
+  /** A camera's tone curve exaggerates contrast, so a brighter illuminant is not credible. */
+  maxLevel: number;
+  /** How far the reference moves the estimate's luminance and chroma, from 0 to 1. */
+  levelWeight: number;
+  chromaWeight: number;
+}
+
+const CORNER_MODEL: ReferenceModel = {
+  directShare: 0.74,
+  viewFactor: 0.4,
+  maxLevel: 1,
+  levelWeight: 0.9,
+  chromaWeight: 0.7,
+};
+
+const REFERENCE_MODELS: Record<WhiteReference['kind'], ReferenceModel> = {
+  corner: CORNER_MODEL,
+  // Matching paint may be a pastel, whose colour must not tint the new covering.
+  samePaint: { ...CORNER_MODEL, chromaWeight: 0 },
+  // The board lies in the wall's plane, so both receive the same light.
+  skirting: {
+    directShare: 1,
+    viewFactor: 0,
+    maxLevel: 2,
+    levelWeight: 0.85,
+    chromaWeight: 0.5,
+  },
+  floorEdge: {
+    directShare: 0.48,
+    viewFactor: 0.5,
+    maxLevel: 1.15,
+    levelWeight: 0.9,
+    chromaWeight: 0.5,
+  },
+};
 
 /** How the log of each channel changes with warmth, along the colour temperatures of lamps. */
 export const WARMTH_EXPONENTS: LinearColor = [0.42, 0, -0.58];
@@ -27,115 +76,96 @@ const MIN_WARMTH = -0.4;
 const MAX_WARMTH = 1.8;
 const MIN_LEVEL = 0.005;
 
-const WHITE_PAINT_ALBEDO: LinearColor = [0.87, 0.86, 0.82];
+const WHITE_PAINT_ALBEDO: LinearColor = [0.82, 0.8, 0.78];
 const MAX_ALBEDO = 0.85;
 
 /** The lightest surfaces of a room receive more light than its median. */
 const WHITE_LEVEL_GAIN = 0.9;
 /** Windows and lamps light a floor more directly than the walls that set the white level. */
-const FLOOR_GAIN = 1.4;
+const FLOOR_GAIN = 1.3;
 /** The rest of the warmth of pale surfaces is their own colour. */
 const LIGHT_SHARE_OF_WARMTH = 0.7;
 
-/** The share of its light that a surface at a corner receives from the adjacent surface. */
-const CORNER_VIEW_FACTOR = 0.4;
-const EDGE_WEIGHT = 0.9;
-/** A camera's tone curve exaggerates contrast, so an edge level above the room's counts for less. */
-const BRIGHT_EDGE_WEIGHT = 0.6;
-/** An edge level this far below the room's shows that the adjacent surface is not white. */
-const EDGE_REJECTION_RATIO = 0.5;
-const EDGE_ACCEPTANCE_RATIO = 0.7;
-/** So does an edge warmth this far from the room's. */
-const EDGE_REJECTION_WARMTH = 0.7;
-/** A camera exposes so that white paint in the room's general light does not clip. */
-const MAX_EDGE_LEVEL = 1.2;
-/** A larger difference from the room's warmth is the adjacent surface's own colour. */
-const MIN_EDGE_WARMTH_CHANGE = -0.05;
-const MAX_EDGE_WARMTH_CHANGE = 0.35;
+/** At most this share of the light on a reference comes from the old surface. */
+const MAX_REFLECTED_SHARE = 0.7;
+/** A reference that implies a much lower level than the estimate so far is not white. */
+const LEVEL_RATIO_RANGE = { zeroAt: 0.45, oneAt: 0.65 };
+/** Nor is one that implies a very different colour, as a log ratio between two channels. */
+const CHROMA_DIFFERENCE_RANGE = { zeroAt: 0.8, oneAt: 0.5 };
 
 /** The share of the light on a surface that has already been reflected by that surface once. */
-const BOUNCE_SHARE = 0.15;
+const BOUNCE_SHARE = 0.17;
 
 /** Assumes that the lightest surfaces in the photo are white. */
-function estimateFromRoom(
-  { whiteLevel, roomWarmth }: SurfaceStatistics,
-  orientation: SurfaceOrientation,
-): Light {
+function estimateFromRoom({
+  whiteLevel,
+  roomWarmth,
+  orientation,
+}: LightEvidence): LinearColor {
   const gain = WHITE_LEVEL_GAIN * (orientation === 'floor' ? FLOOR_GAIN : 1);
-  return {
-    level: Math.max(gain * whiteLevel, MIN_LEVEL),
-    warmth: LIGHT_SHARE_OF_WARMTH * clamp(roomWarmth, MIN_WARMTH, MAX_WARMTH),
-  };
+  const warmth =
+    LIGHT_SHARE_OF_WARMTH * clamp(roomWarmth, MIN_WARMTH, MAX_WARMTH);
+  return scaleToLuminance(
+    createColor(channel => Math.exp(WARMTH_EXPONENTS[channel] * warmth)),
+    Math.max(gain * whiteLevel, MIN_LEVEL),
+  );
 }
 
-/**
- * Assumes that the ceiling or the side walls are white. Two surfaces that meet at a corner receive
- * the same light, apart from what they reflect onto each other, so their contrast gives the albedo.
- */
-function estimateFromEdge(
+/** Solves `referenceColor = WHITE_PAINT_ALBEDO * (directShare * illuminant + viewFactor * surfaceColor)`. */
+function estimateFromReference(
+  { kind, ratio }: WhiteReference,
   surfaceColor: LinearColor,
-  edgeContrast: LinearColor,
-): Light {
+): LinearColor {
+  const { directShare, viewFactor, maxLevel } = REFERENCE_MODELS[kind];
   const illuminant = createColor(channel => {
-    const directReflection =
-      (1 - CORNER_VIEW_FACTOR) * WHITE_PAINT_ALBEDO[channel];
-    const mutualReflection = CORNER_VIEW_FACTOR * WHITE_PAINT_ALBEDO[channel];
-    const surfaceIrradiance = 1 - CORNER_VIEW_FACTOR + mutualReflection;
-    const inverseAlbedo =
-      (edgeContrast[channel] * surfaceIrradiance - mutualReflection) /
-      directReflection;
-    return (surfaceColor[channel] + BLACK_LEVEL) * Math.max(1, inverseAlbedo);
+    const referenceColor =
+      ratio[channel] * (surfaceColor[channel] + BLACK_LEVEL);
+    const totalLight = referenceColor / WHITE_PAINT_ALBEDO[channel];
+    const reflectedLight = Math.min(
+      viewFactor * surfaceColor[channel],
+      MAX_REFLECTED_SHARE * totalLight,
+    );
+    return (totalLight - reflectedLight) / directShare;
   });
-  return {
-    level: Math.min(getLuminance(illuminant), MAX_EDGE_LEVEL),
-    warmth: getWarmth(illuminant),
-  };
+  return scaleToLuminance(
+    illuminant,
+    Math.min(getLuminance(illuminant), maxLevel),
+  );
 }
 
-function combineEstimates(room: Light, edge: Light): Light {
-  if (Math.abs(edge.warmth - room.warmth) > EDGE_REJECTION_WARMTH) {
-    return room;
-  }
-  const agreement =
-    (edge.level / room.level - EDGE_REJECTION_RATIO) /
-    (EDGE_ACCEPTANCE_RATIO - EDGE_REJECTION_RATIO);
-  const confidence = clamp(agreement, 0, 1);
-  const levelWeight =
-    edge.level > room.level ? BRIGHT_EDGE_WEIGHT : EDGE_WEIGHT;
-  const warmthChange = clamp(
-    edge.warmth - room.warmth,
-    MIN_EDGE_WARMTH_CHANGE,
-    MAX_EDGE_WARMTH_CHANGE,
+/** Moves `illuminant` towards the one that `reference` implies, as far as the reference can be white. */
+function refineIlluminant(
+  illuminant: LinearColor,
+  reference: WhiteReference,
+  surfaceColor: LinearColor,
+): LinearColor {
+  const { levelWeight, chromaWeight } = REFERENCE_MODELS[reference.kind];
+  const implied = estimateFromReference(reference, surfaceColor);
+  const gains = createColor(channel => implied[channel] / illuminant[channel]);
+  const levelRatio = getLuminance(implied) / getLuminance(illuminant);
+  const chromaDifference = Math.log(Math.max(...gains) / Math.min(...gains));
+  const confidence =
+    getLinearStep(levelRatio, LEVEL_RATIO_RANGE) *
+    getLinearStep(chromaDifference, CHROMA_DIFFERENCE_RANGE);
+  return scaleToLuminance(
+    createColor(
+      channel =>
+        illuminant[channel] * gains[channel] ** (confidence * chromaWeight),
+    ),
+    getLuminance(illuminant) * levelRatio ** (confidence * levelWeight),
   );
-  return {
-    level: room.level * (edge.level / room.level) ** (confidence * levelWeight),
-    warmth: room.warmth + confidence * EDGE_WEIGHT * warmthChange,
-  };
-}
-
-/** Returns the colour of luminance 1 with this warmth. */
-function createTint(warmth: number): LinearColor {
-  const color = createColor(channel =>
-    Math.exp(WARMTH_EXPONENTS[channel] * warmth),
-  );
-  return createColor(channel => color[channel] / getLuminance(color));
 }
 
 /** Separates the old surface's colour in the photo into its albedo and the light on it. */
-export function estimateLight(
-  statistics: SurfaceStatistics,
-  orientation: SurfaceOrientation,
-  oldSurface: OldSurface,
-): SurfaceLight {
-  const { surfaceColor, edgeContrast } = statistics;
-  const room = estimateFromRoom(statistics, orientation);
-  // A floor's edge is mostly furniture and skirting in shadow, which say little about its light.
-  const light =
-    edgeContrast && orientation !== 'floor'
-      ? combineEstimates(room, estimateFromEdge(surfaceColor, edgeContrast))
-      : room;
+export function estimateLight(evidence: LightEvidence): SurfaceLight {
+  const { surfaceColor, whiteReferences, oldSurface } = evidence;
+  let estimate = estimateFromRoom(evidence);
+  for (const reference of whiteReferences) {
+    estimate = refineIlluminant(estimate, reference, surfaceColor);
+  }
 
-  const tint = createTint(light.warmth);
+  const tint = scaleToLuminance(estimate, 1);
+  // Under less light than this, the old surface would be paler than any paint.
   const paleLevel = Math.max(
     ...createColor(
       channel => surfaceColor[channel] / tint[channel] / MAX_ALBEDO,
@@ -143,18 +173,26 @@ export function estimateLight(
     MIN_LEVEL,
   );
   const level =
-    oldSurface === 'pale' ? paleLevel : Math.max(paleLevel, light.level);
+    oldSurface === 'pale'
+      ? paleLevel
+      : Math.max(paleLevel, getLuminance(estimate));
+  const illuminant = scaleColor(tint, level);
   return {
-    illuminant: createColor(channel => level * tint[channel]),
-    oldAlbedo: getLuminance(surfaceColor) / level,
+    illuminant,
+    oldAlbedo: createColor(
+      channel => surfaceColor[channel] / illuminant[channel],
+    ),
   };
 }
 
-/** A paler covering reflects more light into the room, and some of it returns. */
+/** Some of the light that a surface reflects returns to it, in the new colour instead of the old. */
 export function applyBounceLight(
   { illuminant, oldAlbedo }: SurfaceLight,
-  newAlbedo: number,
+  newAlbedo: LinearColor,
 ): LinearColor {
-  const gain = (1 - BOUNCE_SHARE * oldAlbedo) / (1 - BOUNCE_SHARE * newAlbedo);
-  return createColor(channel => gain * illuminant[channel]);
+  return createColor(
+    channel =>
+      (illuminant[channel] * (1 - BOUNCE_SHARE * oldAlbedo[channel])) /
+      (1 - BOUNCE_SHARE * newAlbedo[channel]),
+  );
 }

@@ -16,6 +16,8 @@ uniform float sharpeningRadiusPx;
 uniform float localWarmthShare;
 // How much of the luminance above the median is a reflection, which is added instead of multiplied.
 uniform float sheenShare;
+// The share of the light that a varnish or a glaze reflects without colouring it.
+uniform float specularAlbedo;
 uniform float blend;
 uniform float brightness;
 
@@ -23,7 +25,10 @@ const float3 WARMTH_EXPONENTS = float3(${WARMTH_EXPONENTS.join(', ')});
 const float2 LOCAL_WARMTH_RANGE = float2(-0.5, 1.2);
 // How far a camera's tone curve compresses full white.
 const float CAMERA_SHOULDER = 0.65;
-const float HIGHLIGHT_KNEE = 0.8;
+// The exponent that undoes the tone curve on a black surface, and its increase with luminance.
+const float BLACK_CONTRAST = 0.8;
+const float CONTRAST_PER_LUMINANCE = 0.7;
+const float HIGHLIGHT_KNEE = 0.75;
 const float DITHER_AMPLITUDE = 1.5 / 255;
 
 float3 createTint(float3 logGains) {
@@ -49,7 +54,7 @@ float getCameraCompression(float luminance) {
 // A camera adds contrast to a dark surface and flattens a sun patch on a white one.
 float undoToneCurve(float ratio, float sheen) {
   float surfaceLuminance = getLuminance(surfaceColor);
-  float contrast = min(1, 0.8 + 0.7 * surfaceLuminance);
+  float contrast = min(1, BLACK_CONTRAST + CONTRAST_PER_LUMINANCE * surfaceLuminance);
   float expansion = getCameraCompression(surfaceLuminance) / getCameraCompression(surfaceLuminance * ratio);
   return pow(ratio - sheen, contrast) * expansion;
 }
@@ -60,10 +65,11 @@ float3 getLocalTint(float3 shading) {
   return createTint(localWarmthShare * warmth * WARMTH_EXPONENTS);
 }
 
+// Approaches white slowly, so that a pale covering keeps its pattern in a sun patch.
 float3 rollOffHighlights(float3 color) {
   float headroom = 1 - HIGHLIGHT_KNEE;
   float3 excess = max(color - HIGHLIGHT_KNEE, 0);
-  return min(color, HIGHLIGHT_KNEE) + headroom * (1 - exp(-excess / headroom));
+  return min(color, HIGHLIGHT_KNEE) + headroom * excess / (excess + headroom);
 }
 
 float3 applyRoomLight(float3 albedo, float3 shading) {
@@ -71,7 +77,8 @@ float3 applyRoomLight(float3 albedo, float3 shading) {
   float sheen = sheenShare * max(ratio - 1, 0);
   float3 light = illuminant * undoToneCurve(ratio, sheen) * getLocalTint(shading);
   float reflection = blend * sheen * getLuminance(surfaceColor);
-  return rollOffHighlights(brightness * albedo * pow(light, float3(blend)) + reflection);
+  float3 reflectance = mix(albedo, float3(1), blend * specularAlbedo);
+  return rollOffHighlights(brightness * reflectance * pow(light, float3(blend)) + reflection);
 }
 
 // A pixel at the edge of an object contains some of the old surface, which would show as a fringe.

@@ -1,50 +1,13 @@
 import { Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
-import type { SurfaceOrientation } from '../../../domain/surface/createSurfaceLayers';
-import type { OldSurface } from '../../../domain/surface/defaults';
-import { getImageSize, renderOffscreen, type PixelBuffer } from '../../scene';
-import { createColor, type LinearColor } from '../../linearColor';
+import type { LinearColor } from '../../linearColor';
+import { getImageSize, renderOffscreen } from '../../scene';
 import { renderShaderPass, replaceImage } from '../../shaderPass';
-import { getSamplePoints, isCovered } from './coverage';
-import { getMedian } from '../../percentile';
 import { ENCODE_SHADING, SMOOTH_WITHIN_EDGES } from './shadingShaders';
+import type { BilateralPass, Smoothing } from './smoothing';
 
-/** How to remove the old surface's own detail while keeping its shadows. */
-export interface Smoothing {
-  /** The blur that hides the old pattern from the first edge-preserving pass. */
-  guideSigmaPx: number;
-  passes: { spatialSigmaPx: number; rangeSigma: number }[];
-  finalSigmaPx?: number;
-}
-
-const TEXTURED_PASS = { spatialSigmaPx: 8, rangeSigma: 0.06 };
-// Boards differ from one another more than grain does, but less than a sun patch from shade.
-const FLOOR_PASS = { spatialSigmaPx: 10, rangeSigma: 0.11 };
-const PATTERNED_PASS = { spatialSigmaPx: 6, rangeSigma: 0.06 };
-
-const PLAIN: Smoothing = {
-  guideSigmaPx: 0.8,
-  passes: [{ spatialSigmaPx: 2, rangeSigma: 0.03 }],
-};
-const TEXTURED: Smoothing = {
-  guideSigmaPx: 0.6,
-  passes: [TEXTURED_PASS, TEXTURED_PASS],
-};
-const FLOOR: Smoothing = {
-  guideSigmaPx: 0.6,
-  passes: [FLOOR_PASS, TEXTURED_PASS],
-};
-const PATTERNED: Smoothing = {
-  guideSigmaPx: 3.5,
-  passes: [PATTERNED_PASS, PATTERNED_PASS],
-  finalSigmaPx: 1.2,
-};
-const COARSE: Smoothing = { guideSigmaPx: 20, passes: [], finalSigmaPx: 6.7 };
-
-const MAX_PLAIN_ENERGY = 0.025;
-const MAX_TEXTURED_ENERGY = 0.1;
 /** Extends the shading behind furniture and beyond the outline, where a drag exposes it. */
 const FILL_SIGMAS_PX = [40, 8];
-const NEUTRAL_SHADING = '#808080';
+const NEUTRAL_SHADING_COLOR = '#808080';
 /** Keeps the unpremultiplied colour, and maps an alpha above 15/255 to 1 and the rest to 0. */
 const ALPHA_THRESHOLD_MATRIX = [
   [1, 0, 0, 0, 0],
@@ -52,23 +15,6 @@ const ALPHA_THRESHOLD_MATRIX = [
   [0, 0, 1, 0, 0],
   [0, 0, 0, 255, -15],
 ].flat();
-
-export function selectSmoothing(
-  patternEnergy: number,
-  orientation: SurfaceOrientation,
-  oldSurface: OldSurface,
-): Smoothing {
-  if (oldSurface === 'patterned') {
-    return COARSE;
-  }
-  if (patternEnergy > MAX_TEXTURED_ENERGY) {
-    return PATTERNED;
-  }
-  if (orientation === 'floor') {
-    return FLOOR;
-  }
-  return patternEnergy > MAX_PLAIN_ENERGY ? TEXTURED : PLAIN;
-}
 
 /** Averages only the opaque pixels. The result is opaque wherever enough of them contributed. */
 function blurWithinCoverage(shading: SkImage, sigmaPx: number): SkImage {
@@ -89,7 +35,7 @@ function blurWithinCoverage(shading: SkImage, sigmaPx: number): SkImage {
 function smoothWithinEdges(
   shading: SkImage,
   guide: SkImage,
-  pass: Smoothing['passes'][number],
+  pass: BilateralPass,
 ): SkImage {
   const smoothAxis = (image: SkImage, direction: number[]) =>
     renderShaderPass({
@@ -120,7 +66,7 @@ function removeDetail(
 
 function fillGaps(shading: SkImage): SkImage {
   return renderOffscreen(getImageSize(shading), canvas => {
-    canvas.drawColor(Skia.Color(NEUTRAL_SHADING));
+    canvas.drawColor(Skia.Color(NEUTRAL_SHADING_COLOR));
     for (const sigmaPx of FILL_SIGMAS_PX) {
       const fill = blurWithinCoverage(shading, sigmaPx);
       canvas.drawImage(fill, 0, 0);
@@ -154,20 +100,4 @@ export function createShadingMap({
     removeDetail(image, smoothing),
   );
   return replaceImage(smoothed, fillGaps);
-}
-
-/** Smoothing moves the median of a patterned surface away from 0.5. */
-export function measureMedianShading(
-  shadingMap: PixelBuffer,
-  coverage: PixelBuffer,
-): number[] {
-  const offsets = getSamplePoints(coverage)
-    .filter(point => isCovered(coverage, point))
-    .map(({ x, y }) => (y * shadingMap.width + x) * 4);
-  return createColor(channel =>
-    offsets.length > 0
-      ? getMedian(offsets.map(offset => shadingMap.data[offset + channel])) /
-        255
-      : 0.5,
-  );
 }

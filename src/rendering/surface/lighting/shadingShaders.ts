@@ -1,5 +1,9 @@
-import { COLOR_FUNCTIONS } from '../colorFunctions';
 import { CHANNEL_OFFSET } from '../../linearColor';
+import { COLOR_FUNCTIONS } from '../colorFunctions';
+
+/** These decode to luminance ratios of about 1/22 and 8. */
+export const MIN_LUMINANCE_CODE = 0.002;
+export const MAX_LUMINANCE_CODE = 0.985;
 
 /**
  * A shading map stores each pixel relative to the old surface's median colour: red is the luminance
@@ -16,7 +20,7 @@ float encodeLuminanceRatio(float3 color) {
 }
 
 float decodeLuminanceRatio(float code) {
-  code = clamp(code, 0.002, 0.985);
+  code = clamp(code, ${MIN_LUMINANCE_CODE}, ${MAX_LUMINANCE_CODE});
   return sqrt(code / (1 - code));
 }
 `;

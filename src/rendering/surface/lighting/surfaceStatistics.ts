@@ -1,14 +1,5 @@
+import { clamp, type Point } from '../../../domain/geometry';
 import {
-  calculateDistance,
-  clamp,
-  interpolatePoints,
-  toPixelPoint,
-  type Point,
-} from '../../../domain/geometry';
-import type { PhotoPoint } from '../../../domain/records';
-import type { PixelBuffer } from '../../scene';
-import {
-  createColor,
   getLogRatio,
   getLuminance,
   getMedianColor,
@@ -16,8 +7,9 @@ import {
   readLinearColor,
   type LinearColor,
 } from '../../linearColor';
-import { getSamplePoints, isCovered, isInsideImage } from './coverage';
 import { getMedian, getPercentile } from '../../percentile';
+import type { PixelBuffer } from '../../scene';
+import { getSamplePoints, isCovered } from './coverage';
 
 export interface SurfaceStatistics {
   /** The median colour of the old surface. */
@@ -28,8 +20,6 @@ export interface SurfaceStatistics {
   whiteLevel: number;
   /** The warmth of the light, nearly neutral surfaces around the old surface. */
   roomWarmth: number;
-  /** The colour just outside the outline divided by the colour just inside. Null when too little of the outline is in view. */
-  edgeContrast: LinearColor | null;
   /** From -1, when the left of the surface is brighter, to 1. */
   lightSide: number;
 }
@@ -43,14 +33,6 @@ const NEUTRAL_CHROMA = 0.25;
 const DETAIL_RADIUS_PX = 3;
 const BLOCK_SIZE_PX = 16;
 const MIN_BLOCK_SAMPLE_COUNT = 8;
-
-/** Clears a cornice's shadow and a corner that is dragged a little out. */
-const EDGE_OFFSET_PX = 10;
-const EDGE_SPACING_PX = 4;
-const MIN_EDGE_SAMPLE_COUNT = 10;
-const MAX_SAMPLES_PER_EDGE = 500;
-/** Stray light in the lens, in linear units. */
-export const BLACK_LEVEL = 0.004;
 
 /** The log luminance ratio of the two halves at which the light is fully from one side. */
 const FULL_SIDE_LIGHT_CONTRAST = 0.1;
@@ -113,75 +95,21 @@ function measurePatternEnergy(
   return getPercentile(energies, 0.25);
 }
 
-interface EdgeSample {
-  inside: Point;
-  outside: Point;
-  isOnTopEdge: boolean;
-}
-
-function getEdgeSamples(start: Point, end: Point): EdgeSample[] {
-  const lengthPx = calculateDistance(start, end);
-  // The outline is clockwise, so this points outward.
-  const normal = {
-    x: (end.y - start.y) / lengthPx,
-    y: (start.x - end.x) / lengthPx,
-  };
-  const sampleCount = Math.min(
-    Math.floor(lengthPx / EDGE_SPACING_PX),
-    MAX_SAMPLES_PER_EDGE,
+/** `colors` are in order from left to right. */
+function measureLightSide(colors: readonly LinearColor[]): number {
+  const luminances = colors.map(getLuminance);
+  const middleIndex = luminances.length / 2;
+  const sideContrast = getLogRatio(
+    getMedian(luminances.slice(middleIndex)),
+    getMedian(luminances.slice(0, middleIndex)),
   );
-  return Array.from({ length: sampleCount }, (_value, index) => {
-    const { x, y } = interpolatePoints(start, end, (index + 0.5) / sampleCount);
-    const getOffsetPoint = (offsetPx: number) => ({
-      x: Math.floor(x + offsetPx * normal.x),
-      y: Math.floor(y + offsetPx * normal.y),
-    });
-    return {
-      inside: getOffsetPoint(-EDGE_OFFSET_PX),
-      outside: getOffsetPoint(EDGE_OFFSET_PX),
-      isOnTopEdge: normal.y < -0.5,
-    };
-  });
-}
-
-function measureEdgeContrast(
-  photo: PixelBuffer,
-  coverage: PixelBuffer,
-  outline: readonly PhotoPoint[],
-): LinearColor | null {
-  const vertices = outline.map(point => toPixelPoint(point, photo));
-  const samples = vertices
-    .flatMap((start, index) =>
-      getEdgeSamples(start, vertices[(index + 1) % vertices.length]),
-    )
-    .filter(
-      ({ inside, outside }) =>
-        isCovered(coverage, inside) && isInsideImage(photo, outside),
-    );
-
-  function getContrast({ inside, outside }: EdgeSample): LinearColor {
-    const insideColor = readLinearColor(photo, inside.x, inside.y);
-    const outsideColor = readLinearColor(photo, outside.x, outside.y);
-    return createColor(
-      channel =>
-        (outsideColor[channel] + BLACK_LEVEL) /
-        (insideColor[channel] + BLACK_LEVEL),
-    );
-  }
-
-  // Where the side walls share the old colour, only the ceiling is white, so the lighter group wins.
-  const contrasts = [samples, samples.filter(sample => sample.isOnTopEdge)]
-    .filter(group => group.length >= MIN_EDGE_SAMPLE_COUNT)
-    .map(group => getMedianColor(group.map(getContrast)))
-    .sort((first, second) => getLuminance(second) - getLuminance(first));
-  return contrasts[0] ?? null;
+  return clamp(sideContrast / FULL_SIDE_LIGHT_CONTRAST, -1, 1);
 }
 
 /** `photo` and `coverage` have the same size, at most 480 pixels on the long edge. */
 export function measureSurface(
   photo: PixelBuffer,
   coverage: PixelBuffer,
-  outline: readonly PhotoPoint[],
 ): SurfaceStatistics {
   const readColor = ({ x, y }: Point) => readLinearColor(photo, x, y);
   const isUnclipped = (color: LinearColor) =>
@@ -197,12 +125,6 @@ export function measureSurface(
     .filter(isUnclipped)
     .map(getLuminance);
 
-  const middleIndex = surfaceColors.length / 2;
-  const sideContrast = getLogRatio(
-    getMedian(surfaceColors.slice(middleIndex).map(getLuminance)),
-    getMedian(surfaceColors.slice(0, middleIndex).map(getLuminance)),
-  );
-
   return {
     // An outline outside the photo covers nothing until it is dragged in.
     surfaceColor: getMedianColor(
@@ -211,7 +133,6 @@ export function measureSurface(
     patternEnergy: measurePatternEnergy(photo, coverage, surfacePoints),
     whiteLevel: getPercentile(luminances, WHITE_PERCENTILE),
     roomWarmth: measureWarmth(otherColors.filter(isUnclipped)),
-    edgeContrast: measureEdgeContrast(photo, coverage, outline),
-    lightSide: clamp(sideContrast / FULL_SIDE_LIGHT_CONTRAST, -1, 1),
+    lightSide: measureLightSide(surfaceColors),
   };
 }

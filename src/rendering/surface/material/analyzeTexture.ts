@@ -1,8 +1,13 @@
-import { getLuminance, readLinearColor } from '../../linearColor';
+import {
+  getLuminance,
+  getMeanColor,
+  readLinearColor,
+  type LinearColor,
+} from '../../linearColor';
 import type { PixelBuffer } from '../../scene';
 
 export interface TextureAnalysis {
-  meanAlbedo: number;
+  meanAlbedo: LinearColor;
   hasVerticalGrain: boolean;
 }
 
@@ -14,19 +19,20 @@ export function analyzeTexture(tile: PixelBuffer): TextureAnalysis {
   const readLuminance = (x: number, y: number) =>
     getLuminance(readLinearColor(tile, x % width, y % height));
 
-  let luminanceSum = 0;
+  const colors: LinearColor[] = [];
   let horizontalChange = 0;
   let verticalChange = 0;
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      const luminance = readLuminance(x, y);
-      luminanceSum += luminance;
+      const color = readLinearColor(tile, x, y);
+      const luminance = getLuminance(color);
+      colors.push(color);
       horizontalChange += Math.abs(readLuminance(x + 1, y) - luminance);
       verticalChange += Math.abs(readLuminance(x, y + 1) - luminance);
     }
   }
   return {
-    meanAlbedo: luminanceSum / (width * height),
+    meanAlbedo: getMeanColor(colors),
     hasVerticalGrain: horizontalChange > MIN_GRAIN_RATIO * verticalChange,
   };
 }
