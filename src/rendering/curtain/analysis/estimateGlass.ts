@@ -20,9 +20,11 @@ const DARKER_THRESHOLD = 0.16;
 const CLIPPED_LEVEL = 0.93;
 const WALL_SCORE = -0.7;
 const MIN_GLASS_SCORE = 20;
-// Clipped glass is taken to lie in its own glare within these shares of the whole bright area.
-const MIN_CLIPPED_AREA_SHARE = 0.25;
-const MAX_CLIPPED_WIDTH_SHARE = 0.7;
+// A window is overexposed when its clipped part has these shares of the curtain's width and drop.
+const MIN_CLIPPED_WIDTH = 0.25;
+const MIN_CLIPPED_HEIGHT = 0.52;
+/** Its glare shows as a bright area that is this many times as large. */
+const MIN_GLARE_AREA_RATIO = 1.5;
 const NIGHT_HIGHLIGHT = 0.55;
 const DAY_HIGHLIGHT = 0.75;
 
@@ -77,12 +79,12 @@ function findGlassInGlare(
   const scores = sampleGrid(GRID_SIZE, GRID_SIZE, (x, y) =>
     isClipped(sampleWall(x * sizeM.width, y * sizeM.height)) ? 1 : WALL_SCORE,
   );
-  const clippedBounds = findMaximumSumRectangle(scores).bounds;
-  const widthShare = clippedBounds.width / bounds.width;
-  const areaShare = (widthShare * clippedBounds.height) / bounds.height;
-  const hasGlare =
-    areaShare > MIN_CLIPPED_AREA_SHARE && widthShare < MAX_CLIPPED_WIDTH_SHARE;
-  return hasGlare ? clippedBounds : null;
+  const clipped = findMaximumSumRectangle(scores).bounds;
+  const isOverexposed =
+    clipped.width > MIN_CLIPPED_WIDTH && clipped.height > MIN_CLIPPED_HEIGHT;
+  const areaRatio =
+    (bounds.width * bounds.height) / (clipped.width * clipped.height);
+  return isOverexposed && areaRatio > MIN_GLARE_AREA_RATIO ? clipped : null;
 }
 
 function estimateDaylight(

@@ -11,7 +11,7 @@ import { calculateFoldContrast, HEM_DEPTH_M, type PanelInput } from './panel';
 /** The share of its width that a tied panel's heading can be drawn back. */
 const TIE_BACK_TRAVEL_SHARE = 0.7;
 /** The leading edge of a wider heading would not reach the tie. */
-const MAX_TIED_SPAN_PER_DROP = 1;
+const MAX_TIED_SPAN_PER_DROP = 1.3;
 const TIE_HEIGHT_SHARE = 0.62;
 /** Under a shaped top, the tie is at least this share of the way down the shortest drop. */
 const SHAPED_TIE_HEIGHT_SHARE = 0.45;
