@@ -1,5 +1,11 @@
 import { startMailServer } from '../dev/mail/startMailServer';
-import { expect, expectAccessible, SMTP_PORT, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  SMTP_PORT,
+  SMTP_PORT_LOCK,
+  test,
+} from './support';
 import {
   saveBusinessName,
   submitAccountDeletion,
@@ -64,38 +70,37 @@ test('sign-in reports a server that does not answer within the timeout', async (
   );
 });
 
-test('a password reset by mail signs this device in and the other one out', async ({
-  page,
-  device,
-  secondDevice,
-  account,
-}) => {
-  const { email } = account.credentials;
-  await secondDevice.launchApp(account);
-  await device.launchApp();
-  await page.getByTestId('sign-in-email').fill(email);
-  await page.getByTestId('forgot-password').click();
-  const mailServer = await startMailServer({ port: SMTP_PORT });
-  const [mail] = await Promise.all([
-    mailServer.waitForMessage(email),
-    page.getByTestId('forgot-password-submit').click(),
-  ]).finally(mailServer.close);
+test(
+  'a password reset by mail signs this device in and the other one out',
+  SMTP_PORT_LOCK,
+  async ({ page, device, secondDevice, account }) => {
+    const { email } = account.credentials;
+    await secondDevice.launchApp(account);
+    await device.launchApp();
+    await page.getByTestId('sign-in-email').fill(email);
+    await page.getByTestId('forgot-password').click();
+    const mailServer = await startMailServer({ port: SMTP_PORT });
+    const [mail] = await Promise.all([
+      mailServer.waitForMessage(email),
+      page.getByTestId('forgot-password-submit').click(),
+    ]).finally(mailServer.close);
 
-  await page
-    .getByTestId('reset-password-code')
-    .fill(mail.text.match(/\b\d{6}\b/)![0]);
-  await page.getByTestId('reset-password-password').fill('new-password');
-  await page.getByTestId('reset-password-submit').click();
+    await page
+      .getByTestId('reset-password-code')
+      .fill(mail.text.match(/\b\d{6}\b/)![0]);
+    await page.getByTestId('reset-password-password').fill('new-password');
+    await page.getByTestId('reset-password-submit').click();
 
-  await expect(page.getByTestId('tab-settings')).toBeVisible();
-  await secondDevice.launchApp();
-  await expect(
-    secondDevice.page.getByTestId('session-expired-notice'),
-  ).toBeVisible();
-  await expect(secondDevice.page.getByTestId('sign-in-email')).toHaveValue(
-    email,
-  );
-});
+    await expect(page.getByTestId('tab-settings')).toBeVisible();
+    await secondDevice.launchApp();
+    await expect(
+      secondDevice.page.getByTestId('session-expired-notice'),
+    ).toBeVisible();
+    await expect(secondDevice.page.getByTestId('sign-in-email')).toHaveValue(
+      email,
+    );
+  },
+);
 
 test('signing out names the pending work, which syncs after the next sign-in', async ({
   page,

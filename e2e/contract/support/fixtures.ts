@@ -15,7 +15,7 @@ interface TestFixtures {
   serverUrl: string;
   client: ContractClient;
   otherClient: ContractClient;
-  /** Runs `action` and returns the message that it causes the server to mail to `client`. */
+  /** Runs `action` and returns the message that it causes the server to mail to `client`. Needs `SMTP_PORT_LOCK`. */
   captureMail: (action: () => Promise<unknown>) => Promise<MailMessage>;
 }
 
