@@ -1,6 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { render, type RenderResult } from '@testing-library/react-native';
 import {
   createRef,
@@ -20,6 +24,9 @@ import {
 } from './createTestAccountServices';
 
 const Stack = createNativeStackNavigator();
+
+// By default a query reports its result from a timer, after the `act` scope that started it.
+notifyManager.setScheduler(queueMicrotask);
 
 interface RenderOptions {
   /** Services that the test has already seeded. */
