@@ -121,17 +121,18 @@ function SortableRow({
     opacity: draggedRow.get()?.id === row.id ? 1 : 0,
   }));
 
+  // On Android, a touch outside the detector's own frame does not reach its children, so the
+  // transform must move the detector too.
   return (
-    <GestureDetector gesture={panGesture}>
-      <Animated.View
-        testID={`sortable-row-${row.id}`}
-        collapsable={false}
-        style={[styles.row, { height: row.height }, positionStyle]}
-      >
-        <Animated.View style={[styles.highlight, highlightStyle]} />
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View
+      testID={`sortable-row-${row.id}`}
+      style={[styles.row, { height: row.height }, positionStyle]}
+    >
+      <Animated.View style={[styles.highlight, highlightStyle]} />
+      <GestureDetector gesture={panGesture}>
+        <View collapsable={false}>{children}</View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 
