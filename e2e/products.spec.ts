@@ -112,7 +112,10 @@ test('a photo dragged to the front becomes the cover', async ({
   await secondPhoto.hover();
   await page.mouse.down();
   // A long press raises the photo above the others.
-  await expect(secondPhoto.locator('..')).toHaveCSS('z-index', '1');
+  await expect(page.getByTestId('draggable-cell').last()).toHaveCSS(
+    'z-index',
+    '1',
+  );
   await page.mouse.move(x, y, { steps: 3 });
   await page.mouse.up();
 

@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },
-  label: { marginLeft: RING_INSET, marginTop: spacing.xs },
+  // With tighter letters, a word as long as "Whitewashed" fits on one line.
+  label: { letterSpacing: -0.3, marginLeft: RING_INSET, marginTop: spacing.xs },
   // A strip would otherwise change height as longer names scroll into it.
   twoLineLabel: { minHeight: 2 * typography.captionMedium.lineHeight },
 });

@@ -25,8 +25,8 @@ export function SchemeTile({
   const caption = useSchemeCaption(scheme);
   return (
     <Touchable testID={testID} onPress={onPress} style={style}>
-      <SchemePicture scheme={scheme} style={styles.picture} />
-      <Text variant="label" numberOfLines={1}>
+      <SchemePicture scheme={scheme} />
+      <Text variant="label" numberOfLines={1} style={styles.name}>
         {scheme.data.name}
       </Text>
       <Text
@@ -41,5 +41,6 @@ export function SchemeTile({
 }
 
 const styles = StyleSheet.create({
-  picture: { marginBottom: spacing.sm },
+  // Yoga would subtract a vertical margin of the picture from its aspect-ratio size.
+  name: { marginTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -76,12 +76,13 @@ export function DraggableCell({
     };
   });
 
+  // The detector moves with the cell: Android ignores a touch outside the detector's own frame.
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <Animated.View style={[styles.cell, positionStyle]}>
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View testID="draggable-cell" style={[styles.cell, positionStyle]}>
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <View collapsable={false}>{children}</View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 
