@@ -124,6 +124,12 @@ const restrictedSyntax = [
   },
   {
     selector:
+      "JSXElement[openingElement.name.name='GestureDetector'] > JSXElement[openingElement.name.object.name='Animated'] :matches(JSXExpressionContainer > Identifier[name='children'], JSXOpeningElement[name.name=/Touchable|Button/])",
+    message:
+      'Put GestureDetector inside the animated view: on Android, a control that a transform moves out of the detector receives no touches.',
+  },
+  {
+    selector:
       "JSXOpeningElement[name.name='Canvas']:not(:has(JSXAttribute[name.name='colorSpace'][value.value='srgb']))",
     message:
       'Set colorSpace="srgb": the default, P3, converts template data as colors on iOS.',
