@@ -1,9 +1,12 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { API_PORT, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/environment';
 
 const VITE_OPTIONS = '--config dev/vite.config.mjs';
+// Every worker uses the same API process.
+const MAX_WORKER_COUNT = 4;
 
 /** Returns undefined, which selects Playwright's own browser, when PATH has no Chromium. */
 function findChromium(): string | undefined {
@@ -22,7 +25,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   use: {
     actionTimeout: 20_000,
     baseURL: PREVIEW_URL,

@@ -5,4 +5,5 @@ export default defineConfig({
   ...baseConfig,
   testMatch: '*.measurements.ts',
   timeout: 900_000,
+  workers: 1,
 });

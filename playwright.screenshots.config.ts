@@ -11,6 +11,8 @@ export default defineConfig<DeviceOptions>({
   ...baseConfig,
   testMatch: '*.screenshots.ts',
   timeout: 300_000,
+  // On a busy machine, a screen that is still loading can give two equal captures.
+  workers: 1,
   projects: deviceNames.map(deviceName => ({
     name: deviceName,
     use: { deviceName },
