@@ -25,7 +25,7 @@ export interface BoundaryContrast {
 }
 
 /** Stray light in the lens, in linear units. */
-export const BLACK_LEVEL = 0.002;
+export const BLACK_LEVEL = 0.001;
 /** Clears the pixels that mix the two surfaces. */
 const INSIDE_OFFSET_PX = 2;
 const MIN_SAMPLE_COUNT = 10;

@@ -53,20 +53,20 @@ const REFERENCE_MODELS: Record<WhiteReference['kind'], ReferenceModel> = {
   corner: CORNER_MODEL,
   // Matching paint may be a pastel, whose colour must not tint the new covering.
   samePaint: { ...CORNER_MODEL, chromaWeight: 0 },
-  // The board lies in the wall's plane, so both receive the same light.
+  // The board lies in the wall's plane, so both receive nearly the same light.
   skirting: {
-    directShare: 1,
+    directShare: 0.97,
     viewFactor: 0,
     maxLevel: 2,
     levelWeight: 0.85,
-    chromaWeight: 0.5,
+    chromaWeight: 0.35,
   },
   floorEdge: {
     directShare: 0.48,
     viewFactor: 0.5,
     maxLevel: 1.15,
     levelWeight: 0.9,
-    chromaWeight: 0.5,
+    chromaWeight: 0.35,
   },
 };
 

@@ -33,6 +33,7 @@ const NEUTRAL_CHROMA = 0.25;
 const DETAIL_RADIUS_PX = 3;
 const BLOCK_SIZE_PX = 16;
 const MIN_BLOCK_SAMPLE_COUNT = 8;
+const PLAIN_BLOCK_PERCENTILE = 0.25;
 
 /** The log luminance ratio of the two halves at which the light is fully from one side. */
 const FULL_SIDE_LIGHT_CONTRAST = 0.1;
@@ -92,7 +93,7 @@ function measurePatternEnergy(
   const energies = [...blocks.values()]
     .filter(({ count }) => count >= MIN_BLOCK_SAMPLE_COUNT)
     .map(({ sum, count }) => sum / count);
-  return getPercentile(energies, 0.25);
+  return getPercentile(energies, PLAIN_BLOCK_PERCENTILE);
 }
 
 /** `colors` are in order from left to right. */

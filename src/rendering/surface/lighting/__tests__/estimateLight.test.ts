@@ -115,7 +115,7 @@ describe('estimateLight', () => {
 
   it('returns a finite, positive illuminant for any evidence', async () => {
     const fraction = createNumberArbitrary(0, 1);
-    const ratio = createNumberArbitrary(0.002, 500);
+    const ratio = createNumberArbitrary(0.001, 1000);
     const evidenceArbitrary = fc.record({
       surfaceColor: fc.tuple(fraction, fraction, fraction),
       whiteLevel: fraction,
