@@ -150,6 +150,8 @@ test('"Choose this" orders the presented option', async ({
     .filter({ hasText: 'Velvet' })
     .click();
   await page.getByTestId('presentation-choose').click();
+  // The order's picture is rendered first, which is slow without a GPU.
+  await page.getByTestId('order-screen').waitFor({ timeout: 60_000 });
 
   await expect
     .poll(() => account.fetchRecords('order'))

@@ -13,6 +13,8 @@ import { sortByKey, sortByText } from '../sorting';
 /** What a grid, a strip or a picker lists. */
 export type CatalogueEntry = Product | LibraryItem;
 
+const MAX_LEADING_BLANK_TILE_COUNT = 4;
+
 export const SORT_ORDERS = [
   'recent',
   'name',
@@ -89,7 +91,7 @@ export function findLibraryCopy(
 
 /**
  * Lists the products by name, then the uncopied library items in the order of `categories`.
- * Products without an image, which a price list adds by the hundred, come last.
+ * Products without an image come last when there are many, as after importing a price list.
  */
 export function listChoices({
   products,
@@ -108,13 +110,16 @@ export function listChoices({
     ownProducts.map(product => product.data.libraryItemId),
   );
   const uncopiedItems = libraryItems.filter(item => !copiedIds.has(item.id));
-  return [
-    ...ownProducts.filter(hasImage),
-    ...categories.flatMap(category =>
-      filterByCategories(uncopiedItems, [category]),
-    ),
-    ...ownProducts.filter(product => !hasImage(product)),
-  ];
+  const libraryChoices = categories.flatMap(category =>
+    filterByCategories(uncopiedItems, [category]),
+  );
+  const productsWithImage = ownProducts.filter(hasImage);
+  const productsWithoutImage = ownProducts.filter(
+    product => !hasImage(product),
+  );
+  return productsWithoutImage.length > MAX_LEADING_BLANK_TILE_COUNT
+    ? [...productsWithImage, ...libraryChoices, ...productsWithoutImage]
+    : [...productsWithImage, ...productsWithoutImage, ...libraryChoices];
 }
 
 /** A layer can name a library item that the user has copied since. */

@@ -69,17 +69,25 @@ it('lists a copied library item once, as the product', () => {
   expect(choices).toEqual([copy, otherItem]);
 });
 
-it('lists a product without an image after the library', () => {
-  const [product, item] = [buildProduct({ imageKeys: [] }), buildLibraryItem()];
+it.each([
+  [4, 4],
+  [5, 0],
+])(
+  'with %i products that have no image, lists the library at index %i',
+  (productCount, expectedIndex) => {
+    const item = buildLibraryItem();
 
-  const choices = listChoices({
-    products: [product],
-    libraryItems: [item],
-    categories: ['curtainFabric'],
-  });
+    const choices = listChoices({
+      products: Array.from({ length: productCount }, () =>
+        buildProduct({ imageKeys: [] }),
+      ),
+      libraryItems: [item],
+      categories: ['curtainFabric'],
+    });
 
-  expect(choices).toEqual([item, product]);
-});
+    expect(choices.indexOf(item)).toBe(expectedIndex);
+  },
+);
 
 it('counts a scheme that used the library item before it was copied', () => {
   const { id: libraryItemId } = buildLibraryItem();
