@@ -29,7 +29,7 @@ interface ToolSheetProps<Tab extends string> {
   tabs?: readonly ChoiceOption<Tab>[];
   activeTab?: Tab;
   onTabChange?: (tab: NoInfer<Tab>) => void;
-  /** A row of chips: in the header on a wide tablet, otherwise above `children`. */
+  /** A row of chips: beside the tabs on a wide tablet, otherwise above `children`. */
   accessory?: ReactNode;
   /** In a card beside `children` on a tablet, otherwise under them. */
   aside?: ReactNode;
@@ -56,7 +56,6 @@ export function ToolSheet<Tab extends string>({
   const { selectLayer } = useEditor();
   const layer = useContext(LayerEditorContext)?.layer;
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const isAccessoryInHeader = isTablet && width >= SINGLE_ROW_MIN_WIDTH_PT;
   const closeSheet = onDone ?? (() => selectLayer(null));
   useBackButton(true, closeSheet);
 
@@ -77,6 +76,8 @@ export function ToolSheet<Tab extends string>({
     />
   );
   const hasTabsInHeader = isTablet && Boolean(tabControl);
+  const isAccessoryInHeader =
+    hasTabsInHeader && width >= SINGLE_ROW_MIN_WIDTH_PT;
 
   const header = (
     <View style={[styles.header, { paddingHorizontal: margin }]}>

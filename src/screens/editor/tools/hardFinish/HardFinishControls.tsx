@@ -56,8 +56,12 @@ export function HardFinishControls(): ReactElement {
     toolTabs.push({
       value: 'pieces',
       label: t(`surface.hardFinish.tab.${isTile ? 'tiles' : 'boards'}`),
-      accessory: <PieceSizeChips />,
-      content: <PieceSizeFields />,
+      content: (
+        <>
+          <PieceSizeChips />
+          <PieceSizeFields />
+        </>
+      ),
       aside: isTile && <GroutControls />,
     });
   }
