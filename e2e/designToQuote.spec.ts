@@ -1,8 +1,8 @@
 import type { Locator } from '@playwright/test';
 import { buildCustomerData } from '../src/testing/factories/customer';
-import { buildProductData } from '../src/testing/factories/product';
 import { buildCharge, buildSettings } from '../src/testing/factories/settings';
 import { expect, ROOM_PHOTO_PATH, test } from './support';
+import { getSwatchPath, seedFabric } from './support/seedEditorRoom';
 
 const MAX_TAP_COUNT = 14;
 
@@ -16,10 +16,7 @@ test(`goes from the Design tab to a shared curtain quote in at most ${MAX_TAP_CO
     buildSettings({ charges: [buildCharge()] }),
     account.userId,
   );
-  await account.saveRecord(
-    'product',
-    buildProductData({ name: 'House linen' }),
-  );
+  await seedFabric(account, getSwatchPath('linen'), { name: 'House linen' });
   await account.saveRecord('customer', buildCustomerData());
   await device.launchApp(account);
 

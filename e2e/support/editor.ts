@@ -7,6 +7,7 @@ import { toScreenPoint } from '../../src/screens/editor/canvas/viewport';
 // The first move activates the gesture. Each later one draws a frame, which is slow without a GPU.
 const DRAG_STEP_COUNT = 3;
 const PINCH_STEP_COUNT = 8;
+const LONG_PRESS_DURATION_MS = 500;
 const RENDER_TIMEOUT_MS = 60_000;
 
 export interface PhotoPixels {
@@ -122,6 +123,7 @@ export async function holdLayerRowAt(
   const [x, y] = [box.x + box.width / 3, box.y + box.height / 2];
   await page.mouse.move(x, y);
   await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   await expect(row).toHaveCSS('z-index', '1');
   await page.mouse.move(x, y + offsetPt, { steps: DRAG_STEP_COUNT });
 }

@@ -13,6 +13,13 @@ import { sizes } from '../../../theme/theme';
 import { useEditor } from '../context/EditorContext';
 import { getToolForLayer } from '../tools/editorTools';
 import { PanelRow, RowSummary } from './PanelRow';
+import { LONG_PRESS_DURATION_MS } from './SortableList';
+
+/** A long press starts a drag. With a handler for it, releasing the row is not also a press. */
+const LONG_PRESS_PROPS = {
+  delayLongPress: LONG_PRESS_DURATION_MS,
+  onLongPress: () => {},
+};
 
 export function LayerRow({
   layer,
@@ -27,6 +34,7 @@ export function LayerRow({
   return (
     <PanelRow testID="layer-row" isSelected={isSelected}>
       <Touchable
+        {...LONG_PRESS_PROPS}
         testID={`layer-select-${id}`}
         aria-expanded={isSelected}
         onPress={() => selectLayer(id)}
@@ -78,6 +86,7 @@ export function MaskRow({ layer }: { layer: Layer }): ReactElement {
   return (
     <PanelRow>
       <Touchable
+        {...LONG_PRESS_PROPS}
         testID={`layer-mask-${layer.id}`}
         onPress={editMask}
         style={styles.target}

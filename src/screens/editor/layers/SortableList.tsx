@@ -24,7 +24,7 @@ import {
 } from './rowPositions';
 
 /** A drag that starts sooner scrolls the list. */
-const LONG_PRESS_DURATION_MS = 250;
+export const LONG_PRESS_DURATION_MS = 300;
 
 interface SortableListProps {
   rows: readonly ListRowSize[];
