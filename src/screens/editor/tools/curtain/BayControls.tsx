@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CURTAIN_THUMBNAILS } from '../../../../assets/curtain-thumbnails';
 import { Text } from '../../../../components/design-system';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../../../../domain/curtain/bay';
 import { setRail } from '../../../../domain/curtain/style';
 import type { CurtainLayer } from '../../../../domain/records';
+import { spacing } from '../../../../theme/theme';
 import { useEditor } from '../../context/EditorContext';
 import { useLayerEditor } from '../../context/LayerEditorContext';
 import { ThumbnailTiles } from './ThumbnailTiles';
@@ -26,7 +28,7 @@ export function BayControls(): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <ThumbnailTiles
         testID="curtain-bay"
         options={BAY_SIDES}
@@ -38,6 +40,10 @@ export function BayControls(): ReactElement {
       <Text variant="caption" color="textSecondary">
         {t('curtain.bayHint')}
       </Text>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+});
