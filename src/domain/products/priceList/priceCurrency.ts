@@ -1,15 +1,23 @@
 const CURRENCIES_BY_SIGN: Record<string, string[]> = {
   '€': ['EUR'],
-  '£': ['GBP', 'EGP', 'LBP'],
+  '£': ['GBP', 'EGP', 'FKP', 'GIP', 'LBP', 'SHP'],
   '¥': ['JPY', 'CNY'],
   '₹': ['INR'],
-  $: 'USD ARS AUD BBD BMD BND BRL BSD BZD CAD CLP COP CUP CVE DOP FJD GYD HKD JMD MOP MXN NAD NIO NZD PAB SGD TTD TWD UYU XCD'.split(
+  $: 'USD ARS AUD BBD BMD BND BRL BSD BZD CAD CLP COP CUP CVE DOP FJD GYD HKD JMD KYD LRD MOP MXN NAD NIO NZD PAB SBD SGD SRD TTD TWD UYU XCD'.split(
     ' ',
   ),
+  US$: ['USD'],
+  AU$: ['AUD'],
+  CA$: ['CAD'],
+  HK$: ['HKD'],
+  NZ$: ['NZD'],
+  R$: ['BRL'],
+  zł: ['PLN'],
+  Kč: ['CZK'],
 };
 const CURRENCY_CODES = [
   ...Object.values(CURRENCIES_BY_SIGN).flat(),
-  ...'AED CHF CZK DKK NOK PLN SEK ZAR'.split(' '),
+  ...'AED CHF DKK NOK SEK ZAR'.split(' '),
 ];
 const CODE_PATTERN = new RegExp(
   `(?:^|[^a-z])(${CURRENCY_CODES.join('|')})(?![a-z])`,

@@ -124,7 +124,7 @@ function readUnitCell(
   const { units } = CATEGORY_RULES[data.category];
   const text =
     getCell(input.row, input.options.mapping, 'unit') ||
-    findPriceUnitText(getHeader(input, 'price'));
+    findPriceUnitText(getHeader(input, 'price'), data.unit);
   const unit = text ? parseUnit(text.replace(/^per /i, '')) : data.unit;
   const allowedUnit = units.find(candidate => candidate === unit);
   if (text && !allowedUnit) {

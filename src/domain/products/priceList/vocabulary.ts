@@ -98,7 +98,14 @@ export const parseCategory = createTermParser<ProductCategory>({
 export const parseUnit = createTermParser<Unit>({
   m: ['metre', 'meter', 'mtr', 'lm', 'linear metre', 'linear meter'],
   roll: [],
-  m2: ['sq m', 'square metre', 'square meter'],
+  m2: [
+    'sq m',
+    'm sq',
+    'square metre',
+    'square meter',
+    'metre squared',
+    'meter squared',
+  ],
   piece: ['each', 'ea', 'pc', 'item', 'unit'],
   set: [],
 });
@@ -109,16 +116,29 @@ export const parseYesOrNo = createTermParser({
 });
 
 const PRICE_UNIT_PATTERN =
-  /(?:[\s_(]per[\s_]|\/)\s*((?:sq\.?|square|linear)?[\s_]?[a-z0-9]+)/i;
+  /(?:[\s_(](?:or per|per|or)[\s_]|\/)\s*((?:sq\.?|square|linear)?[\s_]?[a-z0-9^]+(?: sq\w*)?)/gi;
 const IMPERIAL_UNIT_PATTERN = /(yard|yd|foot|ft)$/i;
 
-/** Returns "metre" for "Price per metre". "Price per unit" suits any product, so it names no unit. */
-export function findPriceUnitText(priceHeader: string): string {
-  const text = PRICE_UNIT_PATTERN.exec(priceHeader)?.[1] ?? '';
+/** "Price per unit" suits any product, so a piece is not a measure. */
+function isMeasure(text: string): boolean {
   const unit = parseUnit(text);
-  return (unit && unit !== 'piece') || IMPERIAL_UNIT_PATTERN.test(text)
-    ? text
-    : '';
+  return unit ? unit !== 'piece' : IMPERIAL_UNIT_PATTERN.test(text);
+}
+
+/** Returns "metre" for "Price per metre". Of several, as in "Price per m/roll", `preferredUnit` wins. */
+export function findPriceUnitText(
+  priceHeader: string,
+  preferredUnit: Unit,
+): string {
+  const texts = Array.from(
+    priceHeader.matchAll(PRICE_UNIT_PATTERN),
+    match => match[1],
+  );
+  return (
+    texts.find(text => parseUnit(text) === preferredUnit) ??
+    texts.find(isMeasure) ??
+    ''
+  );
 }
 
 /** Matches a trailing qualifier, as in "Width (cm)", "width_cm", "Price per metre" or "Price GBP". */

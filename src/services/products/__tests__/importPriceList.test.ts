@@ -118,6 +118,27 @@ describe('reading', () => {
     ).toMatchObject([{ unit }]);
   });
 
+  it.each(['Price per m^2', 'Price per m sq', 'Price per metre squared'])(
+    'prices flooring under "%s" per square metre',
+    async header => {
+      expect(
+        await readProducts(`Name,Type,${header}\nOak,Flooring,60`),
+      ).toMatchObject([{ unit: 'm2' }]);
+    },
+  );
+
+  it.each([
+    'Price per m/roll',
+    'Price per metre or roll',
+    'Price (per roll or per m)',
+  ])('gives each category its own unit under "%s"', async header => {
+    expect(
+      await readProducts(
+        `Name,Type,${header}\nLinen,Fabric,48\nWillow,Wallpaper,120`,
+      ),
+    ).toMatchObject([{ unit: 'm' }, { unit: 'roll' }]);
+  });
+
   it.each([
     ['3,', true],
     ['1.4,', false],
