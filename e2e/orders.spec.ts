@@ -21,6 +21,7 @@ import { openSchemeInEditor } from './support/editor';
 import {
   openOrder,
   openOrderList,
+  openQuote,
   seedOrder,
   type OrderSeed,
 } from './support/orders';
@@ -215,6 +216,20 @@ test('returns to a calculated line after its product gains a roll width', async 
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByTestId('row-main')).toContainText('15.0 m');
+});
+
+test('enlarges the quote to twice its width on a phone', async ({
+  page,
+  device,
+  account,
+}) => {
+  await launchAtOrder(device, account, { spaces: SPACES_OF_5000 });
+  await openQuote(page);
+  await expect(page.getByTestId('quote-page')).toHaveCSS('width', '358px');
+
+  await page.getByTestId('quote-zoom').click();
+
+  await expect(page.getByTestId('quote-page')).toHaveCSS('width', '720px');
 });
 
 test.describe('on a tablet', () => {

@@ -121,3 +121,21 @@ test('a quote with long names, markup characters and Chinese', async ({
     ],
   });
 });
+
+test('a zoomed quote', async ({ page, device, account }) => {
+  test.skip(device.isTablet, 'A tablet shows the quote at its full width');
+  const { buildRoom } = await uploadSampleRoom(account);
+  await seedSettings(account, { terms: TERMS });
+  await seedOrder(account, { spaces: [buildRoom({ name: 'New room' })] });
+  await device.launchApp(account);
+  await openOrder(page);
+  await openQuote(page);
+  await page.getByTestId('quote-missing-images').waitFor({ state: 'detached' });
+  await captureScreenshot(page, 'quote-unnamed-room');
+
+  await page.getByTestId('quote-zoom').click();
+  await page.getByTestId('quote-screen').hover();
+  await page.mouse.wheel(0, 400);
+  await page.mouse.wheel(400, 0);
+  await captureScreenshot(page, 'quote-zoomed');
+});

@@ -54,3 +54,4 @@ export { useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
 export { UnavailableScreen } from './UnavailableScreen';
 export { useSaveFeedback } from './useSaveFeedback';
+export { ZoomButton } from './ZoomButton';

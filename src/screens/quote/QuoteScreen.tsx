@@ -4,7 +4,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,6 +13,7 @@ import {
   Header,
   Screen,
   ScreenFooter,
+  ZoomButton,
 } from '../../components/design-system';
 import { MissingOrderScreen } from '../../components/orders/MissingOrderScreen';
 import { QuotePreview } from '../../components/orders/quote/QuotePreview';
@@ -21,6 +22,7 @@ import { useQuoteExport } from '../../components/orders/quote/useQuoteExport';
 import { useLineCheck } from '../../components/orders/useLineCheck';
 import { useOrderSummary } from '../../components/orders/useOrderSummary';
 import type { Order } from '../../domain/records';
+import { useLayout } from '../../hooks/useLayout';
 import { useRecord } from '../../hooks/useRecord';
 import { sizes } from '../../theme/theme';
 
@@ -38,6 +40,8 @@ export function QuoteScreen({
 function OrderQuote({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isTablet, isLandscape } = useLayout();
+  const [isZoomed, setIsZoomed] = useState(false);
   const summary = useOrderSummary(order);
   const quote = useQuote(summary);
   const checkLines = useLineCheck(order, showIncompleteLines);
@@ -46,6 +50,7 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
     () => checkLines(summary.priced),
   );
   const incompleteCount = summary.priced.incompleteLines.length;
+  const canZoom = !isTablet && !isLandscape;
 
   function showIncompleteLines(): void {
     navigation.dispatch(
@@ -58,10 +63,23 @@ function OrderQuote({ order }: { order: Order }): ReactElement {
 
   return (
     <Screen testID="quote-screen" background="surfaceMuted">
-      <Header title={t('quote.title')} onBack={navigation.goBack} />
+      <Header
+        title={t('quote.title')}
+        onBack={navigation.goBack}
+        actions={
+          canZoom && (
+            <ZoomButton
+              testID="quote-zoom"
+              isZoomed={isZoomed}
+              onZoomedChange={setIsZoomed}
+            />
+          )
+        }
+      />
       <QuotePreview
         quote={quote}
         maxPageWidth={sizes.contentMaxWidth}
+        isZoomed={canZoom && isZoomed}
         exportProgress={progress}
         banner={
           incompleteCount > 0 && (

@@ -58,6 +58,22 @@ describe('createQuoteContent', () => {
     ]);
   });
 
+  it.each([
+    [['New room'], ['Your room']],
+    [
+      ['Study', 'New room'],
+      ['Study', 'Room 2'],
+    ],
+  ])('heads the spaces %j with %j', (names, expectedHeadings) => {
+    const spaces = names.map(name =>
+      buildSpace({ name, itemLines: [buildItemLine()] }),
+    );
+
+    const content = buildQuoteContent({ spaces });
+
+    expect(content.spaces.map(({ name }) => name)).toEqual(expectedHeadings);
+  });
+
   it('omits the subtotal when there is no discount or tax', () => {
     expect(buildQuoteContent({}).adjustments).toEqual([]);
   });

@@ -4,7 +4,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme/theme';
@@ -15,6 +15,8 @@ import type { Quote } from './useQuote';
 interface QuotePreviewProps {
   quote: Quote;
   maxPageWidth: number;
+  /** Shows only the pages, `maxPageWidth` wide. They scroll sideways in a narrower parent. */
+  isZoomed?: boolean;
   /** Shown above the pages. */
   banner?: ReactNode;
   /** From 0 to 1 while a quote of several pages is being exported. */
@@ -25,15 +27,17 @@ interface QuotePreviewProps {
 export function QuotePreview({
   quote,
   maxPageWidth,
+  isZoomed = false,
   banner,
   exportProgress,
 }: QuotePreviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { margin } = useLayout();
-  const [listWidth, setListWidth] = useState(0);
+  const [parentWidth, setParentWidth] = useState(0);
   const { content, pages, assets, status, retry } = quote;
   const hasMissingImages = status === 'incomplete';
+  const listWidth = isZoomed ? maxPageWidth + 2 * margin : parentWidth;
   const pageWidth = Math.floor(Math.min(listWidth - 2 * margin, maxPageWidth));
   const hasBanner =
     Boolean(banner) || !content.businessName || hasMissingImages;
@@ -86,25 +90,35 @@ export function QuotePreview({
           <ProgressBar progress={exportProgress} label={t('quote.exporting')} />
         </View>
       )}
-      <FlatList
-        testID="quote-preview"
-        tabIndex={0}
-        data={pageWidth > 0 ? pages : []}
-        initialNumToRender={2}
-        windowSize={3}
-        onLayout={event => setListWidth(event.nativeEvent.layout.width)}
-        contentContainerStyle={[
-          styles.pages,
-          { paddingHorizontal: (listWidth - pageWidth) / 2 },
-        ]}
-        ListHeaderComponent={hasBanner ? banners : undefined}
-        ListEmptyComponent={<Skeleton style={styles.skeleton} />}
-        renderItem={({ item }) =>
-          assets && (
-            <QuotePageView page={item} fonts={assets.fonts} width={pageWidth} />
-          )
-        }
-      />
+      <ScrollView
+        horizontal
+        bounces={false}
+        onLayout={event => setParentWidth(event.nativeEvent.layout.width)}
+      >
+        <FlatList
+          testID="quote-preview"
+          tabIndex={0}
+          data={pageWidth > 0 ? pages : []}
+          initialNumToRender={2}
+          windowSize={3}
+          style={{ width: listWidth }}
+          contentContainerStyle={[
+            styles.pages,
+            { paddingHorizontal: (listWidth - pageWidth) / 2 },
+          ]}
+          ListHeaderComponent={hasBanner && !isZoomed ? banners : undefined}
+          ListEmptyComponent={<Skeleton style={styles.skeleton} />}
+          renderItem={({ item }) =>
+            assets && (
+              <QuotePageView
+                page={item}
+                fonts={assets.fonts}
+                width={pageWidth}
+              />
+            )
+          }
+        />
+      </ScrollView>
     </>
   );
 }

@@ -10,7 +10,11 @@ import type {
   PricedLine,
   PricedSpace,
 } from '../../../domain/pricing/priceOrder';
-import type { DecimalString, SettingsData } from '../../../domain/records';
+import type {
+  DecimalString,
+  SettingsData,
+  Space,
+} from '../../../domain/records';
 import { joinTextParts } from '../../../domain/text';
 import type { Formatter } from '../../../hooks/useFormat';
 import type {
@@ -41,6 +45,7 @@ export function createQuoteContent({
 }: QuoteSource): QuoteContent {
   const { data, priced, status, reference } = summary;
   const rowText = createRowText(t, format);
+  const spaces = priced.spaces.filter(({ lines }) => lines.length > 0);
 
   function formatAmount(amount: DecimalString | null): string {
     return amount
@@ -74,10 +79,19 @@ export function createQuoteContent({
     };
   }
 
-  function createSpace({
-    space: { name, imageKey, imageCropTop },
-    lines,
-  }: PricedSpace): QuoteSpace {
+  /** The default name of a design is a prompt for the user, so the client does not see it. */
+  function getSpaceHeading({ name }: Space, index: number): string {
+    return name === t('design.defaultName')
+      ? t('quote.unnamedRoom', { count: spaces.length, number: index + 1 })
+      : name;
+  }
+
+  function createSpace(
+    { space, lines }: PricedSpace,
+    index: number,
+  ): QuoteSpace {
+    const { imageKey, imageCropTop } = space;
+    const name = getSpaceHeading(space, index);
     const groups = lines
       .filter(({ kind }) => kind !== 'item')
       .map(createLineGroup);
@@ -139,9 +153,7 @@ export function createQuoteContent({
     date: formatFullDate(data.createdOn),
     notice: getNotice(),
     columnLabels: t('quote.column', { returnObjects: true }),
-    spaces: priced.spaces
-      .filter(({ lines }) => lines.length > 0)
-      .map(createSpace),
+    spaces: spaces.map(createSpace),
     adjustments: listAdjustments(),
     ...getBalanceFigures(summary, t, format),
     terms: settings.terms,

@@ -2,12 +2,10 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Header, IconButton, Screen } from '../../../components/design-system';
+import { Header, Screen, ZoomButton } from '../../../components/design-system';
 import { MediaImage } from '../../../components/media/MediaImage';
 import { ImagePager } from '../../../components/products/showroom/ImagePager';
 import type { Size } from '../../../domain/geometry';
@@ -49,13 +47,10 @@ export function ProductImagesScreen({
         }
         onBack={navigation.goBack}
         actions={
-          <IconButton
+          <ZoomButton
             testID="product-images-zoom"
-            icon={isZoomed ? ZoomOut : ZoomIn}
-            label={t(
-              isZoomed ? 'products.images.zoomOut' : 'products.images.zoomIn',
-            )}
-            onPress={() => setIsZoomed(!isZoomed)}
+            isZoomed={isZoomed}
+            onZoomedChange={setIsZoomed}
           />
         }
       />
