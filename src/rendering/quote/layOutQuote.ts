@@ -14,7 +14,9 @@ const FOOTER_GAP = 6;
 const FLOW_HEIGHT = PAGE_HEIGHT - 2 * PAGE_MARGIN - FOOTER_GAP;
 const SPACE_MARGIN_TOP = 14;
 /** Tried from the largest; a smaller picture is used only if it saves a page. */
-const PICTURE_HEIGHTS = [260, 220, 190, 160, 140, 120];
+const PICTURE_HEIGHTS = [260, 220, 190];
+/** These crop most of a curtain, so they are used only to fit a quote on one page. */
+const SINGLE_PAGE_PICTURE_HEIGHTS = [160, 140, 120];
 
 function addPicture(
   [firstBlock, ...otherBlocks]: FlowBlock[],
@@ -46,7 +48,7 @@ export function layOutQuote(
   }));
   const closingBlocks = createClosingBlocks(content, fonts);
 
-  const candidates = PICTURE_HEIGHTS.map(pictureHeight => {
+  function paginateQuote(pictureHeight: number): Block[] {
     const spaceBlocks = tables.flatMap(({ image, cropTop, blocks }) =>
       addPicture(
         blocks,
@@ -59,7 +61,14 @@ export function layOutQuote(
       [header, ...spaceBlocks, ...closingBlocks],
       FLOW_HEIGHT,
     );
-  });
+  }
+
+  const candidates = [
+    ...PICTURE_HEIGHTS.map(paginateQuote),
+    ...SINGLE_PAGE_PICTURE_HEIGHTS.map(paginateQuote).filter(
+      candidate => candidate.length === 1,
+    ),
+  ];
   const pages = candidates.reduce((shortest, candidate) =>
     candidate.length < shortest.length ? candidate : shortest,
   );

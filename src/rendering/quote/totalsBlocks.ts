@@ -16,7 +16,7 @@ import { CONTENT_WIDTH, QUOTE_COLORS, QUOTE_TEXT } from './quoteStyle';
 const PANEL_HEIGHT = 66;
 const PANEL_PADDING = 16;
 const PANEL_RADIUS = 8;
-const TERMS_LINES_PER_BLOCK = 20;
+const TERMS_LINES_PER_BLOCK = 4;
 
 function createAdjustmentBlock(
   fonts: Fonts,

@@ -79,6 +79,49 @@ describe('layOutQuote', () => {
     expect(Math.max(...bottoms)).toBeLessThan(PAGE_HEIGHT);
   });
 
+  it('keeps the totals under the rows when only the terms overflow', () => {
+    const [firstPage] = layOutQuote(
+      buildQuoteContent({
+        spaces: buildItemSpaces(8),
+        settings: buildSettings({ terms: 'Deposit first\n'.repeat(20) }),
+      }),
+      assets,
+    );
+
+    expect(listTexts(firstPage)).toContain('Outstanding');
+  });
+
+  describe('with pictures', () => {
+    const picture = { width: () => 1600, height: () => 1200 };
+    const layOutSpaces = spaces =>
+      layOutQuote(
+        buildQuoteContent({
+          spaces: spaces.map(space => ({ ...space, imageKey: 'room' })),
+        }),
+        { ...assets, images: new Map([['room', picture]]) },
+      );
+
+    it('crops the picture to fit 11 rows on one page', () => {
+      expect(layOutSpaces(buildItemSpaces(11))).toHaveLength(1);
+    });
+
+    it('shows over half the height of each picture in a long quote', () => {
+      const spaces = Array(6).fill(7).flatMap(buildItemSpaces);
+
+      const visibleFractions = layOutSpaces(spaces)
+        .flatMap(page => page.elements)
+        .filter(element => element.type === 'image')
+        .map(
+          ({ width, height }) =>
+            height / width / (picture.height() / picture.width()),
+        );
+
+      expect(visibleFractions.filter(fraction => fraction > 0.5)).toHaveLength(
+        6,
+      );
+    });
+  });
+
   it.each(['王芳', 'Tom <b> & Sons'])(
     'prints the customer %s as typed',
     customerName => {
