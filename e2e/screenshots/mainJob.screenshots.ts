@@ -26,9 +26,11 @@ test('the main job in the demo shop', async ({ page, device, account }) => {
   await page.getByTestId('order-row').first().click();
   await captureScreenshot(page, 'main-job-3-order');
 
-  if (await page.getByTestId('order-view-quote').isVisible()) {
-    await page.getByTestId('order-view-quote').click();
-  }
-  await expect(page.getByTestId('quote-share')).toBeEnabled();
+  await page
+    .getByTestId(device.isTablet ? 'quote-enlarge' : 'order-view-quote')
+    .click();
+  await expect(
+    page.getByTestId('quote-screen').getByTestId('quote-share'),
+  ).toBeEnabled();
   await captureScreenshot(page, 'main-job-4-quote');
 });

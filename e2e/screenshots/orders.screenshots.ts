@@ -179,6 +179,9 @@ test('the order list and final states', async ({ page, device, account }) => {
   await device.launchApp(account);
   await openOrderList(page);
   await captureScreenshot(page, 'orders');
+  await page.getByTestId('orders-search').fill('Zed');
+  await captureScreenshot(page, 'orders-no-results');
+  await page.getByTestId('orders-search').clear();
 
   await openOrder(page, 'Ines Costa');
   await captureScreenshot(page, 'order-closed-overpaid');

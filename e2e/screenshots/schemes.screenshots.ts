@@ -38,12 +38,14 @@ test('a shop after a month', async ({ page, device, account }) => {
   await page.getByTestId('schemes-view-deleted').click();
   await captureScreenshot(page, 'schemes-deleted-empty');
   await page.getByTestId('schemes-view-recent').click();
-  await page.getByTestId('schemes-search-toggle').click();
+  if (!device.isTablet) {
+    await page.getByTestId('schemes-search-toggle').click();
+  }
   await page.getByTestId('schemes-search').fill('velvet');
   await captureScreenshot(page, 'schemes-search');
   await page.getByTestId('schemes-search').fill('tartan');
   await captureScreenshot(page, 'schemes-no-results');
-  await page.getByTestId('schemes-search-toggle').click();
+  await page.getByTestId('schemes-search').clear();
   await page.getByTestId('schemes-compare').click();
   await page.getByTestId('compare-picker-row').first().click();
   await captureScreenshot(page, 'schemes-compare-picker');

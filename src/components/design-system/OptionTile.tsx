@@ -6,6 +6,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_FONT_SCALE = 1.3;
+/** A word as long as "Whitewashed" fits on one line only with tighter letters. */
+const LONG_WORD_PATTERN = /\S{11}/;
 const RING_WIDTH = 2;
 /** The selection ring and its gap, on each side of the picture. */
 const RING_INSET = 2 * RING_WIDTH;
@@ -55,7 +57,11 @@ export function OptionTile({
         variant="captionMedium"
         numberOfLines={caption ? 2 : 1}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.label, caption ? styles.twoLineLabel : null]}
+        style={[
+          styles.label,
+          LONG_WORD_PATTERN.test(label) && styles.tightLabel,
+          caption ? styles.twoLineLabel : null,
+        ]}
       >
         {label}
       </Text>
@@ -78,8 +84,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },
-  // With tighter letters, a word as long as "Whitewashed" fits on one line.
-  label: { letterSpacing: -0.3, marginLeft: RING_INSET, marginTop: spacing.xs },
+  label: { marginLeft: RING_INSET, marginTop: spacing.xs },
+  tightLabel: { letterSpacing: -0.3 },
   // A strip would otherwise change height as longer names scroll into it.
   twoLineLabel: { minHeight: 2 * typography.captionMedium.lineHeight },
 });

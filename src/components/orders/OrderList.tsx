@@ -141,5 +141,5 @@ const styles = StyleSheet.create({
   filters: { gap: spacing.xs },
   filterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fixedWidthSearch: { width: sizes.listPaneWidth },
-  cell: { padding: spacing.xs },
+  cell: { flexGrow: 1, padding: spacing.xs },
 });

@@ -47,6 +47,7 @@ export function OrderRow({ order, customerName }: OrderRowProps): ReactElement {
   );
   const isUnpaidDraft = status === 'draft' && payments.length === 0;
   const balanceState = isUnpaidDraft ? 'nothingDue' : balance.state;
+  const isWhollyDue = balanceState === 'due' && payments.length === 0;
 
   return (
     <Card
@@ -77,7 +78,7 @@ export function OrderRow({ order, customerName }: OrderRowProps): ReactElement {
             : 'textSecondary'
         }
       >
-        {t(`orders.balance.${balanceState}`, {
+        {t(`orders.balance.${isWhollyDue ? 'whollyDue' : balanceState}`, {
           total: total.value,
           outstanding: outstanding.value,
           overpaid: outstanding.value,
@@ -88,7 +89,7 @@ export function OrderRow({ order, customerName }: OrderRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  card: { flexGrow: 1, paddingVertical: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
 });

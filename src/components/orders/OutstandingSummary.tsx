@@ -9,6 +9,7 @@ import {
 } from '../../domain/orders/orderList';
 import { joinTextParts } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { useRecords } from '../../hooks/useRecords';
 import { spacing } from '../../theme/theme';
 import { Text } from '../design-system';
@@ -21,6 +22,7 @@ export function OutstandingSummary({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const { isTablet } = useLayout();
   const payments = useRecords('payment');
   const dueOrders = useMemo(
     () => listDueOrders(entries, payments),
@@ -34,7 +36,10 @@ export function OutstandingSummary({
     ({ amount, currency }) => formatMoney(amount, currency),
   );
   return (
-    <View testID="orders-outstanding" style={styles.summary}>
+    <View
+      testID="orders-outstanding"
+      style={[styles.summary, isTablet && styles.tabletSummary]}
+    >
       <Text color="textSecondary">
         {t('orders.list.outstanding', { count: dueOrders.length })}
       </Text>
@@ -55,4 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  tabletSummary: { justifyContent: 'flex-start' },
 });

@@ -88,12 +88,14 @@ export function CameraCapture({
       </View>
       <View style={[styles.fill, isLandscape && styles.row]}>
         <View style={styles.fill}>
-          <ViewfinderFrame hasGrid={!photoPath}>
-            <camera.Viewfinder
-              ref={viewfinderRef}
-              onReady={setCapabilities}
-              onError={onError}
-            />
+          <View style={styles.fill}>
+            <ViewfinderFrame hasGrid={!photoPath}>
+              <camera.Viewfinder
+                ref={viewfinderRef}
+                onReady={setCapabilities}
+                onError={onError}
+              />
+            </ViewfinderFrame>
             {photoPath && (
               <Image
                 testID="camera-photo"
@@ -104,7 +106,7 @@ export function CameraCapture({
                 style={styles.photo}
               />
             )}
-          </ViewfinderFrame>
+          </View>
           <Text
             variant="caption"
             color="editorTextSecondary"

@@ -28,7 +28,10 @@ export function NewDesignCard({
           (isLandscape ? styles.tabletCard : styles.portraitTabletCard),
       ]}
     >
-      <Image source={designRoom} style={styles.background} />
+      <Image
+        source={designRoom}
+        style={[styles.background, isLandscape && styles.wideBackground]}
+      />
       <View style={styles.scrim}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%">
@@ -99,6 +102,8 @@ const styles = StyleSheet.create({
   tabletCard: { minHeight: 360 },
   portraitTabletCard: { minHeight: 460 },
   background: { position: 'absolute', width: '100%', height: '100%' },
+  // A centred crop of a wide card would cut off the curtain's heading.
+  wideBackground: { top: 0, height: '140%' },
   scrim: { paddingTop: 56 },
   content: { gap: spacing.md },
   buttons: {

@@ -56,6 +56,9 @@ export function QuotePane(): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
+    width: '100%',
+    maxWidth: MAX_PAGE_WIDTH_PT + 2 * spacing.xl,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

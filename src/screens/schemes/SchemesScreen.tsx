@@ -18,7 +18,7 @@ import { MIN_COMPARED_COUNT } from '../../domain/schemes/compare';
 import { useDeletedRecords } from '../../hooks/useDeletedRecords';
 import { useLayout } from '../../hooks/useLayout';
 import { useRecords } from '../../hooks/useRecords';
-import { spacing } from '../../theme/theme';
+import { sizes, spacing } from '../../theme/theme';
 import { useCompareSchemes } from './compare/useCompareSchemes';
 import { DeletedSchemeList } from './list/DeletedSchemeList';
 import { SchemeList } from './list/SchemeList';
@@ -27,7 +27,7 @@ const VIEWS = ['recent', 'byCustomer', 'deleted'] as const;
 
 export function SchemesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { margin } = useLayout();
+  const { margin, isTablet } = useLayout();
   const { startDesign } = useStartDesign();
   const {
     compareSchemes,
@@ -44,7 +44,7 @@ export function SchemesScreen(): ReactElement {
 
   const actions = (
     <>
-      {hasSchemes && (
+      {hasSchemes && !isTablet && (
         <IconButton
           testID="schemes-search-toggle"
           icon={isSearching ? X : Search}
@@ -73,14 +73,21 @@ export function SchemesScreen(): ReactElement {
     <Screen testID="schemes-screen">
       <Header title={t('schemes.title')} actions={actions} />
       {hasSchemes && (
-        <View style={[styles.filters, { paddingHorizontal: margin }]}>
-          {isSearching && (
+        <View
+          style={[
+            styles.filters,
+            isTablet && styles.filterRow,
+            { paddingHorizontal: margin },
+          ]}
+        >
+          {(isTablet || isSearching) && (
             <SearchField
               testID="schemes-search"
               label={t('schemes.search')}
-              autoFocus
-              value={query}
+              autoFocus={!isTablet}
+              value={query ?? ''}
               onChangeText={setQuery}
+              style={isTablet && styles.tabletSearch}
             />
           )}
           <ChipGroup
@@ -91,6 +98,7 @@ export function SchemesScreen(): ReactElement {
             }))}
             value={view}
             onChange={setView}
+            isWrapped={isTablet}
             parentPadding={margin}
           />
         </View>
@@ -119,4 +127,11 @@ export function SchemesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.xs, paddingBottom: spacing.sm },
+  filterRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  tabletSearch: { width: sizes.listPaneWidth },
 });

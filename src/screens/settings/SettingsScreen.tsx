@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Banner,
+  Card,
   Header,
   ListGroup,
   ListRow,
@@ -45,8 +46,8 @@ export function SettingsScreen(): ReactElement {
           <Banner tone="neutral" message={t('settings.awaitingDownload')} />
         )}
         <View style={[styles.stack, isWide && styles.columns]}>
-          <View style={[styles.stack, isWide && styles.column]}>
-            <ListGroup>
+          <View style={isWide && styles.column}>
+            <Card style={styles.businessCard}>
               <ListRow
                 testID="settings-business"
                 leading={<BusinessLogo name={businessName} logoKey={logoKey} />}
@@ -55,12 +56,17 @@ export function SettingsScreen(): ReactElement {
                 isDisabled={!canSaveSettings}
                 onPress={() => navigation.navigate('BusinessSettings')}
               />
-            </ListGroup>
-            {!isWide && <SyncStatusCard />}
+            </Card>
+          </View>
+          <View style={isWide && styles.column}>
+            <SyncStatusCard />
+          </View>
+        </View>
+        <View style={[styles.stack, isWide && styles.columns]}>
+          <View style={isWide && styles.column}>
             <QuotingSection isDisabled={!canSaveSettings} />
           </View>
           <View style={[styles.stack, isWide && styles.column]}>
-            {isWide && <SyncStatusCard />}
             <AccountSection />
             <Text
               testID="settings-version"
@@ -147,4 +153,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1 },
+  businessCard: { flexGrow: 1, justifyContent: 'center', paddingVertical: 0 },
 });

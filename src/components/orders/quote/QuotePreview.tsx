@@ -61,7 +61,6 @@ export function QuotePreview({
       {banner}
       {!content.businessName && (
         <Banner
-          tone="accent"
           icon={Store}
           message={t('quote.missingBusinessName')}
           actions={[

@@ -55,7 +55,7 @@ export function ProductFacts({
       ) : null}
       <ListRow
         title={t('products.detail.pricedPer')}
-        value={t(`common.unit.${data.unit}`)}
+        value={t(`products.detail.unitName.${data.unit}`)}
       />
     </ListGroup>
   );

@@ -7,10 +7,12 @@ import { CURTAIN_THUMBNAILS } from '../../../assets/curtain-thumbnails';
 import { FieldFrame, OptionTile } from '../../../components/design-system';
 import { CURTAIN_STYLES } from '../../../domain/curtain/style';
 import type { CurtainStyle } from '../../../domain/records';
+import { useLayout } from '../../../hooks/useLayout';
 
 /** The `style` field of a form, chosen from thumbnails. */
 export function StyleField(): ReactElement {
   const { t } = useTranslation();
+  const { margin } = useLayout();
   const { value, onChange } = useField<CurtainStyle>('style').input;
 
   return (
@@ -19,6 +21,8 @@ export function StyleField(): ReactElement {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={{ marginHorizontal: -margin }}
+        contentContainerStyle={{ paddingHorizontal: margin }}
       >
         <View role="radiogroup" style={styles.tiles}>
           {CURTAIN_STYLES.map(style => (

@@ -1,7 +1,7 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Text } from '../../../components/design-system';
+import { ListGroup, Text } from '../../../components/design-system';
 import { spacing } from '../../../theme/theme';
 
 /** The first rows of a typical price list. */
@@ -12,30 +12,26 @@ export function ExampleTable(): ReactElement {
     t('products.import.example.row'),
   ];
   return (
-    <Card style={styles.table}>
+    <ListGroup title={t('products.import.example.title')}>
       {rows.map((row, rowIndex) => (
-        <Fragment key={row}>
-          {rowIndex > 0 && <Divider />}
-          <View accessible style={styles.row}>
-            {row.split(',').map(cell => (
-              <Text
-                key={cell}
-                variant={rowIndex === 0 ? 'captionMedium' : 'caption'}
-                maxFontSizeMultiplier={1.3}
-                style={styles.cell}
-              >
-                {cell}
-              </Text>
-            ))}
-          </View>
-        </Fragment>
+        <View key={row} accessible style={styles.row}>
+          {row.split(',').map(cell => (
+            <Text
+              key={cell}
+              variant={rowIndex === 0 ? 'captionMedium' : 'caption'}
+              maxFontSizeMultiplier={1.3}
+              style={styles.cell}
+            >
+              {cell}
+            </Text>
+          ))}
+        </View>
       ))}
-    </Card>
+    </ListGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
   cell: { flex: 1 },
 });

@@ -61,11 +61,11 @@ export function OptionBar({
               optionLabel={isStacked ? label : undefined}
               style={[styles.picture, !isStacked && styles.inlinePicture]}
             />
-            <View style={styles.text}>
+            <View style={isStacked ? styles.stackedText : styles.inlineText}>
               <Text
                 variant={isStacked ? 'captionMedium' : 'label'}
                 color={isSelected ? 'text' : 'editorText'}
-                numberOfLines={1}
+                numberOfLines={isStacked ? 2 : 1}
               >
                 {joinTextParts([
                   isStacked ? undefined : label,
@@ -130,5 +130,6 @@ const styles = StyleSheet.create({
   selectedOption: { backgroundColor: colors.surfaceMuted },
   picture: { aspectRatio: 1.5, borderRadius: radii.small },
   inlinePicture: { width: 84 },
-  text: { maxWidth: 200 },
+  stackedText: { flexGrow: 1, justifyContent: 'space-between' },
+  inlineText: { maxWidth: 200 },
 });
