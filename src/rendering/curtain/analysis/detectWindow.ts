@@ -8,11 +8,12 @@ import {
   type Rectangle,
 } from '../../../domain/geometry';
 import type { PhotoPoint } from '../../../domain/records';
+import { getMedian } from '../../percentile';
 import type { PixelBuffer } from '../../scene';
 import { isGlass } from './estimateGlass';
 import { applyPerspective, estimatePerspective } from './estimatePerspective';
 import { findMaximumSumRectangle } from './maximumSumRectangle';
-import { getPercentile, sampleGrid, samplePhoto } from './photoSampling';
+import { sampleGrid, samplePhoto } from './photoSampling';
 
 const GRID_SIZE = 40;
 const SAMPLES_PER_CELL_SIDE = 4;
@@ -155,7 +156,7 @@ export function detectWindow(
   );
   const peaks = cells.flat().map(cell => cell.peak);
   const highlightLevel = clamp(
-    getPercentile(peaks, 0.5) + HIGHLIGHT_ABOVE_WALL,
+    getMedian(peaks) + HIGHLIGHT_ABOVE_WALL,
     MIN_HIGHLIGHT_LEVEL,
     MAX_HIGHLIGHT_LEVEL,
   );

@@ -1,14 +1,10 @@
 import { clamp, type Rectangle, type Size } from '../../../domain/geometry';
+import { getPercentile } from '../../percentile';
 import {
   findMaximumSumRectangle,
   type ScoredRectangle,
 } from './maximumSumRectangle';
-import {
-  getPercentile,
-  sampleGrid,
-  type Color,
-  type WallSampler,
-} from './photoSampling';
+import { sampleGrid, type Color, type WallSampler } from './photoSampling';
 
 const GRID_SIZE = 32;
 const HIGHLIGHT_GRID_SIZE = 16;

@@ -1,7 +1,7 @@
 import { clamp, type Size } from '../../../domain/geometry';
+import { getPercentile } from '../../percentile';
 import type { PixelBuffer } from '../../scene';
 import {
-  getPercentile,
   sampleGrid,
   samplePhoto,
   type Color,

@@ -49,8 +49,3 @@ export function sampleGrid<Cell>(
     ),
   );
 }
-
-export function getPercentile(values: number[], fraction: number): number {
-  const sorted = [...values].sort((first, second) => first - second);
-  return sorted[Math.floor(fraction * (sorted.length - 1))];
-}
