@@ -1,4 +1,4 @@
-/** SkSL for repeatable variation. It avoids `sin`, whose precision differs between GPUs. */
+/** David Hoskins's "Hash without Sine" (MIT) in SkSL. The precision of `sin` differs between GPUs. */
 export const RANDOM_FUNCTIONS = `
 // Three pseudo-random values from 0 to 1 for a pair of integers.
 float3 getRandom(float2 id) {

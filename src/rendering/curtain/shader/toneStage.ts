@@ -26,7 +26,7 @@ float3 applyToneCurve(float3 radiance) {
   return saturate(pow(lifted, float3(1 / GAMMA)));
 }
 
-// Hashes the output pixel's position to uniform noise that is centred on 0.
+// Uniform noise per output pixel, centred on 0, from David Hoskins's "Hash without Sine" (MIT).
 float getGrain(float2 canvasPoint) {
   float3 hash = fract(0.1031 * floor(canvasPoint / outputPixelSize).xyx);
   hash += dot(hash, hash.yzx + 33.33);
