@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
 import { addDays, getToday } from '../../src/domain/dates';
 import { convertLayersToLines } from '../../src/domain/orders/convertLayersToLines';
-import { createOrder, createSpace } from '../../src/domain/orders/createOrder';
+import { createOrder } from '../../src/domain/orders/createOrder';
 import { fillComputedFields } from '../../src/domain/orders/orderEdits';
+import { createSchemeSpace } from '../../src/domain/orders/createSchemeSpace';
 import { estimateScheme } from '../../src/domain/pricing/estimate';
 import type {
   OrderStatus,
@@ -43,14 +44,17 @@ export function createOrderRecords(
     return [];
   }
   const { spaceName, status, paidShare } = demoOrder;
-  const { layers, thumbKey } = scheme.data;
+  const { layers } = scheme.data;
   const orderId = randomUUID();
   const createdOn = addDays(getToday(), -design.ageDays);
   const space = {
-    ...createSpace(spaceName),
-    ...convertLayersToLines({ layers, settings }),
-    schemeId: scheme.id,
-    imageKey: thumbKey,
+    ...createSchemeSpace({
+      scheme,
+      roomOptions: [],
+      lines: convertLayersToLines({ layers, settings }),
+      imageKey: null,
+    }),
+    name: spaceName,
   };
   const order = createOrder({
     customerId: CUSTOMER_IDS[design.customer],
