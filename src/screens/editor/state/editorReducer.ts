@@ -6,6 +6,7 @@ import {
   estimateLayerSize,
   findInsertionIndex,
   insertLayer,
+  isHorizontalSurface,
   sortLayers,
   translateLayer,
   type Dimension,
@@ -87,11 +88,12 @@ function pushUndoStep(state: EditorState, layers: Layer[]): EditorState {
   };
 }
 
-/** Recalculates a changed layer's snapshot list and estimated sizes. */
-function updateDerivedFields(scheme: SchemeData, layer: Layer): Layer {
-  return estimateLayerSize(attachSnapshots(layer), scheme);
+function getSizeInputs(layer: Layer): unknown[] {
+  const { corners, widthM, heightM, isWidthMeasured, isHeightMeasured } = layer;
+  return [corners, widthM, heightM, isWidthMeasured, isHeightMeasured];
 }
 
+/** Only an edit of corners or sizes changes an estimate, so locking a layer never changes a price. */
 function applyLayerUpdate(
   scheme: SchemeData,
   layerId: string,
@@ -101,14 +103,25 @@ function applyLayerUpdate(
   if (!before) {
     return scheme.layers;
   }
-  const after = update(before);
-  return scheme.layers.map(layer => {
-    const updatedLayer =
-      layer === before ? after : moveSharedCorner(layer, before, after);
-    return isDeepEqual(updatedLayer, layer)
+  const after = attachSnapshots(update(before));
+  const layers = scheme.layers.map(layer =>
+    layer === before ? after : moveSharedCorner(layer, before, after),
+  );
+  if (isDeepEqual(getSizeInputs(before), getSizeInputs(after))) {
+    return layers;
+  }
+
+  const resizedLayers = layers.map((layer, index) =>
+    isDeepEqual(layer, scheme.layers[index])
       ? layer
-      : updateDerivedFields(scheme, updatedLayer);
-  });
+      : estimateLayerSize(layer, { ...scheme, layers }),
+  );
+  // Floors and ceilings take their scale from the walls.
+  return resizedLayers.map(layer =>
+    isHorizontalSurface(layer)
+      ? estimateLayerSize(layer, { ...scheme, layers: resizedLayers })
+      : layer,
+  );
 }
 
 function addLayer(
@@ -123,7 +136,7 @@ function addLayer(
     : layer.name;
   const layers = insertLayer(
     scheme.layers,
-    updateDerivedFields(scheme, { ...layer, name }),
+    estimateLayerSize(attachSnapshots({ ...layer, name }), scheme),
     index,
   );
   return {

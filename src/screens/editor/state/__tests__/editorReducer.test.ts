@@ -5,7 +5,10 @@ import {
   buildFurnitureSnapshot,
 } from '../../../../testing/factories/furnitureLayer';
 import { buildSchemeData } from '../../../../testing/factories/scheme';
-import { buildWallLayer } from '../../../../testing/factories/surfaceLayers';
+import {
+  buildHardFinishLayer,
+  buildWallLayer,
+} from '../../../../testing/factories/surfaceLayers';
 import {
   createEditorState,
   getSelectedLayer,
@@ -81,6 +84,29 @@ describe('layers', () => {
     );
 
     expect(state.scheme.layers[1].widthM).toBe('1.80');
+  });
+});
+
+describe('an unmeasured floor', () => {
+  const floor = buildHardFinishLayer({
+    isWidthMeasured: false,
+    isHeightMeasured: false,
+  });
+  const state = createEditorState(buildSchemeData({ layers: [floor, wall] }));
+
+  function getFloorWidthAfterUpdate(layer, changes) {
+    const action = { ...buildUpdate(changes), layerId: layer.id };
+    return Number(reduceEditorState(state, action).scheme.layers[0].widthM);
+  }
+
+  it('keeps its size when it is locked', () => {
+    expect(getFloorWidthAfterUpdate(floor, { isLocked: true })).toBe(4);
+  });
+
+  it('grows with the typed height of the wall', () => {
+    expect(getFloorWidthAfterUpdate(wall, { heightM: '3.5' })).toBeGreaterThan(
+      getFloorWidthAfterUpdate(wall, { heightM: '3' }),
+    );
   });
 });
 
