@@ -59,8 +59,8 @@ export function OptionTile({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.label,
-          LONG_WORD_PATTERN.test(label) && styles.tightLabel,
           caption ? styles.twoLineLabel : null,
+          LONG_WORD_PATTERN.test(label) && styles.tightLabel,
         ]}
       >
         {label}
@@ -85,7 +85,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   label: { marginLeft: RING_INSET, marginTop: spacing.xs },
-  tightLabel: { letterSpacing: -0.3 },
-  // A strip would otherwise change height as longer names scroll into it.
-  twoLineLabel: { minHeight: 2 * typography.captionMedium.lineHeight },
+  tightLabel: { letterSpacing: -0.3, marginRight: 0 },
+  twoLineLabel: {
+    // A strip would otherwise change height as longer names scroll into it.
+    minHeight: 2 * typography.captionMedium.lineHeight,
+    marginRight: RING_INSET,
+  },
 });
