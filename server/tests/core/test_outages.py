@@ -1,3 +1,6 @@
+from unittest.mock import Mock
+
+import psycopg
 import pytest
 from sqlalchemy import make_url
 
@@ -53,6 +56,13 @@ def test_database_outage_returns_503(http_client, api_client, database_proxy):
         ]
 
     assert {get_error(response) for response in responses} == {(503, "serviceUnavailable")}
+
+
+def test_connection_lost_during_a_copy_returns_503(api_client, monkeypatch):
+    copy_mock = Mock(side_effect=psycopg.OperationalError)
+    monkeypatch.setattr("pelmet.sync.push_storage.copy_rows", copy_mock)
+
+    assert get_error(api_client.post_push([build_customer()])) == (503, "serviceUnavailable")
 
 
 def test_first_request_after_a_database_restart_succeeds(api_client, database_proxy):

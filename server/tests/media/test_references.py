@@ -18,8 +18,14 @@ def test_media_keys_are_found_at_any_depth():
     assert find_media_keys(encode_storable_json(data)) == set(MEDIA_KEYS)
 
 
+def test_media_keys_are_found_in_nested_lists():
+    data = {"imageKeys": [[key] for key in MEDIA_KEYS]}
+
+    assert find_media_keys(encode_storable_json(data)) == set(MEDIA_KEYS)
+
+
 def test_other_fields_and_malformed_keys_are_ignored():
-    data = {"notes": MEDIA_KEYS[0], "photoKey": "../photo.png", "maskKey": None}
+    data = {"photoKey": "../photo.png", "maskKey": None, "notes": MEDIA_KEYS[0]}
 
     assert find_media_keys(encode_storable_json(data)) == set()
 
