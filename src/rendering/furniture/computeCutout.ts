@@ -10,7 +10,7 @@ import {
 import { ChunkedTask } from '../mask/ChunkedTask';
 import type { MaskInput } from '../mask/computeForegroundMask';
 import { MaskBuilder } from '../mask/MaskBuilder';
-import { renderStretchedPass } from '../mask/renderMatte';
+import { renderStretchedPass } from '../mask/renderStretchedPass';
 import { FOREGROUND } from '../mask/segmentation/labels';
 import { createPixelGraph } from '../mask/segmentation/pixelGraph';
 import { segmentProduct } from '../mask/segmentation/segmentProduct';
@@ -133,7 +133,10 @@ export async function computeCutout({
     if (needsSegmentation && !base) {
       await selectProduct(builder, pixels, task);
     }
-    await builder.applyStrokes(cutoutStrokes.slice(base?.strokeCount));
+    await builder.applyStrokes(
+      cutoutStrokes.slice(base?.strokeCount),
+      'product',
+    );
     return encodeCutout(layer, picture, builder.mask);
   } finally {
     builder.dispose();

@@ -52,9 +52,33 @@ export class ChunkedTask {
     return matches;
   }
 
+  /** Checks the time after every item, because one item may take longer than a chunk of pixels. */
+  async forEachSlowItem<Item>(
+    items: readonly Item[],
+    visit: (item: Item, position: number) => void,
+  ): Promise<void> {
+    for (let position = 0; position < items.length; position++) {
+      visit(items[position], position);
+      if (this.isSliceOver()) {
+        await this.yieldIfDue();
+      }
+    }
+  }
+
+  async map<Item, Result>(
+    items: readonly Item[],
+    transform: (item: Item, position: number) => Result,
+  ): Promise<Result[]> {
+    const results: Result[] = [];
+    await this.forEachSlowItem(items, (item, position) =>
+      results.push(transform(item, position)),
+    );
+    return results;
+  }
+
   /** Lets other work run if the time slice is over. */
   async yieldIfDue(): Promise<void> {
-    if (Date.now() - this.sliceStartMs < TIME_SLICE_MS) {
+    if (!this.isSliceOver()) {
       return;
     }
     await yieldToEventLoop();
@@ -62,5 +86,9 @@ export class ChunkedTask {
       throw new Error('The task was cancelled through its signal');
     }
     this.sliceStartMs = Date.now();
+  }
+
+  private isSliceOver(): boolean {
+    return Date.now() - this.sliceStartMs >= TIME_SLICE_MS;
   }
 }

@@ -9,7 +9,7 @@ import { createMatteGuide } from './matteGuide';
 import { renderMatte } from './renderMatte';
 import { BACKGROUND, FOREGROUND, type Labels } from './segmentation/labels';
 import { createPixelGraph, type PixelGraph } from './segmentation/pixelGraph';
-import { selectRegion } from './segmentation/selectRegion';
+import { selectRegion, type PhotoSubject } from './segmentation/selectRegion';
 
 /** A thinner selection stroke could miss every pixel at the analysis resolution. */
 const MIN_SELECTION_RADIUS_PX = 1.5;
@@ -54,13 +54,16 @@ export class MaskBuilder {
     await this.task.yieldIfDue();
   }
 
-  async applyStrokes(strokes: readonly MaskStroke[]): Promise<void> {
+  async applyStrokes(
+    strokes: readonly MaskStroke[],
+    subject: PhotoSubject,
+  ): Promise<void> {
     let paintedStrokes: MaskStroke[] = [];
     for (const stroke of strokes) {
       if (stroke.tool === 'selectObject' || stroke.tool === 'selectSurface') {
         this.paintStrokes(paintedStrokes);
         paintedStrokes = [];
-        await this.applySelection(stroke);
+        await this.applySelection(stroke, subject);
       } else {
         paintedStrokes.push(stroke);
       }
@@ -92,7 +95,10 @@ export class MaskBuilder {
     );
   }
 
-  private async applySelection(stroke: MaskStroke): Promise<void> {
+  private async applySelection(
+    stroke: MaskStroke,
+    subject: PhotoSubject,
+  ): Promise<void> {
     const { task } = this;
     this.photoGraph ??= await createPixelGraph(
       readAnalysisPixels(this.photo),
@@ -121,12 +127,12 @@ export class MaskBuilder {
     });
 
     const isAdditive = isAdditiveTool(stroke.tool);
-    const labels = await selectRegion(
-      graph,
+    const labels = await selectRegion(graph, {
       strokeIndices,
-      isAdditive ? FOREGROUND : BACKGROUND,
+      label: isAdditive ? FOREGROUND : BACKGROUND,
       currentLabels,
-    );
+      subject,
+    });
     await this.applyLabels(graph, labels, isAdditive);
   }
 }

@@ -2,11 +2,18 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 import type { Layer, SurfaceLayer } from '../../domain/records';
 import { SURFACE_ORIENTATIONS } from '../../domain/surface/createSurfaceLayers';
 import { fillOutline } from '../surface/outline';
-import { getAlpha, readAnalysisPixels, renderPixels } from './analysisPixels';
+import {
+  getAlpha,
+  readSharpAnalysisPixels,
+  renderPixels,
+} from './analysisPixels';
 import { ChunkedTask } from './ChunkedTask';
 import { MaskBuilder } from './MaskBuilder';
-import { createPixelGraph, type PixelGraph } from './segmentation/pixelGraph';
-import { segmentSurface } from './segmentation/segmentSurface';
+import {
+  createAreaGraph,
+  type AreaGraph,
+} from './segmentation/surface/areaGraph';
+import { segmentSurface } from './segmentation/surface/segmentSurface';
 
 export interface MaskInput<L extends Layer> {
   layer: L;
@@ -22,21 +29,22 @@ export function supportsAutomaticMask(layer: Layer): layer is SurfaceLayer {
   return layer.kind in SURFACE_ORIENTATIONS;
 }
 
-function createAreaGraph(
+function createLayerGraph(
   layer: SurfaceLayer,
   photo: SkImage,
   task: ChunkedTask,
-): Promise<PixelGraph> {
-  const pixels = readAnalysisPixels(photo);
+): Promise<AreaGraph> {
+  const pixels = readSharpAnalysisPixels(photo);
   const areaPixels = renderPixels(pixels, canvas => {
     const paint = Skia.Paint();
     fillOutline(canvas, layer, pixels, paint);
     paint.dispose();
   });
-  return createPixelGraph(
+  return createAreaGraph(
     pixels,
     task,
     index => getAlpha(areaPixels, index) === 1,
+    SURFACE_ORIENTATIONS[layer.kind] === 'floor',
   );
 }
 
@@ -51,11 +59,13 @@ export async function computeForegroundMask({
   const builder = new MaskBuilder(photo, task, base?.mask);
   try {
     if (!base && layer.isMaskAutomatic && supportsAutomaticMask(layer)) {
-      const graph = await createAreaGraph(layer, photo, task);
-      const isFloor = SURFACE_ORIENTATIONS[layer.kind] === 'floor';
-      await builder.applyLabels(graph, await segmentSurface(graph, isFloor));
+      const graph = await createLayerGraph(layer, photo, task);
+      await builder.applyLabels(graph, await segmentSurface(graph));
     }
-    await builder.applyStrokes(layer.maskStrokes.slice(base?.strokeCount));
+    await builder.applyStrokes(
+      layer.maskStrokes.slice(base?.strokeCount),
+      'room',
+    );
     return builder.mask.encodeToBytes();
   } finally {
     builder.dispose();

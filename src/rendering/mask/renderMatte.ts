@@ -1,14 +1,7 @@
-import {
-  MipmapMode,
-  processUniforms,
-  Skia,
-  type SkImage,
-  type Uniforms,
-} from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { createImageFromPixels } from '../createImageFromPixels';
-import { getImageSize, getRuntimeEffect, renderOffscreen } from '../scene';
-import { createImageShader } from '../surface/shaderPass';
 import type { MatteGuide } from './matteGuide';
+import { renderStretchedPass } from './renderStretchedPass';
 
 const MATTE_SHADER = `
 uniform shader photo;
@@ -51,29 +44,6 @@ half4 main(float2 point) {
   return half4(0, 0, 0, isAdditive > 0 ? max(previousAlpha, alpha) : min(previousAlpha, alpha));
 }
 `;
-
-/** Runs the SkSL `source` at the size of its first input, with the others stretched to match. */
-export function renderStretchedPass(
-  source: string,
-  inputs: SkImage[],
-  uniforms: Uniforms = {},
-): SkImage {
-  const effect = getRuntimeEffect(source);
-  const size = getImageSize(inputs[0]);
-  return renderOffscreen(size, canvas => {
-    const children = inputs.map(input =>
-      createImageShader(input, size, MipmapMode.None),
-    );
-    const paint = Skia.Paint();
-    const shader = effect.makeShaderWithChildren(
-      processUniforms(effect, uniforms),
-      children,
-    );
-    paint.setShader(shader);
-    canvas.drawPaint(paint);
-    [paint, shader, ...children].forEach(resource => resource.dispose());
-  });
-}
 
 interface MatteInput {
   photo: SkImage;

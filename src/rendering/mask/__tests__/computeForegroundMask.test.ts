@@ -128,3 +128,9 @@ it('gives the same mask from an earlier result as from the start', async () => {
     }),
   ).toBe(await describeMask(layer));
 });
+
+it('keeps a tap on the wall itself near the finger', async () => {
+  const row = await describeStrokes(buildStroke('selectObject', [0.5], 0.01));
+
+  expect(row).toMatch(/^\.{15,}#+\.{15,}$/);
+});

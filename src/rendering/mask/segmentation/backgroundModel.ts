@@ -1,12 +1,8 @@
-import {
-  calculateTint,
-  LINEAR_VALUES,
-  LOG_OFFSET,
-  type PixelGraph,
-} from './pixelGraph';
+import { readLinearColor } from '../../surface/linearColor';
+import { compareColors, type LogColor } from './logColor';
+import { LINEAR_VALUES, type PixelGraph } from './pixelGraph';
 
 const CELL_SIZE_PX = 8;
-const INTENSITY_OFFSET = 0.003;
 
 interface Cell {
   red: number;
@@ -17,18 +13,8 @@ interface Cell {
   distance: number;
 }
 
-/** How a pixel differs from the background that is expected at its position. */
-export interface BackgroundDifference {
-  /** The logarithm of the intensity ratio. */
-  exposure: number;
-  /** `warmth` and `tint` compare the two at equal intensity. */
-  warmth: number;
-  tint: number;
-  /** The warmth of the expected background itself. */
-  backgroundWarmth: number;
-}
-
-export type BackgroundModel = (index: number) => BackgroundDifference;
+/** Compares a pixel, by `compareColors`, with the background that is expected at its position. */
+type BackgroundModel = (index: number) => LogColor;
 
 function addColor(cell: Cell, red: number, green: number, blue: number): void {
   cell.red += red;
@@ -100,20 +86,11 @@ export async function createBackgroundModel(
 
   return index => {
     const { red, green, blue } = getCell(index);
-    const intensity =
-      LINEAR_VALUES[data[4 * index]] +
-      LINEAR_VALUES[data[4 * index + 1]] +
-      LINEAR_VALUES[data[4 * index + 2]];
-    const ratio =
-      (intensity + INTENSITY_OFFSET) / (red + green + blue + INTENSITY_OFFSET);
-    const logRed = Math.log(ratio * red + LOG_OFFSET);
-    const logGreen = Math.log(ratio * green + LOG_OFFSET);
-    const logBlue = Math.log(ratio * blue + LOG_OFFSET);
-    return {
-      exposure: Math.log(ratio),
-      warmth: graph.warmth[index] - (logRed - logBlue),
-      tint: graph.tint[index] - calculateTint(logRed, logGreen, logBlue),
-      backgroundWarmth: Math.log((red + LOG_OFFSET) / (blue + LOG_OFFSET)),
-    };
+    const color = readLinearColor(
+      graph.pixels,
+      index % width,
+      Math.floor(index / width),
+    );
+    return compareColors(color, [red, green, blue], graph.logOffset);
   };
 }

@@ -1,6 +1,7 @@
 import { clamp } from '../../../domain/geometry';
 import { BACKGROUND, createSeeds, FOREGROUND, type Seeds } from './labels';
-import { LOG_OFFSET, type PixelGraph } from './pixelGraph';
+import { LOG_OFFSET } from './logColor';
+import type { PixelGraph } from './pixelGraph';
 
 const TINT_AXIS = { minimum: -0.48, binSize: 0.04, binCount: 24, stride: 1 };
 const WARMTH_AXIS = {

@@ -57,7 +57,7 @@ export async function findSurroundingPixels(
 }
 
 /** Splits `indices` into connected components, largest first. */
-export async function splitIntoComponents(
+async function splitIntoComponents(
   graph: PixelGraph,
   indices: readonly number[],
 ): Promise<Component[]> {

@@ -22,7 +22,7 @@ export function createSeeds(pixelCount: number): Seeds {
 }
 
 export function fillPixels(
-  values: Uint8Array,
+  values: Uint8Array | Int32Array,
   indices: readonly number[],
   value: number,
 ): void {

@@ -1,8 +1,5 @@
 import { getMedian, getPercentile } from '../../surface/lighting/percentile';
-import {
-  createBackgroundModel,
-  type BackgroundDifference,
-} from './backgroundModel';
+import { createBackgroundModel } from './backgroundModel';
 import { assignColorBins, seedFromSamples } from './colorHistogram';
 import {
   dilatePixels,
@@ -20,13 +17,10 @@ import {
   UNLABELED,
   type Labels,
 } from './labels';
-import {
-  estimateMean,
-  isOnBorder,
-  samplePixels,
-  type PixelGraph,
-} from './pixelGraph';
+import type { LogColor } from './logColor';
+import { getRoughness, isOnBorder, type PixelGraph } from './pixelGraph';
 import { propagateLabels } from './propagateLabels';
+import { estimateShare, sampleItems } from './statistics';
 
 /** Low enough to find a white lampshade on a white sweep. */
 const MIN_SMOOTHNESS_LIMIT = 0.015;
@@ -51,12 +45,8 @@ const REFINEMENT_COUNT = 2;
 const MIN_PIECE_SHARE = 0.03;
 const MAX_HOLE_SHARE = 0.01;
 
-function measureDistance({
-  exposure,
-  warmth,
-  tint,
-}: BackgroundDifference): number {
-  return Math.hypot(exposure, warmth, tint);
+function measureDistance({ luma, warmth, tint }: LogColor): number {
+  return Math.hypot(luma, warmth, tint);
 }
 
 /** Everything that differs from the backdrop by more than the backdrop's own variation is product. */
@@ -69,7 +59,7 @@ async function labelAgainstBackdrop(
     graph,
     backdropIndices,
   );
-  const variations = samplePixels(backdropIndices)
+  const variations = sampleItems(backdropIndices)
     .map(compareWithBackdrop)
     .map(measureDistance);
   const tolerance =
@@ -90,7 +80,7 @@ async function labelAgainstBackdrop(
       );
       if (deviation > MIN_PRODUCT_DEVIATION) {
         labels[index] = FOREGROUND;
-      } else if (deviation < 1 && graph.roughness[index] <= maxRoughness) {
+      } else if (deviation < 1 && getRoughness(graph, index) <= maxRoughness) {
         labels[index] = BACKGROUND;
       }
     },
@@ -184,11 +174,12 @@ async function labelAgainstBorderColors(
 
 /** Separates the product in the middle of a photo from its surroundings. */
 export async function segmentProduct(graph: PixelGraph): Promise<Labels> {
-  const { roughness, task } = graph;
-  const borderIndices = await task.filter(graph.indices, index =>
+  const borderIndices = await graph.task.filter(graph.indices, index =>
     isOnBorder(graph, index),
   );
-  const borderNoise = getMedian(borderIndices.map(index => roughness[index]));
+  const borderNoise = getMedian(
+    borderIndices.map(index => getRoughness(graph, index)),
+  );
   const maxRoughness = Math.min(
     MIN_SMOOTHNESS_LIMIT + SMOOTHNESS_LIMIT_PER_NOISE * borderNoise,
     MAX_SMOOTHNESS_LIMIT,
@@ -196,12 +187,12 @@ export async function segmentProduct(graph: PixelGraph): Promise<Labels> {
 
   function measureBorderShare(patch: Component): number {
     const isInPatch = markPixels(graph.pixelCount, patch);
-    return estimateMean(borderIndices, index => isInPatch[index]);
+    return estimateShare(borderIndices, index => isInPatch[index] === 1);
   }
 
   const patches = await findComponents(
     graph,
-    index => roughness[index] <= maxRoughness,
+    index => getRoughness(graph, index) <= maxRoughness,
   );
   const backdropIndices = patches
     .filter(

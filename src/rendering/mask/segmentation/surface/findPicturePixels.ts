@@ -1,5 +1,7 @@
-import type { Component } from './connectivity';
-import { isOnBorder, samplePixels, type PixelGraph } from './pixelGraph';
+import type { Component } from '../connectivity';
+import { isOnBorder } from '../pixelGraph';
+import { sampleItems } from '../statistics';
+import type { AreaGraph } from './areaGraph';
 
 /** A frame in perspective fills this share of its bounding box. */
 const MIN_RECTANGULARITY = 0.85;
@@ -11,13 +13,18 @@ const MIN_FILLED_SHARE = 0.35;
  * and no pixel otherwise. A picture's sky or mount often has the colour of the wall.
  */
 export async function findPicturePixels(
-  graph: PixelGraph,
+  graph: AreaGraph,
   object: Component,
 ): Promise<number[]> {
-  if (samplePixels(object).some(index => isOnBorder(graph, index))) {
+  const { marginDepths } = graph;
+  const { width } = graph.pixels;
+  if (
+    sampleItems(object).some(
+      index => isOnBorder(graph, index) || marginDepths[index + width] > 0,
+    )
+  ) {
     return [];
   }
-  const { width } = graph.pixels;
   const spansByRow = new Map<number, { left: number; right: number }>();
   await graph.task.forEach(object, index => {
     const column = index % width;
@@ -45,5 +52,5 @@ export async function findPicturePixels(
       (_value, offset) => row * width + left + offset,
     ),
   );
-  return graph.task.filter(spanIndices, index => graph.isInside[index] === 1);
+  return graph.task.filter(spanIndices, index => marginDepths[index] === 0);
 }

@@ -1,0 +1,153 @@
+import { averageBy, estimateShare, sumBy } from '../statistics';
+import type { AreaGraph } from './areaGraph';
+import type { PatchGraph } from './findPatches';
+import { growSurface } from './growSurface';
+import {
+  findJunctionPatch,
+  haveSameMaterial,
+  isStanding,
+  listSeeds,
+  measureCrossingShare,
+} from './listSeeds';
+import type { Patch } from './patches';
+import type { Superpixel } from './superpixels';
+
+const MAX_CANDIDATE_COUNT = 30;
+const MAX_ATTEMPT_COUNT = 4;
+/** A surface with this share of the area's extent ends the search. */
+const CONCLUSIVE_EXTENT_SHARE = 0.4;
+/** A seed on an object can grow over the surface too, which adds only the object's extent. */
+const MIN_EXTENT_GAIN = 1.5;
+/** Of the patches of one material, a large one is the best seed. */
+const OWN_AREA_EXPONENT = 0.4;
+
+/** Furniture rarely hides all of a wall's top, and a rug does not reach a floor's far edge. */
+const TOP_BAND_PX = 15;
+const TOP_BAND_WEIGHT = 8;
+/** In deep shadow all materials look alike. */
+const MAX_BLACK_LUMA = -3.8;
+const BLACK_WEIGHT = 0.2;
+const CROSSING_PENALTY = 2;
+const FLOOR_CROSSING_PENALTY = 8;
+
+/** The spatial moments of a patch. `weight` is its area, scaled by how likely it is to be the surface. */
+interface Mass {
+  patch: Patch;
+  weight: number;
+  /** The width over which the patch lies along the area's top. */
+  topWidthPx: number;
+  x: number;
+  y: number;
+  squaredRadius: number;
+}
+
+function measureMass({ marginDepths, pixels }: AreaGraph, patch: Patch): Mass {
+  const { areaIndices, superpixels, color } = patch;
+  const topShare = estimateShare(
+    areaIndices,
+    index => marginDepths[index - TOP_BAND_PX * pixels.width] !== 0,
+  );
+  const likelihood =
+    ((1 + TOP_BAND_WEIGHT * topShare) *
+      (color.luma < MAX_BLACK_LUMA ? BLACK_WEIGHT : 1)) /
+    (1 + CROSSING_PENALTY * measureCrossingShare(patch));
+  const getSize = ({ indices }: Superpixel): number => indices.length;
+  return {
+    patch,
+    weight: likelihood * areaIndices.length,
+    topWidthPx: (topShare * areaIndices.length) / TOP_BAND_PX,
+    x: averageBy(superpixels, ({ x }) => x, getSize),
+    y: averageBy(superpixels, ({ y }) => y, getSize),
+    squaredRadius: averageBy(superpixels, ({ x, y }) => x * x + y * y, getSize),
+  };
+}
+
+/** Returns the moment of inertia, which is greater for the floor around a rug than for the rug. */
+function measureExtent(masses: readonly Mass[]): number {
+  const getWeight = (mass: Mass): number => mass.weight;
+  const variance =
+    averageBy(masses, mass => mass.squaredRadius, getWeight) -
+    averageBy(masses, mass => mass.x, getWeight) ** 2 -
+    averageBy(masses, mass => mass.y, getWeight) ** 2;
+  return sumBy(masses, getWeight) * Math.max(1, variance);
+}
+
+/** Returns a factor from 0 to 1 that is low for furniture, which rises above a floor's far edge. */
+function rateFloor(masses: readonly Mass[]): number {
+  const crossingWidthPx = sumBy(masses, mass => mass.patch.crossingWidthPx);
+  const topWidthPx = Math.max(
+    1,
+    crossingWidthPx,
+    sumBy(masses, mass => mass.topWidthPx),
+  );
+  return 1 / (1 + (FLOOR_CROSSING_PENALTY * crossingWidthPx) / topWidthPx);
+}
+
+/** Returns the largest patches, with those of the most widespread material first. */
+async function rankCandidates(
+  { task }: AreaGraph,
+  masses: readonly Mass[],
+): Promise<Patch[]> {
+  const largestMasses = [...masses]
+    .sort(
+      (first, second) =>
+        second.patch.areaIndices.length - first.patch.areaIndices.length,
+    )
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const candidates = await task.map(largestMasses, mass => ({
+    patch: mass.patch,
+    score:
+      measureExtent(
+        masses.filter(other => haveSameMaterial(mass.patch, other.patch)),
+      ) *
+      mass.patch.areaIndices.length ** OWN_AREA_EXPONENT,
+  }));
+  // Only the likeliest candidate may cross the junction, as a partly marked surface does.
+  return candidates
+    .sort((first, second) => second.score - first.score)
+    .map(({ patch }) => patch)
+    .filter((patch, rank) => rank === 0 || !isStanding(patch));
+}
+
+/** Grows a surface from each of the likeliest patches, and returns the one with the greatest extent. */
+export async function findSurface(
+  graph: AreaGraph,
+  patchGraph: PatchGraph,
+): Promise<Set<Patch>> {
+  const { patches } = patchGraph;
+  const masses = await graph.task.map(patches, patch =>
+    measureMass(graph, patch),
+  );
+  const conclusiveExtent = CONCLUSIVE_EXTENT_SHARE * measureExtent(masses);
+  const rankedCandidates = await rankCandidates(graph, masses);
+  const junctionPatch = graph.isFloor ? findJunctionPatch(patches) : undefined;
+  let candidates = junctionPatch
+    ? [junctionPatch, ...rankedCandidates]
+    : rankedCandidates;
+  let best = { surface: new Set<Patch>(), extent: 0 };
+  for (
+    let attempt = 0;
+    attempt < MAX_ATTEMPT_COUNT && candidates.length > 0;
+    attempt++
+  ) {
+    const surface = new Set(
+      await growSurface(
+        graph,
+        patchGraph,
+        listSeeds(graph, candidates[0], patches),
+      ),
+    );
+    const surfaceMasses = masses.filter(({ patch }) => surface.has(patch));
+    const extent =
+      measureExtent(surfaceMasses) *
+      (graph.isFloor ? rateFloor(surfaceMasses) : 1);
+    if (extent > conclusiveExtent) {
+      return surface;
+    }
+    if (extent > MIN_EXTENT_GAIN * best.extent) {
+      best = { surface, extent };
+    }
+    candidates = candidates.filter(patch => !surface.has(patch));
+  }
+  return best.surface;
+}
