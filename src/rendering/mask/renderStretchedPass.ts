@@ -6,7 +6,7 @@ import {
   type Uniforms,
 } from '@shopify/react-native-skia';
 import { getImageSize, getRuntimeEffect, renderOffscreen } from '../scene';
-import { createImageShader } from '../surface/shaderPass';
+import { createImageShader } from '../shaderPass';
 
 /** Runs the SkSL `source` at the size of its first input, with the others stretched to match. */
 export function renderStretchedPass(

@@ -1,4 +1,4 @@
-import { readLinearColor } from '../../surface/linearColor';
+import { readLinearColor } from '../../linearColor';
 import { compareColors, type LogColor } from './logColor';
 import { LINEAR_VALUES, type PixelGraph } from './pixelGraph';
 

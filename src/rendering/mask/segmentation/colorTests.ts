@@ -1,4 +1,4 @@
-import { readLinearColor } from '../../surface/linearColor';
+import { readLinearColor } from '../../linearColor';
 import {
   createHistogram,
   estimateDensity,

@@ -1,4 +1,4 @@
-import type { LinearColor } from '../../surface/linearColor';
+import type { LinearColor } from '../../linearColor';
 
 /** Keeps the logarithm of a dark channel from amplifying noise. */
 export const LOG_OFFSET = 0.02;

@@ -1,5 +1,5 @@
 import type { PixelBuffer } from '../../scene';
-import { getMedian } from '../../surface/lighting/percentile';
+import { getMedian } from '../../percentile';
 import type { ChunkedTask } from '../ChunkedTask';
 import {
   calculateLuma,

@@ -1,4 +1,4 @@
-import { getMedian, getPercentile } from '../../surface/lighting/percentile';
+import { getMedian, getPercentile } from '../../percentile';
 import { createBackgroundModel } from './backgroundModel';
 import { assignColorBins, seedFromSamples } from './colorHistogram';
 import {

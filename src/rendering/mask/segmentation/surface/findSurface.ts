@@ -29,6 +29,7 @@ const MAX_BLACK_LUMA = -3.8;
 const BLACK_WEIGHT = 0.2;
 const CROSSING_PENALTY = 2;
 const FLOOR_CROSSING_PENALTY = 8;
+const MIN_FLOOR_TOP_WIDTH_PX = 15;
 
 /** The spatial moments of a patch. `weight` is its area, scaled by how likely it is to be the surface. */
 interface Mass {
@@ -72,15 +73,12 @@ function measureExtent(masses: readonly Mass[]): number {
   return sumBy(masses, getWeight) * Math.max(1, variance);
 }
 
-/** Returns a factor from 0 to 1 that is low for furniture, which rises above a floor's far edge. */
+/** Returns a factor that is low for furniture, which crosses a floor's far edge, and for a rug, which does not reach it. */
 function rateFloor(masses: readonly Mass[]): number {
   const crossingWidthPx = sumBy(masses, mass => mass.patch.crossingWidthPx);
-  const topWidthPx = Math.max(
-    1,
-    crossingWidthPx,
-    sumBy(masses, mass => mass.topWidthPx),
-  );
-  return 1 / (1 + (FLOOR_CROSSING_PENALTY * crossingWidthPx) / topWidthPx);
+  const topWidthPx = sumBy(masses, mass => mass.topWidthPx);
+  const objectShare = Math.min(1, Math.max(crossingWidthPx, MIN_FLOOR_TOP_WIDTH_PX) / topWidthPx);
+  return 1 / (1 + FLOOR_CROSSING_PENALTY * objectShare);
 }
 
 /** Returns the largest patches, with those of the most widespread material first. */

@@ -1,4 +1,4 @@
-import { getPercentile } from '../../../surface/lighting/percentile';
+import { getPercentile } from '../../../percentile';
 import type { LogColor } from '../logColor';
 import { averageBy, sampleItems } from '../statistics';
 import {

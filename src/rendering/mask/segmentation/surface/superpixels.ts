@@ -1,4 +1,4 @@
-import type { LinearColor } from '../../../surface/linearColor';
+import type { LinearColor } from '../../../linearColor';
 import { SUPERPIXEL_LOG_OFFSET, toLogColor, type LogColor } from '../logColor';
 import { LINEAR_VALUES, measureEdge, type PixelGraph } from '../pixelGraph';
 

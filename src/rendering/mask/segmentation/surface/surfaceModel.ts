@@ -1,4 +1,4 @@
-import { getMedian, getPercentile } from '../../../surface/lighting/percentile';
+import { getMedian, getPercentile } from '../../../percentile';
 import type { AreaGraph } from './areaGraph';
 import type { PatchGraph } from './findPatches';
 import type { LightContext } from './lightChange';

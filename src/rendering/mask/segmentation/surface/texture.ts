@@ -1,4 +1,4 @@
-import { getPercentile } from '../../../surface/lighting/percentile';
+import { getPercentile } from '../../../percentile';
 import { measureEdge, type PixelGraph } from '../pixelGraph';
 import { sampleItems } from '../statistics';
 import type { Region } from './regions';

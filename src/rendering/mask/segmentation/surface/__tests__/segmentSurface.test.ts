@@ -172,7 +172,7 @@ describe('on a floor', () => {
       x: 50,
       y: 5,
       width: 19,
-      height: 45,
+      height: 32,
       color: [235, 235, 235],
     };
 
