@@ -62,6 +62,11 @@ export function measureContrast({ luma, warmth, tint }: LogColor): number {
   return Math.sqrt(luma * luma + warmth * warmth + TINT_WEIGHT * tint * tint);
 }
 
+/** Returns the length of a difference of two colours, without its luma. */
+export function measureHueContrast({ warmth, tint }: LogColor): number {
+  return measureContrast({ luma: 0, warmth, tint });
+}
+
 /** Returns the logarithm of the intensity ratio as `luma`, and compares the hues at equal intensity. */
 export function compareColors(
   color: LinearColor,

@@ -14,7 +14,7 @@ const MAX_SAMPLE_COUNT = 8;
 /** References within this distance count about equally. */
 const NEAR_DISTANCE_PX = 5;
 /** Beyond an object, another object is more likely than a gap that shows the surface. */
-const DETACHED_DEVIATION = 0.2;
+const DETACHED_DEVIATION = 0.27;
 /** A gap is rarely brighter than the surface in the open. */
 const DETACHED_BRIGHTENING_TOLERANCE = 0.35;
 

@@ -1,5 +1,5 @@
 import { clamp } from '../../../../domain/geometry';
-import { measureContrast } from '../logColor';
+import { measureContrast, measureHueContrast } from '../logColor';
 import { measureLightDeviation, type ColorChange } from './lightChange';
 import type { Contact, Patch } from './patches';
 import type { SurfaceModel } from './surfaceModel';
@@ -35,7 +35,7 @@ function isDirectSun(change: ColorChange): boolean {
   return (
     change.luma > MIN_SUN_BRIGHTENING &&
     change.peakValue > MIN_SUN_VALUE &&
-    measureContrast({ ...change, luma: 0 }) < MAX_SUN_HUE_CONTRAST
+    measureHueContrast(change) < MAX_SUN_HUE_CONTRAST
   );
 }
 

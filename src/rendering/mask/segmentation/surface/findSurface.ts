@@ -1,3 +1,4 @@
+import { measureHueContrast, subtractColors } from '../logColor';
 import { averageBy, estimateShare, sumBy } from '../statistics';
 import type { AreaGraph } from './areaGraph';
 import type { PatchGraph } from './findPatches';
@@ -13,11 +14,16 @@ import type { Patch } from './patches';
 import type { Superpixel } from './superpixels';
 
 const MAX_CANDIDATE_COUNT = 30;
+/** A share of the area. A larger patch that crosses the junction may be a floor with its skirting board. */
+const MIN_CROSSING_CANDIDATE_SHARE = 0.12;
 const MAX_ATTEMPT_COUNT = 4;
 /** A surface with this share of the area's extent ends the search. */
 const CONCLUSIVE_EXTENT_SHARE = 0.4;
 /** A seed on an object can grow over the surface too, which adds only the object's extent. */
 const MIN_EXTENT_GAIN = 1.5;
+const MIN_PART_EXTENT_SHARE = 0.25;
+const MAX_PART_HUE_CONTRAST = 0.5;
+const MAX_PART_LUMA_DIFFERENCE = 1;
 /** Of the patches of one material, a large one is the best seed. */
 const OWN_AREA_EXPONENT = 0.4;
 
@@ -40,6 +46,12 @@ interface Mass {
   x: number;
   y: number;
   squaredRadius: number;
+}
+
+interface Attempt {
+  candidate: Patch;
+  surface: Set<Patch>;
+  extent: number;
 }
 
 function measureMass({ marginDepths, pixels }: AreaGraph, patch: Patch): Mass {
@@ -77,13 +89,16 @@ function measureExtent(masses: readonly Mass[]): number {
 function rateFloor(masses: readonly Mass[]): number {
   const crossingWidthPx = sumBy(masses, mass => mass.patch.crossingWidthPx);
   const topWidthPx = sumBy(masses, mass => mass.topWidthPx);
-  const objectShare = Math.min(1, Math.max(crossingWidthPx, MIN_FLOOR_TOP_WIDTH_PX) / topWidthPx);
+  const objectShare = Math.min(
+    1,
+    Math.max(crossingWidthPx, MIN_FLOOR_TOP_WIDTH_PX) / topWidthPx,
+  );
   return 1 / (1 + FLOOR_CROSSING_PENALTY * objectShare);
 }
 
 /** Returns the largest patches, with those of the most widespread material first. */
 async function rankCandidates(
-  { task }: AreaGraph,
+  { task, indices }: AreaGraph,
   masses: readonly Mass[],
 ): Promise<Patch[]> {
   const largestMasses = [...masses]
@@ -100,11 +115,35 @@ async function rankCandidates(
       ) *
       mass.patch.areaIndices.length ** OWN_AREA_EXPONENT,
   }));
-  // Only the likeliest candidate may cross the junction, as a partly marked surface does.
+  // The likeliest candidate may cross the junction, as a partly marked surface does.
   return candidates
     .sort((first, second) => second.score - first.score)
     .map(({ patch }) => patch)
-    .filter((patch, rank) => rank === 0 || !isStanding(patch));
+    .filter(
+      (patch, rank) =>
+        rank === 0 ||
+        !isStanding(patch) ||
+        patch.areaIndices.length >
+          MIN_CROSSING_CANDIDATE_SHARE * indices.length,
+    );
+}
+
+/** Returns the best surface, with the others that are comparable parts of it, such as beyond a rug. */
+function combineAttempts(attempts: readonly Attempt[]): Set<Patch> {
+  const best = attempts.reduce((earlier, later) =>
+    later.extent > MIN_EXTENT_GAIN * earlier.extent ? later : earlier,
+  );
+  const otherParts = attempts.filter(
+    ({ candidate, surface, extent }) =>
+      !surface.has(best.candidate) &&
+      extent > MIN_PART_EXTENT_SHARE * best.extent &&
+      measureHueContrast(
+        subtractColors(candidate.color, best.candidate.color),
+      ) < MAX_PART_HUE_CONTRAST &&
+      Math.abs(candidate.color.luma - best.candidate.color.luma) <
+        MAX_PART_LUMA_DIFFERENCE,
+  );
+  return new Set([best, ...otherParts].flatMap(({ surface }) => [...surface]));
 }
 
 /** Grows a surface from each of the likeliest patches, and returns the one with the greatest extent. */
@@ -122,17 +161,14 @@ export async function findSurface(
   let candidates = junctionPatch
     ? [junctionPatch, ...rankedCandidates]
     : rankedCandidates;
-  let best = { surface: new Set<Patch>(), extent: 0 };
-  for (
-    let attempt = 0;
-    attempt < MAX_ATTEMPT_COUNT && candidates.length > 0;
-    attempt++
-  ) {
+  const attempts: Attempt[] = [];
+  while (attempts.length < MAX_ATTEMPT_COUNT && candidates.length > 0) {
+    const [candidate] = candidates;
     const surface = new Set(
       await growSurface(
         graph,
         patchGraph,
-        listSeeds(graph, candidates[0], patches),
+        listSeeds(graph, candidate, patches),
       ),
     );
     const surfaceMasses = masses.filter(({ patch }) => surface.has(patch));
@@ -142,10 +178,8 @@ export async function findSurface(
     if (extent > conclusiveExtent) {
       return surface;
     }
-    if (extent > MIN_EXTENT_GAIN * best.extent) {
-      best = { surface, extent };
-    }
+    attempts.push({ candidate, surface, extent });
     candidates = candidates.filter(patch => !surface.has(patch));
   }
-  return best.surface;
+  return attempts.length > 0 ? combineAttempts(attempts) : new Set();
 }

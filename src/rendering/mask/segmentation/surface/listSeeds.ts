@@ -1,4 +1,4 @@
-import { measureContrast, subtractColors } from '../logColor';
+import { measureHueContrast, subtractColors } from '../logColor';
 import type { AreaGraph } from './areaGraph';
 import type { Patch } from './patches';
 
@@ -101,7 +101,7 @@ function listOuterFloorParts(
     const difference = subtractColors(patch.color, candidate.color);
     return (
       Math.abs(difference.luma) < LUMA_TOLERANCE &&
-      measureContrast({ ...difference, luma: 0 }) <
+      measureHueContrast(difference) <
         calculateHueScale(patch) * MAX_JUNCTION_HUE_CONTRAST &&
       (endsAtJunction(patch) || reachesPhotoSide(graph, patch))
     );
