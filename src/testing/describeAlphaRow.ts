@@ -1,10 +1,6 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { getAlpha } from '../rendering/mask/analysisPixels';
 import { readImagePixels } from '../rendering/scene';
-
-export function decodeImage(bytes: Uint8Array): SkImage {
-  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes))!;
-}
+import { decodeImage } from './decodeImage';
 
 /** One character for each pixel of row `y` of a PNG file: # when mostly opaque, otherwise a full stop. */
 export function describeAlphaRow(bytes: Uint8Array, y: number): string {

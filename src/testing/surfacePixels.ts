@@ -1,12 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
-import {
-  createRectangleQuad,
-  type Point,
-  type Rectangle,
-  type Size,
-} from '../domain/geometry';
+import { createRectangleQuad, type Point } from '../domain/geometry';
 import type { ProductSnapshot, SurfaceLayer } from '../domain/records';
-import { renderOffscreen } from '../rendering/scene';
+import { encodeRectangles } from './encodeRectangles';
 import { buildProductSnapshot } from './factories/product';
 import { renderScenePixels } from './renderScenePixels';
 
@@ -20,23 +14,6 @@ export const FULL_PHOTO_FIELDS = {
   widthM: '4',
   heightM: '2',
 };
-
-/** Returns a PNG file of rectangles on a background. */
-export function encodeRectangles(
-  size: Size,
-  background: string,
-  rectangles: (Rectangle & { color: string })[] = [],
-): Uint8Array {
-  const image = renderOffscreen(size, canvas => {
-    canvas.drawColor(Skia.Color(background));
-    const paint = Skia.Paint();
-    for (const { color, ...rectangle } of rectangles) {
-      paint.setColor(Skia.Color(color));
-      canvas.drawRect(rectangle, paint);
-    }
-  });
-  return image.encodeToBytes();
-}
 
 /** `marked` is blue with a red top left quarter. */
 type TextureName = 'red' | 'lime' | 'blue' | 'gray' | 'black' | 'marked';

@@ -1,9 +1,7 @@
-import {
-  decodeImage,
-  describeAlphaRow,
-} from '../../../testing/describeAlphaRow';
+import { decodeImage } from '../../../testing/decodeImage';
+import { describeAlphaRow } from '../../../testing/describeAlphaRow';
+import { encodeRectangles } from '../../../testing/encodeRectangles';
 import { buildFurnitureLayer } from '../../../testing/factories/furnitureLayer';
-import { encodeRectangles } from '../../../testing/surfacePixels';
 import { computeCutout } from '../computeCutout';
 
 const CABINET = { color: 'saddlebrown', x: 10, y: 10, width: 20, height: 10 };

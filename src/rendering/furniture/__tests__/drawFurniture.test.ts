@@ -1,14 +1,11 @@
 import { transformFurniture } from '../../../domain/furniture/furnitureBox';
 import { createRectangleQuad } from '../../../domain/geometry';
+import { encodeRectangles } from '../../../testing/encodeRectangles';
 import {
   buildFurnitureLayer,
   buildFurnitureSnapshot,
 } from '../../../testing/factories/furnitureLayer';
-import {
-  encodeRectangles,
-  PHOTO_SIZE,
-  renderSurface,
-} from '../../../testing/surfacePixels';
+import { PHOTO_SIZE, renderSurface } from '../../../testing/surfacePixels';
 
 const CENTER = { x: 20, y: 10 };
 

@@ -1,14 +1,10 @@
 import { createRectangleQuad } from '../../../domain/geometry';
-import {
-  decodeImage,
-  describeAlphaRow,
-} from '../../../testing/describeAlphaRow';
+import { decodeImage } from '../../../testing/decodeImage';
+import { describeAlphaRow } from '../../../testing/describeAlphaRow';
+import { encodeRectangles } from '../../../testing/encodeRectangles';
 import { buildCurtainLayer } from '../../../testing/factories/curtainLayer';
 import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
-import {
-  encodeRectangles,
-  FULL_PHOTO_FIELDS,
-} from '../../../testing/surfacePixels';
+import { FULL_PHOTO_FIELDS } from '../../../testing/surfacePixels';
 import { computeForegroundMask } from '../computeForegroundMask';
 
 const automaticWall = buildWallLayer({

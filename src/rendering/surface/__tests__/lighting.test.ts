@@ -1,10 +1,10 @@
 import { createRectangleQuad } from '../../../domain/geometry';
+import { encodeRectangles } from '../../../testing/encodeRectangles';
 import { buildWallLayer } from '../../../testing/factories/surfaceLayers';
 import { createInMemoryImageFiles } from '../../../testing/renderScenePixels';
 import {
   buildTexturedProduct,
   createSurfaceMedia,
-  encodeRectangles,
   FULL_PHOTO_FIELDS,
   PHOTO_SIZE,
   renderSurface,
