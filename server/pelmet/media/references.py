@@ -12,8 +12,9 @@ from pelmet.records.fields import MEDIA_KEY_PATTERN
 
 MAX_MISSING_KEYS = 1000
 MEDIA_KEY_REGEX = re.compile(MEDIA_KEY_PATTERN)
-# Captures a field's value, up to the next field. Users' text cannot match: its quotes are escaped.
-MEDIA_FIELD_REGEX = re.compile(r'Keys?":([^:{}]*)')
+# Captures a field's value. The lookahead leaves the next field's name available to the next match.
+# Users' text cannot match, because its quotes are escaped.
+MEDIA_FIELD_REGEX = re.compile(r'Keys?":(?=([^:{}]*))')
 
 UPSERT_REFERENCES = text("""
     INSERT INTO media (owner_id, key, reference_count, retained)
