@@ -1,7 +1,8 @@
-from collections.abc import Iterable, Sequence
-from contextlib import closing
+from collections.abc import Iterator
+from contextlib import closing, contextmanager
 from datetime import datetime
 
+from psycopg import Copy
 from sqlalchemy import BigInteger, DateTime, Engine, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
@@ -38,11 +39,11 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
     )
 
 
-def copy_rows(session: Session, statement: str, rows: Iterable[Sequence[object]]) -> None:
-    """Runs a `COPY ... FROM STDIN`. PostgreSQL inserts while `rows` is still being produced."""
+@contextmanager
+def open_copy(session: Session, statement: str) -> Iterator[Copy]:
+    """Starts a `COPY ... FROM STDIN` in the session's transaction."""
     with (
         closing(session.connection().connection.cursor()) as cursor,
         cursor.copy(statement) as copy,
     ):
-        for row in rows:
-            copy.write_row(row)
+        yield copy

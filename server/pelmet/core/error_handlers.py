@@ -20,7 +20,7 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {404: "notFound", 413: "bodyTooLar
 DATABASE_OUTAGE_ERRORS = (
     database_errors.OperationalError,
     database_errors.TimeoutError,
-    # `copy_rows` calls the driver directly, so SQLAlchemy does not wrap its errors.
+    # `open_copy` calls the driver directly, so SQLAlchemy does not wrap its errors.
     psycopg.OperationalError,
 )
 

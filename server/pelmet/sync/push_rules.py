@@ -1,6 +1,7 @@
 """Decides the result of each valid pushed record. No database access."""
 
-from dataclasses import dataclass, field
+from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Literal, NamedTuple
 
@@ -10,6 +11,8 @@ from pelmet.sync.schemas import AcceptedResult, RecordKey, StaleResult, SyncReco
 MIN_TIMESTAMP = format_timestamp(UNIX_EPOCH)
 
 ChangeKey = tuple[RecordKey, str]
+# Takes an accepted record, and the stored record that it replaces.
+WriteRecord = Callable[[SyncRecord, SyncRecord | None], None]
 
 
 class AcceptedChange(NamedTuple):
@@ -47,20 +50,20 @@ def calculate_next_version(last_version: int, now: datetime) -> int:
 
 
 @dataclass
-class PushPlan:
-    """Collects the writes of one batch, given the account's state under its lock."""
+class AccountState:
+    """The part of an account that one batch concerns, read under the account's lock."""
 
     stored_records: dict[RecordKey, SyncRecord]
     replaced_changes: dict[ChangeKey, AcceptedChange]
     next_version: int
     now: Timestamp
-    records_to_write: list[SyncRecord] = field(default_factory=list)
-    replaced_records: list[SyncRecord] = field(default_factory=list)
 
-    def add_record(self, pushed: SyncRecord) -> AcceptedResult | StaleResult:
+    def apply_record(
+        self, pushed: SyncRecord, write_record: WriteRecord
+    ) -> AcceptedResult | StaleResult:
         stored = self.stored_records.get(pushed.key)
         if stored is None:
-            return self._add_write(pushed, stored)
+            return self._accept_record(pushed, stored, write_record)
 
         repeated_change = self._find_repeated_change(pushed, stored)
         if repeated_change is not None:
@@ -71,12 +74,12 @@ class PushPlan:
                 server_record=None if stored.version == repeated_change.version else stored,
             )
         if pushed.version >= stored.version:
-            return self._add_write(pushed, stored)
+            return self._accept_record(pushed, stored, write_record)
 
         status = resolve_concurrent_edit(pushed, stored, self.now)
         if status != "accepted":
             return StaleResult(status=status, server_record=stored)
-        result = self._add_write(pushed, stored)
+        result = self._accept_record(pushed, stored, write_record)
         # A deleted payment is final, so the app must not offer to restore it.
         if pushed.type != "payment":
             result.overwritten_record = stored
@@ -89,14 +92,14 @@ class PushPlan:
             return AcceptedChange(stored.version, stored.updated_at)
         return self.replaced_changes.get((pushed.key, pushed.change_id))
 
-    def _add_write(self, pushed: SyncRecord, stored: SyncRecord | None) -> AcceptedResult:
+    def _accept_record(
+        self, pushed: SyncRecord, stored: SyncRecord | None, write_record: WriteRecord
+    ) -> AcceptedResult:
         """Gives `pushed` its server version and timestamp in place."""
         pushed.version = self.next_version
         pushed.updated_at = calculate_updated_at(pushed, stored, self.now)
         self.next_version += 1
-        self.records_to_write.append(pushed)
-        if stored is not None:
-            self.replaced_records.append(stored)
+        write_record(pushed, stored)
         return AcceptedResult(
             status="accepted", version=pushed.version, updated_at=pushed.updated_at
         )

@@ -43,37 +43,38 @@ def build_validation_rejection(error: ValidationError, root_name: str) -> Reject
     return build_rejection("recordInvalid", message)
 
 
-def validate_record(raw_record: dict[str, Any]) -> SyncRecord | RejectedResult:
+def parse_record(
+    raw_record: dict[str, Any], seen_keys: set[RecordKey]
+) -> SyncRecord | RejectedResult:
     try:
         record = SYNC_RECORD_ADAPTER.validate_python(raw_record)
     except ValidationError as error:
         return build_validation_rejection(error, "record")
+    key = record.key
+    if key in seen_keys:
+        return build_rejection(
+            "recordDuplicated", f"{record.type} {record.id} occurs earlier in the batch"
+        )
+    seen_keys.add(key)
+    return record
 
+
+def parse_batch(raw_records: list[dict[str, Any]]) -> list[SyncRecord | RejectedResult]:
+    seen_keys: set[RecordKey] = set()
+    return [parse_record(raw_record, seen_keys) for raw_record in raw_records]
+
+
+def validate_data(record: SyncRecord) -> RejectedResult | None:
+    """Checks the size of `data` and, except in a tombstone, its fields."""
     byte_count = len(record.data_json.encode())
     if byte_count > MAX_RECORD_BYTES:
         message = f"data: must be at most {MAX_RECORD_BYTES} bytes, received {byte_count}"
         return build_rejection("recordTooLarge", message)
-
     if record.deleted:
-        return record
+        return None
     try:
         # Strict, because `data` is stored as sent: "true" must not pass for a boolean.
         DATA_MODELS_BY_TYPE[record.type].model_validate_json(record.data_json, strict=True)
     except ValidationError as error:
         return build_validation_rejection(error, "data")
-    return record
-
-
-def validate_batch(raw_records: list[dict[str, Any]]) -> list[SyncRecord | RejectedResult]:
-    outcomes: list[SyncRecord | RejectedResult] = []
-    seen_keys: set[RecordKey] = set()
-    for raw_record in raw_records:
-        outcome = validate_record(raw_record)
-        if isinstance(outcome, SyncRecord):
-            if outcome.key in seen_keys:
-                message = f"{outcome.type} {outcome.id} occurs earlier in the batch"
-                outcome = build_rejection("recordDuplicated", message)
-            else:
-                seen_keys.add(outcome.key)
-        outcomes.append(outcome)
-    return outcomes
+    return None

@@ -74,7 +74,7 @@ def test_logs_hold_no_credentials_or_customer_data(http_client, api_client, capl
 
 def test_unhandled_error_is_logged_without_its_message(api_client, caplog, monkeypatch):
     monkeypatch.setattr(
-        "pelmet.sync.push_storage.update_references", Mock(side_effect=KeyError("Mara"))
+        "pelmet.sync.record_writer.update_references", Mock(side_effect=KeyError("Mara"))
     )
 
     response = api_client.post_push([build_customer()])
@@ -85,7 +85,7 @@ def test_unhandled_error_is_logged_without_its_message(api_client, caplog, monke
 
 
 def test_failed_push_writes_nothing(api_client, monkeypatch):
-    monkeypatch.setattr("pelmet.sync.push_storage.update_references", Mock(side_effect=KeyError))
+    monkeypatch.setattr("pelmet.sync.record_writer.update_references", Mock(side_effect=KeyError))
 
     api_client.post_push([build_customer()])
 

@@ -60,7 +60,7 @@ def test_database_outage_returns_503(http_client, api_client, database_proxy):
 
 def test_connection_lost_during_a_copy_returns_503(api_client, monkeypatch):
     copy_mock = Mock(side_effect=psycopg.OperationalError)
-    monkeypatch.setattr("pelmet.sync.push_storage.copy_rows", copy_mock)
+    monkeypatch.setattr("pelmet.sync.record_writer.open_copy", copy_mock)
 
     assert get_error(api_client.post_push([build_customer()])) == (503, "serviceUnavailable")
 

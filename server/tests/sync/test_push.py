@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
 
 import pytest
 
@@ -221,3 +222,11 @@ def test_sequential_edit_from_a_slow_clock_is_applied(api_client, timestamp):
     edited_customer = api_client.push_record(build_update(customer, timestamp, name="Ines"))
 
     assert edited_customer["updatedAt"] == "2024-03-01T10:00:00.001Z"
+
+
+def test_error_in_the_middle_of_a_batch_stores_none_of_it(api_client, monkeypatch):
+    monkeypatch.setattr("pelmet.sync.push.validate_data", Mock(side_effect=[None, RuntimeError]))
+
+    api_client.post_push([build_customer(), build_customer()])
+
+    assert api_client.pull_records() == []

@@ -3,7 +3,7 @@ from uuid import uuid4
 from sqlalchemy import text
 
 from pelmet.core.limits import MAX_RECORDS_PER_BATCH
-from pelmet.sync.push_storage import SELECT_RECORDS
+from pelmet.sync.account_state import SELECT_RECORDS
 from tests.support.factories import build_customer
 
 
