@@ -93,7 +93,7 @@ function getSizeInputs(layer: Layer): unknown[] {
   return [corners, widthM, heightM, isWidthMeasured, isHeightMeasured];
 }
 
-/** Only an edit of corners or sizes changes an estimate, so locking a layer never changes a price. */
+/** Estimates follow only a plane's corners and sizes, so locking a layer or moving furniture changes no price. */
 function applyLayerUpdate(
   scheme: SchemeData,
   layerId: string,
@@ -107,7 +107,10 @@ function applyLayerUpdate(
   const layers = scheme.layers.map(layer =>
     layer === before ? after : moveSharedCorner(layer, before, after),
   );
-  if (isDeepEqual(getSizeInputs(before), getSizeInputs(after))) {
+  if (
+    after.kind === 'furniture' ||
+    isDeepEqual(getSizeInputs(before), getSizeInputs(after))
+  ) {
     return layers;
   }
 

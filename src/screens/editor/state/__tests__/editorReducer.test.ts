@@ -92,7 +92,10 @@ describe('an unmeasured floor', () => {
     isWidthMeasured: false,
     isHeightMeasured: false,
   });
-  const state = createEditorState(buildSchemeData({ layers: [floor, wall] }));
+  const furniture = buildFurnitureLayer();
+  const state = createEditorState(
+    buildSchemeData({ layers: [floor, wall, furniture] }),
+  );
 
   function getFloorWidthAfterUpdate(layer, changes) {
     const action = { ...buildUpdate(changes), layerId: layer.id };
@@ -101,6 +104,12 @@ describe('an unmeasured floor', () => {
 
   it('keeps its size when it is locked', () => {
     expect(getFloorWidthAfterUpdate(floor, { isLocked: true })).toBe(4);
+  });
+
+  it('keeps its size when furniture moves', () => {
+    const corners = furniture.corners.map(({ x, y }) => ({ x: x + 0.1, y }));
+
+    expect(getFloorWidthAfterUpdate(furniture, { corners })).toBe(4);
   });
 
   it('grows with the typed height of the wall', () => {
