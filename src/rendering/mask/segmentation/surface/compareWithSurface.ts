@@ -3,6 +3,7 @@ import { averageBy, sampleItems, sumBy } from '../statistics';
 import {
   measureColorChange,
   measureLightDeviation,
+  type ColorChange,
   type ColorPair,
 } from './lightChange';
 import type { Contact, Patch } from './patches';
@@ -32,7 +33,7 @@ const MIN_GRAINY_THICKNESS_PX = 1.5;
 export interface Comparison {
   /** Less than 1 if the patch looks like the surface under other light. */
   deviation: number;
-  /** To the part of the surface that the patch was compared with. */
+  /** To the part of the surface that the patch was compared with. 0 for an adjacent patch. */
   distancePx: number;
 }
 
@@ -85,6 +86,19 @@ function compareAdjacentPatch(
   };
 }
 
+/** The wall beside an object is often in warm shadow, so only cooling below the wall's median warmth counts. */
+function limitCooling(
+  change: ColorChange,
+  patch: Patch,
+  model: SurfaceModel,
+): ColorChange {
+  if (model.isFloor) {
+    return change;
+  }
+  const minWarmth = Math.min(0, patch.color.warmth - model.warmth);
+  return { ...change, warmth: Math.max(change.warmth, minWarmth) };
+}
+
 function compareDetachedPatch(patch: Patch, model: SurfaceModel): Comparison {
   const pairs: ColorPair[] = [];
   for (const superpixel of sampleItems(patch.superpixels, MAX_SAMPLE_COUNT)) {
@@ -98,7 +112,7 @@ function compareDetachedPatch(patch: Patch, model: SurfaceModel): Comparison {
       });
     }
   }
-  const change = measureColorChange(pairs);
+  const change = limitCooling(measureColorChange(pairs), patch, model);
   const brightening = Math.max(
     0,
     Math.min(change.luma, patch.color.luma - model.highLuma),

@@ -25,6 +25,9 @@ const OUTLINE_ODDS_EXPONENT = 2;
 const MIN_SUN_BRIGHTENING = 0.25;
 const MIN_SUN_VALUE = 0.7;
 const MAX_SUN_HUE_CONTRAST = 0.08;
+/** Above this linear value, a sun patch has lost the wall's hue. */
+const MIN_CLIPPED_VALUE = 0.95;
+const MAX_CLIPPED_HUE_CONTRAST = 0.15;
 
 /** Returns 0 for a soft edge and 1 for a sharp one. */
 function rateSharpness(sharpness: number, maxSoftSharpness: number): number {
@@ -32,10 +35,14 @@ function rateSharpness(sharpness: number, maxSoftSharpness: number): number {
 }
 
 function isDirectSun(change: ColorChange): boolean {
+  const maxHueContrast =
+    change.peakValue > MIN_CLIPPED_VALUE
+      ? MAX_CLIPPED_HUE_CONTRAST
+      : MAX_SUN_HUE_CONTRAST;
   return (
     change.luma > MIN_SUN_BRIGHTENING &&
     change.peakValue > MIN_SUN_VALUE &&
-    measureHueContrast(change) < MAX_SUN_HUE_CONTRAST
+    measureHueContrast(change) < maxHueContrast
   );
 }
 

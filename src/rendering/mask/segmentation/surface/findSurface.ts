@@ -1,6 +1,7 @@
 import { measureHueContrast, subtractColors } from '../logColor';
 import { averageBy, estimateShare, sumBy } from '../statistics';
 import type { AreaGraph } from './areaGraph';
+import { findPalePatches } from './findPalePatches';
 import type { PatchGraph } from './findPatches';
 import { growSurface } from './growSurface';
 import {
@@ -156,7 +157,14 @@ export async function findSurface(
     measureMass(graph, patch),
   );
   const conclusiveExtent = CONCLUSIVE_EXTENT_SHARE * measureExtent(masses);
-  const rankedCandidates = await rankCandidates(graph, masses);
+  const palePatches = new Set(
+    graph.isFloor ? findPalePatches(graph, patches) : [],
+  );
+  const possibleSeeds = patches.filter(patch => !palePatches.has(patch));
+  const rankedCandidates = await rankCandidates(
+    graph,
+    masses.filter(({ patch }) => !palePatches.has(patch)),
+  );
   const junctionPatch = graph.isFloor ? findJunctionPatch(patches) : undefined;
   let candidates = junctionPatch
     ? [junctionPatch, ...rankedCandidates]
@@ -168,7 +176,8 @@ export async function findSurface(
       await growSurface(
         graph,
         patchGraph,
-        listSeeds(graph, candidate, patches),
+        listSeeds(graph, candidate, possibleSeeds),
+        palePatches,
       ),
     );
     const surfaceMasses = masses.filter(({ patch }) => surface.has(patch));

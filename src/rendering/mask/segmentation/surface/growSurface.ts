@@ -1,6 +1,7 @@
 import { sumBy } from '../statistics';
 import type { AreaGraph } from './areaGraph';
 import { compareWithSurface, type Comparison } from './compareWithSurface';
+import { discountMatchingFurniture } from './discountMatchingFurniture';
 import { measureOpenLength, measureOutlineLength } from './edgeEvidence';
 import { findMinimumCut, type CutLink } from './findMinimumCut';
 import type { PatchGraph } from './findPatches';
@@ -43,6 +44,7 @@ const OCCLUDER_WIDTH_SHARE = 0.6;
 const MIN_WALL_PART_SHARE = 0.08;
 
 const SEED_COMPARISON: Comparison = { deviation: 0, distancePx: 0 };
+const OBJECT_COMPARISON: Comparison = { deviation: 3, distancePx: 0 };
 
 /** The more of a wall a patch fills, the less likely it is to be an object. */
 function calculateWallTolerance(
@@ -60,9 +62,15 @@ function calculateWallTolerance(
 function isPartlyMarked(
   { junctionWidthPx }: AreaGraph,
   comparisons: ReadonlyMap<Patch, Comparison>,
+  { isPlainWall }: SurfaceModel,
 ): boolean {
-  const matchingWidthPx = sumBy([...comparisons], ([patch, { deviation }]) =>
-    deviation < 1 ? patch.crossingWidthPx : 0,
+  // A plain wall continues without a break, whereas planks and tiles are separate patches.
+  const matchingWidthPx = sumBy(
+    [...comparisons],
+    ([patch, { deviation, distancePx }]) =>
+      deviation < 1 && (distancePx === 0 || !isPlainWall)
+        ? patch.crossingWidthPx
+        : 0,
   );
   return matchingWidthPx > MAX_MATCHING_CROSSING_SHARE * junctionWidthPx;
 }
@@ -122,12 +130,14 @@ function isNearSurface(group: readonly Patch[], model: SurfaceModel): boolean {
 
 /**
  * Returns the patches of the surface that `seeds` belong to. Each pass scores every patch against the
- * surface so far, and a minimum cut then labels all of them together.
+ * surface so far, and a minimum cut then labels all of them together. `likelyObjects` get the lowest
+ * score for their colour, whatever their neighbours are.
  */
 export async function growSurface(
   graph: AreaGraph,
   patchGraph: PatchGraph,
   seeds: ReadonlySet<Patch>,
+  likelyObjects: ReadonlySet<Patch>,
 ): Promise<Patch[]> {
   const { task, isFloor } = graph;
   const { patches } = patchGraph;
@@ -153,6 +163,9 @@ export async function growSurface(
     patch: Patch,
     model: SurfaceModel,
   ): [Patch, Comparison] {
+    if (likelyObjects.has(patch)) {
+      return [patch, OBJECT_COMPARISON];
+    }
     return [
       patch,
       model.references.has(patch)
@@ -194,7 +207,10 @@ export async function growSurface(
     comparisons = new Map(
       await task.map(patches, patch => comparePatch(patch, model)),
     );
-    const endsAtJunction = !isPartlyMarked(graph, comparisons);
+    const endsAtJunction = !isPartlyMarked(graph, comparisons, model);
+    if (endsAtJunction && model.isPlainWall) {
+      comparisons = await discountMatchingFurniture(task, comparisons, model);
+    }
     const scores = await task.map(patches, patch =>
       scorePatch(patch, model, endsAtJunction),
     );

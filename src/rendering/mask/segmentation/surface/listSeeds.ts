@@ -1,16 +1,18 @@
 import { measureHueContrast, subtractColors } from '../logColor';
+import { sampleItems } from '../statistics';
 import type { AreaGraph } from './areaGraph';
 import type { Patch } from './patches';
 
 /** So many patches of one material and size are bricks or tiles, and are all seeds. */
 const MIN_REPEAT_COUNT = 12;
 const MAX_REPEAT_AREA_RATIO = 4.5;
+const MAX_REPEAT_SAMPLE_COUNT = 30;
 const MIN_STANDING_CROSSING_SHARE = 0.15;
 const MIN_JUNCTION_LENGTH_PX = 10;
 const MIN_JUNCTION_THICKNESS_PX = 2;
 const PHOTO_SIDE_PX = 8;
 /** Reflections make the parts of a floor beside its walls differ this much. */
-const MAX_JUNCTION_HUE_CONTRAST = 0.22;
+const MAX_JUNCTION_HUE_CONTRAST = 0.27;
 
 // The difference between patches of one material.
 const LUMA_TOLERANCE = 0.8;
@@ -55,10 +57,19 @@ function listRepeats(candidate: Patch, patches: readonly Patch[]): Patch[] {
       haveSameMaterial(candidate, patch)
     );
   });
-  return repeats.length >= MIN_REPEAT_COUNT ? repeats : [];
+  if (repeats.length < MIN_REPEAT_COUNT) {
+    return [];
+  }
+  // Bricks vary, so many of them resemble another repeat but not `candidate`.
+  const samples = sampleItems(repeats, MAX_REPEAT_SAMPLE_COUNT);
+  return patches.filter(
+    patch =>
+      patch.crossingWidthPx === 0 &&
+      samples.some(repeat => haveSameMaterial(repeat, patch)),
+  );
 }
 
-function endsAtJunction(patch: Patch): boolean {
+export function endsAtJunction(patch: Patch): boolean {
   return (
     patch.junctionLengthPx > MIN_JUNCTION_LENGTH_PX &&
     patch.thicknessPx > MIN_JUNCTION_THICKNESS_PX &&
@@ -89,6 +100,10 @@ function reachesPhotoSide(
 }
 
 /** A rug and furniture can divide a floor into parts, each of which meets a wall or leaves the photo. */
+export function isOuterFloorPart(graph: AreaGraph, patch: Patch): boolean {
+  return endsAtJunction(patch) || reachesPhotoSide(graph, patch);
+}
+
 function listOuterFloorParts(
   graph: AreaGraph,
   candidate: Patch,
@@ -103,7 +118,7 @@ function listOuterFloorParts(
       Math.abs(difference.luma) < LUMA_TOLERANCE &&
       measureHueContrast(difference) <
         calculateHueScale(patch) * MAX_JUNCTION_HUE_CONTRAST &&
-      (endsAtJunction(patch) || reachesPhotoSide(graph, patch))
+      isOuterFloorPart(graph, patch)
     );
   });
 }

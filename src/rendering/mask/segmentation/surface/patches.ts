@@ -1,4 +1,4 @@
-import { getPercentile } from '../../../percentile';
+import { getMedian, getPercentile } from '../../../percentile';
 import type { LogColor } from '../logColor';
 import { averageBy, sampleItems } from '../statistics';
 import {
@@ -22,9 +22,10 @@ const MIN_OUTLINE_CONTRAST = 0.6;
 const OUTLINE_SHARPNESS_PERCENTILE = 0.6;
 const MAX_OUTLINE_SAMPLE_COUNT = 300;
 
-/** Means along the boundary between two patches. */
+/** Averages along the boundary between two patches. */
 interface Edge {
   lengthPx: number;
+  /** The median, so that a lamp's pole along a part of the boundary does not make all of it an outline. */
   contrast: number;
   edgeContrast: number;
   /** 1 is as sharp as the photo's typical outline. */
@@ -163,7 +164,11 @@ export async function createPatches(
         const borders = sampleItems(boundary.borders, MAX_BORDER_SAMPLE_COUNT);
         const edge = {
           lengthPx: boundary.lengthPx,
-          contrast: averageAlongBorders(borders, border => border.contrast),
+          contrast: getMedian(
+            borders.flatMap(({ crossings, contrast }) =>
+              crossings.map(() => contrast),
+            ),
+          ),
           edgeContrast: averageAlongBorders(
             borders,
             border => border.edgeContrast,

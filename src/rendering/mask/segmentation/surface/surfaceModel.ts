@@ -1,4 +1,5 @@
 import { getMedian, getPercentile } from '../../../percentile';
+import type { LogColor } from '../logColor';
 import type { AreaGraph } from './areaGraph';
 import type { PatchGraph } from './findPatches';
 import type { LightContext } from './lightChange';
@@ -25,6 +26,7 @@ export interface SurfaceModel extends LightContext {
   grain: number;
   lowLuma: number;
   highLuma: number;
+  warmth: number;
 }
 
 function measureSquaredDistance(first: Superpixel, second: Superpixel): number {
@@ -77,17 +79,17 @@ export async function createSurfaceModel(
   patchGraph: PatchGraph,
   references: ReadonlySet<Patch>,
 ): Promise<SurfaceModel> {
-  const samples: { patch: Patch; luma: number }[] = [];
+  const samples: { patch: Patch; color: LogColor }[] = [];
   let sizePx = 0;
   for (const patch of references) {
     for (const { indices, color } of patch.superpixels) {
       sizePx += indices.length;
       if (sizePx > samples.length * PIXELS_PER_SAMPLE) {
-        samples.push({ patch, luma: color.luma });
+        samples.push({ patch, color });
       }
     }
   }
-  const lumas = samples.map(({ luma }) => luma);
+  const lumas = samples.map(({ color }) => color.luma);
   const variation = getMedian(samples.map(({ patch }) => patch.variation));
   return {
     isFloor: graph.isFloor,
@@ -110,5 +112,6 @@ export async function createSurfaceModel(
     ),
     lowLuma: getPercentile(lumas, LOW_LUMA_PERCENTILE),
     highLuma: getPercentile(lumas, HIGH_LUMA_PERCENTILE),
+    warmth: getMedian(samples.map(({ color }) => color.warmth)),
   };
 }

@@ -63,6 +63,51 @@ describe('on a wall', () => {
     expect(await labelLastRectangle(() => WHITE, [sunPatch])).toBe(BACKGROUND);
   });
 
+  it('covers a sun patch that the camera clips to white', async () => {
+    const sunPatch = {
+      x: 10,
+      y: 10,
+      width: 25,
+      height: 20,
+      color: [255, 255, 255],
+    };
+
+    expect(await labelLastRectangle(() => [196, 200, 195], [sunPatch])).toBe(
+      BACKGROUND,
+    );
+  });
+
+  it('covers the wall inside shelves that stand in a warm shadow', async () => {
+    const getWallColor = x => [
+      200,
+      200 - clamp(x - 50, 0, 20) / 2,
+      200 - clamp(x - 50, 0, 20),
+    ];
+    const shelves = { ...SOFA, x: 74, y: 30, width: 26, height: 70 };
+    const gap = { x: 77, y: 33, width: 20, height: 30, color: WHITE };
+
+    expect(await labelLastRectangle(getWallColor, [shelves, gap])).toBe(
+      BACKGROUND,
+    );
+  });
+
+  it('keeps the top cushion of a sofa that has the wall’s colour', async () => {
+    const seams = { x: 20, y: 55, width: 60, height: 45, color: [60, 60, 60] };
+    const base = { x: 23, y: 81, width: 54, height: 19, color: WHITE };
+    const cushion = { x: 23, y: 58, width: 16, height: 16, color: WHITE };
+    const floor = { x: 0, y: 90, width: SIZE_PX, height: 10, color: OAK };
+    const graph = await createAreaGraph(
+      drawPixels(() => WHITE, [floor, seams, base, cushion]),
+      new ChunkedTask(),
+      index => index < floor.y * SIZE_PX,
+      false,
+    );
+
+    expect(getCenterLabel(await segmentSurface(graph), cushion)).toBe(
+      FOREGROUND,
+    );
+  });
+
   it('covers a JPEG band of another hue in a dim corner', async () => {
     const band = { ...SOFA, color: [82, 80, 78] };
 
@@ -193,6 +238,30 @@ describe('on a floor', () => {
     expect(await labelLastRectangle(getPlankColor, [WALL, rug])).toBe(
       FOREGROUND,
     );
+  });
+
+  it('keeps a cream rug on pale wood', async () => {
+    const rug = { x: 20, y: 45, width: 60, height: 55, color: [238, 234, 228] };
+
+    expect(await labelLastRectangle(() => [210, 185, 150], [WALL, rug])).toBe(
+      FOREGROUND,
+    );
+  });
+
+  it('covers a grey floor on which a wooden chest meets the wall', async () => {
+    const chest = {
+      x: 30,
+      y: 20,
+      width: 30,
+      height: 15,
+      color: [210, 185, 150],
+    };
+    const skirting = { ...WALL, y: 10, height: 10, color: WHITE };
+    const nearFloor = { x: 0, y: 60, width: SIZE_PX, height: 40, color: WHITE };
+
+    expect(
+      await labelLastRectangle(() => WHITE, [WALL, skirting, chest, nearFloor]),
+    ).toBe(BACKGROUND);
   });
 
   it('covers a sun patch on planks', async () => {
