@@ -16,6 +16,9 @@ const MAX_SAMPLE_COUNT = 8;
 const NEAR_DISTANCE_PX = 5;
 /** Beyond an object, another object is more likely than a gap that shows the surface. */
 const DETACHED_DEVIATION = 0.27;
+// On a plain wall, the gaps in shelves and plants are thinner than cushions.
+const GAP_THICKNESS_TOLERANCE_PX = 11;
+const MAX_GAP_DEVIATION = 0.45;
 /** A gap is rarely brighter than the surface in the open. */
 const DETACHED_BRIGHTENING_TOLERANCE = 0.35;
 
@@ -25,8 +28,13 @@ const ADJACENT_GRAIN_TOLERANCE = 1.2;
 /** The camera removes the grain of a brighter patch. */
 const MIN_CLIPPED_LUMA = -0.5;
 /** Dappled light adds this much grain to a plain wall. */
-const MAX_LIGHT_GRAIN = 1.1;
+const MAX_DAPPLE_GRAIN = 1.1;
 const MAX_DAPPLE_SHARPNESS = 0.9;
+// The shadows of books and leaves add grain to a dark gap, whereas a rough, lit patch is a picture.
+const MAX_SHADED_GAP_GRAIN = 1.45;
+const MAX_LIT_GAP_GRAIN = 0.7;
+/** A gap is shaded up to this much above the luma of the wall's darkest parts. */
+const SHADE_LUMA_MARGIN = 0.15;
 /** The grain of a thinner patch is that of its outline. */
 const MIN_GRAINY_THICKNESS_PX = 1.5;
 
@@ -47,11 +55,15 @@ function measureSmoothnessDeviation(
 }
 
 /** A picture or the view from a window is rougher than paint. */
-function measureRoughnessDeviation(patch: Patch, model: SurfaceModel): number {
+function measureRoughnessDeviation(
+  patch: Patch,
+  model: SurfaceModel,
+  maxLightGrain: number,
+): number {
   if (!model.isPlainWall) {
     return 0;
   }
-  const excess = Math.max(0, patch.grain - model.grain - MAX_LIGHT_GRAIN);
+  const excess = Math.max(0, patch.grain - model.grain - maxLightGrain);
   const reliability = clamp(patch.thicknessPx - MIN_GRAINY_THICKNESS_PX, 0, 1);
   return ((reliability * excess) / GRAIN_TOLERANCE) ** 2;
 }
@@ -75,7 +87,7 @@ function compareAdjacentPatch(
   );
   const roughnessDeviation =
     sharpness > MAX_DAPPLE_SHARPNESS
-      ? measureRoughnessDeviation(patch, model)
+      ? measureRoughnessDeviation(patch, model, MAX_DAPPLE_GRAIN)
       : 0;
   return {
     deviation:
@@ -99,6 +111,17 @@ function limitCooling(
   return { ...change, warmth: Math.max(change.warmth, minWarmth) };
 }
 
+/** Returns how unlikely a detached patch is to be a gap in an object, whatever its colour. */
+function measureGapDeviation(patch: Patch, model: SurfaceModel): number {
+  if (!model.isPlainWall) {
+    return DETACHED_DEVIATION;
+  }
+  return Math.min(
+    MAX_GAP_DEVIATION,
+    (patch.thicknessPx / GAP_THICKNESS_TOLERANCE_PX) ** 2,
+  );
+}
+
 function compareDetachedPatch(patch: Patch, model: SurfaceModel): Comparison {
   const pairs: ColorPair[] = [];
   for (const superpixel of sampleItems(patch.superpixels, MAX_SAMPLE_COUNT)) {
@@ -113,16 +136,20 @@ function compareDetachedPatch(patch: Patch, model: SurfaceModel): Comparison {
     }
   }
   const change = limitCooling(measureColorChange(pairs), patch, model);
+  const maxLightGrain =
+    patch.color.luma < model.lowLuma + SHADE_LUMA_MARGIN
+      ? MAX_SHADED_GAP_GRAIN
+      : MAX_LIT_GAP_GRAIN;
   const brightening = Math.max(
     0,
     Math.min(change.luma, patch.color.luma - model.highLuma),
   );
   return {
     deviation:
-      DETACHED_DEVIATION +
+      measureGapDeviation(patch, model) +
       measureLightDeviation(change, model, false) +
       measureSmoothnessDeviation(patch, model, GRAIN_TOLERANCE) +
-      measureRoughnessDeviation(patch, model) +
+      measureRoughnessDeviation(patch, model, maxLightGrain) +
       (brightening / DETACHED_BRIGHTENING_TOLERANCE) ** 2,
     distancePx: averageBy(
       pairs,

@@ -6,6 +6,8 @@ import type { Superpixel } from './superpixels';
 import type { SurfaceModel } from './surfaceModel';
 
 const MIN_BASE_WIDTH_PX = 20;
+/** A base is in deeper shadow than the parts above it, so it matches the wall less well. */
+const MAX_BASE_DEVIATION = 2;
 /** Arms and cushions extend this far to each side of a sofa's base. */
 const OVERHANG_PX = 20;
 /** A thinner patch may be the shadow beside the furniture. */
@@ -29,7 +31,8 @@ export async function discountMatchingFurniture(
   const baseBounds = candidates
     .filter(
       ([patch, { deviation }]) =>
-        deviation < 1 && patch.crossingWidthPx > MIN_BASE_WIDTH_PX,
+        deviation < MAX_BASE_DEVIATION &&
+        patch.crossingWidthPx > MIN_BASE_WIDTH_PX,
     )
     .map(([patch]) => calculateBounds(patch.superpixels));
 

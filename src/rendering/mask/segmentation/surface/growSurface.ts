@@ -20,7 +20,8 @@ const CONVERGED_AREA_SHARE = 0.002;
 const OPEN_BOUNDARY_SCORE_PER_PX = 10;
 const OUTLINE_SCORE_PER_PX = -14;
 const CROSSING_SCORE_PER_PX = -13;
-const MIN_APPEARANCE_SCORE = -2;
+const SKIRTING_SCORE_PER_PX = -8;
+const MIN_APPEARANCE_SCORE = -3;
 const MIN_LINK_COST = 0.2;
 /** The pixels of a patch are not independent evidence. */
 const AREA_EXPONENT = 0.87;
@@ -42,6 +43,8 @@ const MAX_OCCLUDER_WIDTH_PX = 12;
 const OCCLUDER_WIDTH_SHARE = 0.6;
 /** A larger part of a wall may lie beyond an object of any width, such as a wardrobe. */
 const MIN_WALL_PART_SHARE = 0.08;
+const MAX_SKIRTING_HEIGHT_PX = 18;
+const MIN_SKIRTING_ASPECT_RATIO = 2;
 
 const SEED_COMPARISON: Comparison = { deviation: 0, distancePx: 0 };
 const OBJECT_COMPARISON: Comparison = { deviation: 3, distancePx: 0 };
@@ -105,6 +108,24 @@ function scoreOutline(
   return OUTLINE_SCORE_PER_PX * outlineLengthPx;
 }
 
+function isSkirtingBoard({ areaIndices, junctionLengthPx }: Patch): boolean {
+  const heightPx = areaIndices.length / junctionLengthPx;
+  return (
+    heightPx < MAX_SKIRTING_HEIGHT_PX &&
+    junctionLengthPx > MIN_SKIRTING_ASPECT_RATIO * heightPx
+  );
+}
+
+/** Furniture crosses the junction, and a skirting board lies along it. */
+function scoreJunction(patch: Patch, isFloor: boolean): number {
+  const skirtingLengthPx =
+    !isFloor && isSkirtingBoard(patch) ? patch.junctionLengthPx : 0;
+  return (
+    CROSSING_SCORE_PER_PX * patch.crossingWidthPx +
+    SKIRTING_SCORE_PER_PX * skirtingLengthPx
+  );
+}
+
 function listLinks(patch: Patch, model: SurfaceModel): CutLink<Patch>[] {
   return patch.contacts
     .map(contact => ({
@@ -130,7 +151,7 @@ function isNearSurface(group: readonly Patch[], model: SurfaceModel): boolean {
 
 /**
  * Returns the patches of the surface that `seeds` belong to. Each pass scores every patch against the
- * surface so far, and a minimum cut then labels all of them together. `likelyObjects` get the lowest
+ * surface so far, and a minimum cut then labels all of them together. `likelyObjects` get a negative
  * score for their colour, whatever their neighbours are.
  */
 export async function growSurface(
@@ -186,7 +207,7 @@ export async function growSurface(
         isFloor ? 1 : calculateWallTolerance(patch, areaPx),
       ) +
       scoreOutline(patch, model, getReliability) +
-      (endsAtJunction ? CROSSING_SCORE_PER_PX * patch.crossingWidthPx : 0);
+      (endsAtJunction ? scoreJunction(patch, isFloor) : 0);
     return [patch, seeds.has(patch) ? Infinity : score];
   }
 

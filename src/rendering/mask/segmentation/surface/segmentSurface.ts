@@ -1,4 +1,5 @@
 import { BACKGROUND, fillPixels, FOREGROUND, type Labels } from '../labels';
+import { averageBy } from '../statistics';
 import type { AreaGraph } from './areaGraph';
 import { findPatches } from './findPatches';
 import { findPicturePixels } from './findPicturePixels';
@@ -11,6 +12,17 @@ const MAX_SPECK_SIZE_PX = 20;
 const MAX_MOTIF_SIZE_PX = 300;
 /** So many islands are the motifs of a sparse pattern, or the veins of marble. */
 const MIN_MOTIF_COUNT = 12;
+/** The dark joints of a rougher wall look like stems. */
+const MAX_SMOOTH_VARIATION = 0.3;
+
+function isSmooth(surface: ReadonlySet<Patch>): boolean {
+  const variation = averageBy(
+    [...surface],
+    patch => patch.variation,
+    patch => patch.areaIndices.length,
+  );
+  return variation < MAX_SMOOTH_VARIATION;
+}
 
 function isIsland(object: readonly Patch[], maxSizePx: number): boolean {
   return (
@@ -55,7 +67,7 @@ export async function segmentSurface(graph: AreaGraph): Promise<Labels> {
       fillPixels(labels, await findPicturePixels(graph, indices), FOREGROUND);
     }
   }
-  if (!graph.isFloor && !hasPattern) {
+  if (!graph.isFloor && !hasPattern && isSmooth(surface)) {
     fillPixels(labels, await findThinPartPixels(graph, labels), FOREGROUND);
   }
   return labels;

@@ -31,6 +31,18 @@ describe('on a wall', () => {
     );
   }
 
+  /** Marks a white wall down to a floor at y = 90. */
+  async function labelLastRectangleAboveFloor(rectangles) {
+    const floor = { x: 0, y: 90, width: SIZE_PX, height: 10, color: OAK };
+    const graph = await createAreaGraph(
+      drawPixels(() => WHITE, [floor, ...rectangles]),
+      new ChunkedTask(),
+      index => index < floor.y * SIZE_PX,
+      false,
+    );
+    return getCenterLabel(await segmentSurface(graph), rectangles.at(-1));
+  }
+
   it.each([
     ['darkens from one side to the other', x => WHITE.map(value => value - x)],
     [
@@ -95,15 +107,8 @@ describe('on a wall', () => {
     const seams = { x: 20, y: 55, width: 60, height: 45, color: [60, 60, 60] };
     const base = { x: 23, y: 81, width: 54, height: 19, color: WHITE };
     const cushion = { x: 23, y: 58, width: 16, height: 16, color: WHITE };
-    const floor = { x: 0, y: 90, width: SIZE_PX, height: 10, color: OAK };
-    const graph = await createAreaGraph(
-      drawPixels(() => WHITE, [floor, seams, base, cushion]),
-      new ChunkedTask(),
-      index => index < floor.y * SIZE_PX,
-      false,
-    );
 
-    expect(getCenterLabel(await segmentSurface(graph), cushion)).toBe(
+    expect(await labelLastRectangleAboveFloor([seams, base, cushion])).toBe(
       FOREGROUND,
     );
   });
@@ -131,6 +136,18 @@ describe('on a wall', () => {
     expect(await labelLastRectangle(() => [205, 198, 190], [skirting])).toBe(
       FOREGROUND,
     );
+  });
+
+  it('keeps a skirting board that is barely lighter than the wall', async () => {
+    const skirting = {
+      x: 0,
+      y: 80,
+      width: SIZE_PX,
+      height: 10,
+      color: [208, 208, 208],
+    };
+
+    expect(await labelLastRectangleAboveFloor([skirting])).toBe(FOREGROUND);
   });
 
   it('keeps a darker object that has the wall’s hue and a sharp outline', async () => {
@@ -240,10 +257,14 @@ describe('on a floor', () => {
     );
   });
 
-  it('keeps a cream rug on pale wood', async () => {
+  it('keeps a cream rug that touches a window’s glare on wood', async () => {
+    const getWoodColor = x => {
+      const glare = clamp(40 - Math.abs(x - 50), 0, 20);
+      return [200 + glare, 170 + 2 * glare, 130 + 3 * glare];
+    };
     const rug = { x: 20, y: 45, width: 60, height: 55, color: [238, 234, 228] };
 
-    expect(await labelLastRectangle(() => [210, 185, 150], [WALL, rug])).toBe(
+    expect(await labelLastRectangle(getWoodColor, [WALL, rug])).toBe(
       FOREGROUND,
     );
   });
