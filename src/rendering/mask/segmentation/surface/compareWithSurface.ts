@@ -107,7 +107,7 @@ function limitCooling(
   if (model.isFloor) {
     return change;
   }
-  const minWarmth = Math.min(0, patch.color.warmth - model.warmth);
+  const minWarmth = Math.min(0, patch.color.warmth - model.medianWarmth);
   return { ...change, warmth: Math.max(change.warmth, minWarmth) };
 }
 

@@ -26,7 +26,7 @@ export interface SurfaceModel extends LightContext {
   grain: number;
   lowLuma: number;
   highLuma: number;
-  warmth: number;
+  medianWarmth: number;
 }
 
 function measureSquaredDistance(first: Superpixel, second: Superpixel): number {
@@ -112,6 +112,6 @@ export async function createSurfaceModel(
     ),
     lowLuma: getPercentile(lumas, LOW_LUMA_PERCENTILE),
     highLuma: getPercentile(lumas, HIGH_LUMA_PERCENTILE),
-    warmth: getMedian(samples.map(({ color }) => color.warmth)),
+    medianWarmth: getMedian(samples.map(({ color }) => color.warmth)),
   };
 }

@@ -22,7 +22,7 @@ const PLAIN_WALL: SurfaceModel = {
   grain: -4,
   lowLuma: -1.5,
   highLuma: -0.9,
-  warmth: 0,
+  medianWarmth: 0,
 };
 const ROUGH_GRAIN = PLAIN_WALL.grain + 1.4;
 
@@ -44,7 +44,7 @@ function measureDeviation(fields: Partial<Patch>): number {
   return compareWithSurface(patch, PLAIN_WALL).deviation;
 }
 
-it('takes a thin patch for a gap sooner than a thick one', () => {
+it('gives a thin patch a lower deviation than a thick one', () => {
   expect(measureDeviation({ thicknessPx: 3 })).toBeLessThan(
     measureDeviation({ thicknessPx: 8 }),
   );
