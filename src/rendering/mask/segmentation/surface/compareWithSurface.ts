@@ -30,11 +30,13 @@ const MIN_CLIPPED_LUMA = -0.5;
 /** Dappled light adds this much grain to a plain wall. */
 const MAX_DAPPLE_GRAIN = 1.1;
 const MAX_DAPPLE_SHARPNESS = 0.9;
-// The shadows of books and leaves add grain to a dark gap, whereas a rough, lit patch is a picture.
+/** The shadows of books and leaves add this much grain to a shaded gap. */
 const MAX_SHADED_GAP_GRAIN = 1.45;
-const MAX_LIT_GAP_GRAIN = 0.7;
 /** A gap is shaded up to this much above the luma of the wall's darkest parts. */
 const SHADE_LUMA_MARGIN = 0.15;
+// A detached patch that is brighter and rougher than this is usually a picture's mount.
+const MIN_MOUNT_LUMA = -1.2;
+const MIN_MOUNT_GRAIN = 0.7;
 /** The grain of a thinner patch is that of its outline. */
 const MIN_GRAINY_THICKNESS_PX = 1.5;
 
@@ -122,6 +124,13 @@ function measureGapDeviation(patch: Patch, model: SurfaceModel): number {
   );
 }
 
+function getMaxGapGrain({ color }: Patch, model: SurfaceModel): number {
+  if (color.luma < model.lowLuma + SHADE_LUMA_MARGIN) {
+    return MAX_SHADED_GAP_GRAIN;
+  }
+  return color.luma > MIN_MOUNT_LUMA ? MIN_MOUNT_GRAIN : MAX_DAPPLE_GRAIN;
+}
+
 function compareDetachedPatch(patch: Patch, model: SurfaceModel): Comparison {
   const pairs: ColorPair[] = [];
   for (const superpixel of sampleItems(patch.superpixels, MAX_SAMPLE_COUNT)) {
@@ -136,10 +145,6 @@ function compareDetachedPatch(patch: Patch, model: SurfaceModel): Comparison {
     }
   }
   const change = limitCooling(measureColorChange(pairs), patch, model);
-  const maxLightGrain =
-    patch.color.luma < model.lowLuma + SHADE_LUMA_MARGIN
-      ? MAX_SHADED_GAP_GRAIN
-      : MAX_LIT_GAP_GRAIN;
   const brightening = Math.max(
     0,
     Math.min(change.luma, patch.color.luma - model.highLuma),
@@ -149,7 +154,7 @@ function compareDetachedPatch(patch: Patch, model: SurfaceModel): Comparison {
       measureGapDeviation(patch, model) +
       measureLightDeviation(change, model, false) +
       measureSmoothnessDeviation(patch, model, GRAIN_TOLERANCE) +
-      measureRoughnessDeviation(patch, model, maxLightGrain) +
+      measureRoughnessDeviation(patch, model, getMaxGapGrain(patch, model)) +
       (brightening / DETACHED_BRIGHTENING_TOLERANCE) ** 2,
     distancePx: averageBy(
       pairs,
