@@ -11,7 +11,7 @@ from pelmet.media.models import IS_MISSING, MediaRow
 from pelmet.records.fields import MEDIA_KEY_PATTERN
 
 MAX_MISSING_KEYS = 1000
-MEDIA_KEY_REGEX = re.compile(MEDIA_KEY_PATTERN)
+QUOTED_KEY_REGEX = re.compile(f'"({MEDIA_KEY_PATTERN.strip("^$")})"')
 # Captures a field's value. The lookahead leaves the next field's name available to the next match.
 # Users' text cannot match, because its quotes are escaped.
 MEDIA_FIELD_REGEX = re.compile(r'Keys?":(?=([^:{}]*))')
@@ -30,12 +30,8 @@ UPSERT_REFERENCES = text("""
 
 def find_media_keys(data_json: str) -> set[str]:
     """Returns the media keys in fields that end in `Key` or `Keys`, at any depth."""
-    return {
-        value
-        for field_json in MEDIA_FIELD_REGEX.findall(data_json)
-        for value in field_json.split('"')
-        if MEDIA_KEY_REGEX.fullmatch(value)
-    }
+    media_fields_json = "".join(MEDIA_FIELD_REGEX.findall(data_json))
+    return {match[1] for match in QUOTED_KEY_REGEX.finditer(media_fields_json)}
 
 
 def update_references(

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from pelmet.core.errors import format_validation_error
 from pelmet.core.limits import MAX_RECORD_BYTES
@@ -32,6 +32,12 @@ DATA_MODELS_BY_TYPE: dict[RecordType, type[CamelCaseModel]] = {
     "settings": SettingsData,
 }
 
+# Calling the core validators skips a Python wrapper for each record.
+ENVELOPE_VALIDATOR = SYNC_RECORD_ADAPTER.validator
+DATA_VALIDATORS_BY_TYPE = {
+    record_type: TypeAdapter(model).validator for record_type, model in DATA_MODELS_BY_TYPE.items()
+}
+
 
 def build_rejection(code: RejectionCode, message: str) -> RejectedResult:
     return RejectedResult(status="rejected", code=code, message=message)
@@ -47,7 +53,7 @@ def parse_record(
     raw_record: dict[str, Any], seen_keys: set[RecordKey]
 ) -> SyncRecord | RejectedResult:
     try:
-        record = SYNC_RECORD_ADAPTER.validate_python(raw_record)
+        record: SyncRecord = ENVELOPE_VALIDATOR.validate_python(raw_record)
     except ValidationError as error:
         return build_validation_rejection(error, "record")
     key = record.key
@@ -74,7 +80,7 @@ def validate_data(record: SyncRecord) -> RejectedResult | None:
         return None
     try:
         # Strict, because `data` is stored as sent: "true" must not pass for a boolean.
-        DATA_MODELS_BY_TYPE[record.type].model_validate_json(record.data_json, strict=True)
+        DATA_VALIDATORS_BY_TYPE[record.type].validate_json(record.data_json, strict=True)
     except ValidationError as error:
         return build_validation_rejection(error, "data")
     return None
