@@ -3,10 +3,10 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, select, text
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from pelmet.auth.models import DeletedAccountRow, UserRow
+from pelmet.auth.models import DeletedAccountRow, TokenFamilyRow, UserRow
 from pelmet.auth.tokens import AccessTokenClaims, TokenInvalidError, decode_access_token
 from pelmet.core.errors import ApiError
 from pelmet.core.resources import AppResources
@@ -17,10 +17,11 @@ BearerCredentials = Annotated[
 
 # Every sync request runs these, and building a statement takes longer than executing it.
 LOCK_USER = select(UserRow).where(UserRow.id == bindparam("user_id")).with_for_update()
-SELECT_FAMILY_USER_ID = text("""
-    SELECT users.id FROM users JOIN token_families ON token_families.user_id = users.id
-    WHERE token_families.id = :family_id
-""")
+SELECT_FAMILY_USER_ID = (
+    select(UserRow.id)
+    .join(TokenFamilyRow, TokenFamilyRow.user_id == UserRow.id)
+    .where(TokenFamilyRow.id == bindparam("family_id"))
+)
 
 
 def build_unauthorized_error(session: Session, user_id: UUID) -> ApiError:
@@ -39,12 +40,6 @@ def lock_user(session: Session, user_id: UUID) -> UserRow:
     return user
 
 
-def check_token_is_active(session: Session, claims: AccessTokenClaims) -> None:
-    """Raises 401 if the token has been revoked or its account deleted."""
-    if session.scalar(SELECT_FAMILY_USER_ID, {"family_id": claims.family_id}) != claims.user_id:
-        raise build_unauthorized_error(session, claims.user_id)
-
-
 async def decode_bearer_token(
     resources: AppResources, credentials: BearerCredentials
 ) -> AccessTokenClaims:
@@ -53,13 +48,15 @@ async def decode_bearer_token(
     return decode_access_token(resources.settings, credentials.credentials)
 
 
-# For a route that calls `check_token_is_active` on its own connection. Others use `CurrentUserId`.
+# The token may be revoked. Only for routes that call `check_preconditions`.
 UncheckedClaims = Annotated[AccessTokenClaims, Depends(decode_bearer_token)]
 
 
 def authenticate_user(resources: AppResources, claims: UncheckedClaims) -> UUID:
+    """Raises 401 if the token has been revoked or its account deleted."""
     with resources.autocommit_session_factory() as session:
-        check_token_is_active(session, claims)
+        if session.scalar(SELECT_FAMILY_USER_ID, {"family_id": claims.family_id}) != claims.user_id:
+            raise build_unauthorized_error(session, claims.user_id)
     return claims.user_id
 
 
