@@ -43,7 +43,10 @@ function calculateLabelCenter(
     Math.abs(normalX) > Math.abs(normalY)
       ? outside.x + LABEL_OFFSET_PT.x < area.x + area.width
       : outside.y - LABEL_OFFSET_PT.y / 2 > area.y;
-  return fitsOutside ? outside : subtractPoints(midpoint, offset);
+  const center = fitsOutside ? outside : subtractPoints(midpoint, offset);
+  // Above a sloping edge, the label can reach past the right side while the edge is still in view.
+  const maxX = Math.max(area.x + area.width, midpoint.x) - LABEL_OFFSET_PT.x;
+  return { x: Math.min(center.x, maxX), y: center.y };
 }
 
 /** The selected layer's width above its top edge, and its height beside its right edge. */
