@@ -29,7 +29,7 @@ const MAX_PART_LUMA_DIFFERENCE = 1;
 const OWN_AREA_EXPONENT = 0.4;
 
 /** Furniture rarely hides all of a wall's top, and a rug does not reach a floor's far edge. */
-const TOP_BAND_PX = 15;
+const EDGE_BAND_PX = 15;
 const TOP_BAND_WEIGHT = 8;
 /** In deep shadow all materials look alike. */
 const MAX_BLACK_LUMA = -3.8;
@@ -37,6 +37,8 @@ const BLACK_WEIGHT = 0.2;
 const CROSSING_PENALTY = 2;
 const FLOOR_CROSSING_PENALTY = 8;
 const MIN_FLOOR_TOP_WIDTH_PX = 15;
+const MIN_FLOOR_NEAR_WIDTH_PX = 15;
+const ENCLOSED_FLOOR_WEIGHT = 0.1;
 
 /** The spatial moments of a patch. `weight` is its area, scaled by how likely it is to be the surface. */
 interface Mass {
@@ -44,6 +46,8 @@ interface Mass {
   weight: number;
   /** The width over which the patch lies along the area's top. */
   topWidthPx: number;
+  /** The length over which the patch lies along the area's bottom or the photo's sides. */
+  nearWidthPx: number;
   x: number;
   y: number;
   squaredRadius: number;
@@ -59,8 +63,15 @@ function measureMass({ marginDepths, pixels }: AreaGraph, patch: Patch): Mass {
   const { areaIndices, superpixels, color } = patch;
   const topShare = estimateShare(
     areaIndices,
-    index => marginDepths[index - TOP_BAND_PX * pixels.width] !== 0,
+    index => marginDepths[index - EDGE_BAND_PX * pixels.width] !== 0,
   );
+  const nearShare = estimateShare(areaIndices, index => {
+    const x = index % pixels.width;
+    return (
+      marginDepths[index + EDGE_BAND_PX * pixels.width] !== 0 ||
+      Math.min(x, pixels.width - x) < EDGE_BAND_PX
+    );
+  });
   const likelihood =
     ((1 + TOP_BAND_WEIGHT * topShare) *
       (color.luma < MAX_BLACK_LUMA ? BLACK_WEIGHT : 1)) /
@@ -69,7 +80,8 @@ function measureMass({ marginDepths, pixels }: AreaGraph, patch: Patch): Mass {
   return {
     patch,
     weight: likelihood * areaIndices.length,
-    topWidthPx: (topShare * areaIndices.length) / TOP_BAND_PX,
+    topWidthPx: (topShare * areaIndices.length) / EDGE_BAND_PX,
+    nearWidthPx: (nearShare * areaIndices.length) / EDGE_BAND_PX,
     x: averageBy(superpixels, ({ x }) => x, getSize),
     y: averageBy(superpixels, ({ y }) => y, getSize),
     squaredRadius: averageBy(superpixels, ({ x, y }) => x * x + y * y, getSize),
@@ -94,7 +106,13 @@ function rateFloor(masses: readonly Mass[]): number {
     1,
     Math.max(crossingWidthPx, MIN_FLOOR_TOP_WIDTH_PX) / topWidthPx,
   );
-  return 1 / (1 + FLOOR_CROSSING_PENALTY * objectShare);
+  // Until the far edge is fitted, the floor crosses it too. Unlike furniture, it also runs towards the camera.
+  const isEnclosed =
+    sumBy(masses, mass => mass.nearWidthPx) < MIN_FLOOR_NEAR_WIDTH_PX;
+  return (
+    (isEnclosed ? ENCLOSED_FLOOR_WEIGHT : 1) /
+    (1 + FLOOR_CROSSING_PENALTY * objectShare)
+  );
 }
 
 /** Returns the largest patches, with those of the most widespread material first. */

@@ -234,6 +234,12 @@ describe('on a floor', () => {
     return getCenterLabel(await segmentSurface(graph), rectangles.at(-1));
   }
 
+  it('keeps a sofa that ends at an unfitted far edge, which the floor crosses', async () => {
+    const sofa = { ...SOFA, y: WALL.height, width: 60, height: 50 };
+
+    expect(await labelLastRectangle(() => OAK, [sofa])).toBe(FOREGROUND);
+  });
+
   it('keeps an object of the floor’s hue that rises above the far edge', async () => {
     const chair = {
       x: 50,
