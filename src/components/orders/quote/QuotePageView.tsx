@@ -1,6 +1,7 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import {
   drawQuotePage,
@@ -39,7 +40,15 @@ export function QuotePageView({
       ),
     [page, fonts, width, height],
   );
-  useEffect(() => () => picture.dispose(), [picture]);
+  // The canvas may have queued a draw of `picture`, so its disposal joins the same queue.
+  useEffect(
+    () => () =>
+      scheduleOnUI(() => {
+        'worklet';
+        picture.dispose();
+      }),
+    [picture],
+  );
 
   return (
     <View
